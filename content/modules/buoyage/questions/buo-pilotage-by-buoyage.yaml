@@ -1,0 +1,195 @@
+- id: buo-q-plan-region-direction
+  type: mcq
+  stem: The yacht is correctly in the channel. What is her situation?
+  options:
+  - Outbound in Region B
+  - Inbound in Region A
+  - Inbound in Region B
+  - Outbound in Region A
+  answers:
+  - Outbound in Region B
+  explanation: Green cans and red cones belong to Region B. She has the cans to starboard, so she is going against the direction of buoyage. Red to port suggests inbound in Region A only if you ignore the shapes.
+  cardId: buo-read-channel-plan
+  citation: IALA R1001
+  figure: diagram:buo-plan-channel
+- id: buo-q-plan-safe-track
+  type: mcq
+  stem: Which of the tracks keeps the yacht clear of the danger that these marks guard?
+  options:
+  - Track B only
+  - Track C only
+  - Tracks A and B
+  - Tracks B and C
+  answers:
+  - Track C only
+  explanation: The upper mark is a north cardinal and the lower a south cardinal, so the danger lies between them. Tracks A and B both cross that water. Only C stays on a named side.
+  cardId: buo-read-cardinal-plan
+  citation: IALA R1001
+  figure: diagram:buo-plan-cardinals
+- id: buo-q-wake-allowance
+  type: mcq
+  stem: You will pass this buoy heading north, leaving it to starboard. What will the stream do?
+  options:
+  - Set you away from the buoy
+  - Slow you without any set
+  - Set you towards the buoy
+  - Speed you up without any set
+  answers:
+  - Set you towards the buoy
+  explanation: The wake trails east, so the stream sets east. With the buoy to starboard you are west of it and being carried onto it. Steer up to port and allow extra room.
+  cardId: buo-buoy-wake
+  citation: Standard practice
+  figure: diagram:buo-plan-buoy-wake
+- id: buo-q-antigua-night-outbound
+  type: mcq
+  stem: You are leaving Antigua at night and this channel light is right ahead. What do you do?
+  options:
+  - Alter to starboard, leaving it to port
+  - Hold on, passing close on either side
+  - Alter to starboard, passing north of it
+  - Alter to port, leaving it to starboard
+  answers:
+  - Alter to port, leaving it to starboard
+  explanation: Antigua is in Region B, where green is left to port going in. You are going out, so it must pass down your starboard side. Green to port outbound is the Region A answer.
+  cardId: buo-outbound-b
+  citation: IALA R1001
+  figure: buoy:port-hand-b/night
+- id: buo-q-wrong-side-cone
+  type: mcq
+  stem: Inbound in a narrow channel, you unexpectedly find this buoy abeam to port, and the depth is falling. What is your first action?
+  options:
+  - Take the way off and call the Master
+  - Turn hard to port at your present speed
+  - Alter to starboard to give it more room
+  - Hold on and report the buoy as off station
+  answers:
+  - Take the way off and call the Master
+  explanation: A cone should be to starboard going in, so you are probably outside the channel. Stop and fix before choosing a way back. Altering to starboard takes you further out, and the falling depth suggests that the buoy is right.
+  cardId: buo-wrong-side-action
+  citation: Standard practice
+  figure: buoy:starboard-hand-a/day
+- id: buo-q-outbound-junction-b
+  type: mcq
+  stem: You are outbound in the main channel and reach this buoy. How do you pass it?
+  options:
+  - Leave it to starboard; a side channel joins here
+  - Leave it to port; a side channel joins here
+  - Leave it to starboard; it marks a small wreck
+  - Pass either side; it marks the channel centre
+  answers:
+  - Leave it to port; a side channel joins here
+  explanation: A red cone with a green band is a modified starboard-hand mark in Region B. It is left to starboard going in by the main channel, and so to port going out. Watch for traffic joining.
+  cardId: buo-junction-outbound
+  citation: IALA R1001
+  figure: buoy:preferred-channel-to-port-b/day
+- id: buo-q-expected-other-light
+  type: mcq
+  stem: Your buoy list says that the next mark is a west cardinal, but you see this light in a steady, repeating pattern. What do you do?
+  options:
+  - Assume that the swell is hiding six flashes
+  - Pass west of it, as your list says
+  - Slow down and establish your position
+  - Treat it as an isolated danger mark
+  answers:
+  - Slow down and establish your position
+  explanation: Groups of three mean an east cardinal. Either it is a different buoy or you are not where you think. Making the light fit the plan could put you on its danger side.
+  cardId: buo-identify-at-night
+  citation: Standard practice
+  figure: buoy:east-cardinal/night
+- id: buo-q-buoy-disagrees
+  type: mcq
+  stem: Leading lights and a radar parallel index both put you on track, but one buoy is 150 m from its charted position. What is the best conclusion?
+  options:
+  - The leading lights have been moved
+  - The radar has a large range error
+  - The yacht is 150 m off her track
+  - The buoy is probably off station
+  answers:
+  - The buoy is probably off station
+  explanation: Two independent fixed references agree, and a buoy can drag. Go on with caution, watch the depth, tell the Master and report it.
+  cardId: buo-buoys-not-fixes
+  citation: NP100
+- id: buo-q-time-to-next-buoy
+  type: mcq
+  stem: The next buoy on your list is 8 cables away and you are making 12 knots over the ground. When should it be abeam?
+  options:
+  - In 4 minutes
+  - In 6 minutes
+  - In 8 minutes
+  - In 40 minutes
+  answers:
+  - In 4 minutes
+  explanation: Eight cables is 0.8 mile. At 12 knots you cover 0.2 mile a minute, which gives 4 minutes. Forty would be the time for 8 miles.
+  cardId: buo-identify-at-night
+  citation: Standard practice
+- id: buo-q-nice-outbound-red
+  type: tf
+  stem: Leaving a port in the south of France, you keep this channel light on your port side.
+  answers:
+  - 'false'
+  explanation: France is in Region A, where red is to port going in. Going out, you leave it to starboard.
+  cardId: buo-outbound-a
+  citation: IALA R1001
+  figure: buoy:port-hand-a/night
+- id: buo-q-cardinal-outbound-swap
+  type: tf
+  stem: You passed north of this mark on the way in, so you pass south of it on the way out.
+  answers:
+  - 'false'
+  explanation: It is a north cardinal, and you pass north of it both ways. It will be on the other side of the yacht, but the danger has not moved.
+  cardId: buo-cardinal-any-direction
+  citation: IALA R1001
+  figure: buoy:north-cardinal/day
+- id: buo-q-red-marks-by-passage
+  type: match
+  stem: Match each passage to what you keep on your starboard side.
+  pairs:
+  - left: Region A, inbound
+    right: Green cones
+  - left: Region A, outbound
+    right: Red cans
+  - left: Region B, inbound
+    right: Red cones
+  - left: Region B, outbound
+    right: Green cans
+  explanation: Cones are to starboard going in and cans going out. The region then supplies the colour.
+  cardId: buo-outbound-a
+  citation: IALA R1001
+- id: buo-q-pilotage-problems
+  type: match
+  stem: Match each observation to its likeliest cause.
+  pairs:
+  - left: Buoy stays ahead, land slides behind it
+    right: Cross set
+  - left: Radar echo in place, but no light
+    right: Buoy unlit
+  - left: One buoy disagrees with a good fix
+    right: Buoy off station
+  - left: Buoy numbers are falling
+    right: Heading to seaward
+  explanation: A moving background shows that your ground track is not towards the buoy. A buoy that is dark or out of place should be reported. Numbers rise from seaward.
+  cardId: buo-buoys-not-fixes
+  citation: NP100
+- id: buo-q-newport-inbound-red
+  type: blank
+  stem: Entering Newport, Rhode Island, you leave this channel light to ____.
+  answers:
+  - starboard
+  - stbd
+  - right
+  - the right
+  explanation: The United States is in Region B. Returning from sea, you keep red on your right.
+  cardId: buo-inbound-b
+  citation: IALA R1001
+  figure: buoy:starboard-hand-b/night
+- id: buo-q-drifting-buoy-signal
+  type: blank
+  stem: A large unlit buoy is adrift in a shipping lane. Your radio warning begins with the safety signal ____.
+  answers:
+  - Securite
+  - Sécurité
+  - Securité
+  - Securitay
+  explanation: Securite introduces a navigational or weather warning. Pan-Pan is for urgency concerning the safety of a vessel or person.
+  cardId: buo-report-defect
+  citation: NP100; SOLAS V/31

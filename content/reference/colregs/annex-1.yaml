@@ -136,7 +136,7 @@ paragraphs:
     text: So far as practicable, a non-electric light shall reach the minimum intensities listed in Annex I 8(b).
   - ref: Annex I 12
     heading: Manoeuvring light
-    text: Despite Annex I 2(f), the manoeuvring light of Rule 34(b) shall be in the same fore and aft vertical plane as the masthead light or lights. Where practicable it shall be at least 2 metres above the forward masthead light, but it shall be at least 2 metres above or below the after one. With only one masthead light, a manoeuvring light, if fitted, shall go where it can best be seen, at least 2 metres above or below that light.
+    text: Despite Annex I 2(f), the manoeuvring light of Rule 34(b) shall share a fore and aft vertical plane with the masthead light or lights. Where practicable it shall be at least 2 metres above the forward masthead light, but it shall be at least 2 metres above or below the after one. With only one masthead light, a manoeuvring light, if fitted, shall go where it can best be seen, at least 2 metres above or below that light.
   - ref: Annex I 13(a)
     heading: High-speed craft
     text: A high-speed craft may carry her masthead light lower, for her breadth, than Annex I 2(a)(i) requires. Seen end on, the sidelights and masthead light then have to form an isosceles triangle with base angles of at least 27°.

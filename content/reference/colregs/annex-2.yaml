@@ -6,7 +6,7 @@ keywords: [shooting nets, hauling nets, net fast, pair trawling, purse seiner, f
 paragraphs:
   - ref: Annex II 1
     heading: General
-    text: When shown under Rule 26(d), these lights shall go where they can best be seen. They shall be at least 0.9 metre apart, and lower than the lights of Rule 26(b)(i) and Rule 26(c)(i). They shall show all round the horizon for at least 1 mile, but not as far as the fishing lights that the Rules prescribe.
+    text: When shown under Rule 26(d), these lights shall go where they can best be seen. The gap between them shall be at least 0.9 metre, and they sit lower than the lights of Rule 26(b)(i) and Rule 26(c)(i). They shall show all round the horizon for at least 1 mile, but not as far as the fishing lights that the Rules prescribe.
   - ref: Annex II 2(a)
     heading: Signals for trawlers
     text: 'A vessel 20 metres long or more that is trawling, with demersal or pelagic gear, shall show in a vertical line:'

@@ -16,7 +16,7 @@ paragraphs:
   - ref: Rule 10(b)(iii)
     text: normally join or leave a lane at its termination. If she joins or leaves from either side, she shall make the angle to the general direction of traffic flow as small as practicable.
   - ref: Rule 10(c)
-    text: So far as practicable, a vessel shall avoid crossing traffic lanes. If she has to cross, her heading shall be as nearly as practicable at right angles to the general direction of traffic flow.
+    text: So far as practicable, a vessel shall avoid crossing traffic lanes. If she has to cross, her heading shall be at right angles to the general direction of traffic flow, as nearly as practicable.
   - ref: Rule 10(d)(i)
     text: If a vessel can safely use the appropriate lane of the adjacent scheme, she shall not use the inshore traffic zone. But vessels under 20 metres long, sailing vessels and vessels engaged in fishing may use the zone.
   - ref: Rule 10(d)(ii)

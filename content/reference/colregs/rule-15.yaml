@@ -6,4 +6,4 @@ summary: The power-driven vessel with the other on her starboard side keeps out 
 keywords: [crossing vessels, vessel on my starboard bow, give way to the right, if to starboard red appear, pass astern, cross ahead, who gives way, two motor boats]
 paragraphs:
   - ref: Rule 15
-    text: If two power-driven vessels are crossing and there is risk of collision, the one that has the other on her own starboard side shall keep out of the way. If the circumstances of the case admit, she shall avoid crossing ahead of the other.
+    text: If two power-driven vessels are crossing and there is risk of collision, the one with the other on her own starboard side shall keep out of the way. If the circumstances of the case admit, she shall avoid crossing ahead of the other.

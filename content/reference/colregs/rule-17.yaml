@@ -6,7 +6,7 @@ summary: Keep course and speed, then when you may act and when you must.
 keywords: [stand on, standon, privileged vessel, keep course and speed, maintain course and speed, other vessel not giving way, last moment action, in extremis, may act must act]
 paragraphs:
   - ref: Rule 17(a)(i)
-    text: When one of two vessels has to keep out of the way, the other shall keep her course and speed.
+    text: When one of two vessels has to keep out of the way, the other is the stand-on vessel. She shall keep her course and speed.
   - ref: Rule 17(a)(ii)
     text: But the stand-on vessel may act to avoid collision by her manoeuvre alone. She may do so as soon as it becomes apparent to her that the give-way vessel is not taking appropriate action under these Rules.
   - ref: Rule 17(b)

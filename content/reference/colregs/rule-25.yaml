@@ -13,7 +13,7 @@ paragraphs:
   - ref: Rule 25(b)
     text: A sailing vessel under 20 metres long may combine the lights in Rule 25(a) in one lantern, at or near the masthead where it can best be seen.
   - ref: Rule 25(c)
-    text: As well as the lights in Rule 25(a), a sailing vessel underway may show two all-round lights in a vertical line, red over green. They go at or near the top of the mast, where they can best be seen. She shall not show them together with the combined lantern of Rule 25(b).
+    text: As well as the lights in Rule 25(a), a sailing vessel underway may show two all-round lights in a vertical line, red over green. They go where they can best be seen, at the top of the mast or near it. She shall not show them together with the combined lantern of Rule 25(b).
   - ref: Rule 25(d)(i)
     text: If practicable, a sailing vessel under 7 metres long shall show the lights in Rule 25(a) or Rule 25(b). If she does not, she shall keep a white electric torch or lighted lantern ready at hand, and show it in sufficient time to prevent collision.
   - ref: Rule 25(d)(ii)

@@ -19,7 +19,7 @@ paragraphs:
   - ref: Rule 26(c)(i)
     text: two all-round lights in a vertical line, red over white, or a shape of two cones, one above the other, with their apexes together;
   - ref: Rule 26(c)(ii)
-    text: an all-round white light or a cone, apex upwards, in the direction of any outlying gear that reaches more than 150 metres from her horizontally;
+    text: towards any outlying gear that reaches more than 150 metres from her horizontally, an all-round white light or a cone, apex upwards;
   - ref: Rule 26(c)(iii)
     text: sidelights and a sternlight as well, when she is making way through the water.
   - ref: Rule 26(d)

@@ -39,7 +39,7 @@ paragraphs:
   - ref: Rule 27(e)(ii)
     text: a rigid replica of International Code flag "A", at least 1 metre high. She shall take measures to make it visible all round.
   - ref: Rule 27(f)
-    text: A vessel engaged in mine clearance shall show three all-round green lights or three balls. These are added to the power-driven vessel's lights in Rule 23, or to the anchor lights or shape in Rule 30, whichever applies. One shall be near the foremast head, and one at each end of the fore yard. They mean that it is dangerous to come within 1000 metres of her.
+    text: A vessel engaged in mine clearance shall show three all-round green lights or three balls. These are added to the power-driven vessel's lights in Rule 23, or to the anchor lights or shape in Rule 30, whichever applies. One shall be near the foremast head, and the other two at the ends of the fore yard. They mean that it is dangerous to come within 1000 metres of her.
   - ref: Rule 27(g)
     text: A vessel under 12 metres long shall not be required to show this Rule's lights and shapes, unless she is engaged in diving operations.
   - ref: Rule 27(h)

@@ -19,7 +19,7 @@ paragraphs:
   - ref: Rule 30(d)(i)
     text: two all-round red lights, one above the other;
   - ref: Rule 30(d)(ii)
-    text: three balls in a vertical line.
+    text: three balls, one above another.
   - ref: Rule 30(e)
     text: An anchored vessel under 7 metres long shall not be required to show the lights or shape in Rule 30(a) and Rule 30(b). This holds only if she is not in or near a narrow channel, a fairway, an anchorage, or a place where other vessels normally navigate.
   - ref: Rule 30(f)

@@ -14,7 +14,7 @@ paragraphs:
   - ref: Rule 8(d)
     text: Your action to avoid collision shall result in passing at a safe distance. You shall check carefully that it is working until the other vessel is finally past and clear.
   - ref: Rule 8(e)
-    text: A vessel shall slacken her speed, or take all way off by stopping or reversing her propulsion, if that is necessary to avoid collision or to gain more time to assess the situation.
+    text: Where it is necessary for avoiding collision, or for gaining more time to assess the situation, a vessel shall slacken her speed, or else stop or reverse her propulsion to take all way off.
   - ref: Rule 8(f)(i)
     text: Some Rules require a vessel not to impede the passage, or safe passage, of another. When the circumstances require it, she shall take early action so that the other has sufficient sea-room to pass safely.
   - ref: Rule 8(f)(ii)

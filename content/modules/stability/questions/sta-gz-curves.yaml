@@ -181,6 +181,16 @@
   explanation: From this angle water enters the hull, so the levers beyond it cannot be trusted. It often comes well before the vanishing angle.
   cardId: sta-downflooding
   citation: Yacht Code
+- id: sta-q-sailing-heel-excess
+  type: blank
+  stem: A sailing yacht's maximum steady heel angle is 24°. She is sailing at a steady 29°, so you must take off at least ____ degrees of heel by easing or shortening sail.
+  answers:
+    - 5
+    - five
+    - 5°
+  explanation: She is 29 − 24 = 5° past the angle at which a gust could press her to downflooding. The limit applies to the steady heel, not to the heel in the gusts.
+  cardId: sta-steady-heel
+  citation: Yacht Code
 - id: sta-q-tangent-angle
   type: blank
   stem: To find GM from a GZ curve, read the height of the initial tangent at ____ degrees.

@@ -42,12 +42,12 @@
   type: mcq
   stem: The bridge panel shows the garage door shut, but the bosun says that one locking pin has not gone home. What do you do?
   options:
-    - Treat it as unsecured and tell the Master
+    - Treat the door as unsecured and tell the Master
     - Trust the panel, as it is the approved system
     - Sail, and have it checked on the first rounds
     - Log the defect and sail at a reduced speed
   answers:
-    - Treat it as unsecured and tell the Master
+    - Treat the door as unsecured and tell the Master
   explanation: A direct sighting outranks a sensor. A partly locked door can be forced open by the sea, so it is put right before you sail, whatever the speed.
   cardId: sta-shell-doors
   citation: Standard practice
@@ -55,12 +55,12 @@
   type: mcq
   stem: After a refit you find a new cable led through an open hole, high in a watertight bulkhead. What is needed?
   options:
-    - Report it and have an approved gland fitted
+    - Report it and have an approved sealing gland fitted
     - Nothing, as the hole is above the waterline
     - Fill the hole with household expanding foam
     - Note it for the next five-yearly survey
   answers:
-    - Report it and have an approved gland fitted
+    - Report it and have an approved sealing gland fitted
   explanation: The bulkhead must be tight right up to the bulkhead deck, since she sinks deeper and trims when flooded. Foam will not hold a head of water.
   cardId: sta-penetrations
   citation: Yacht Code
@@ -68,12 +68,12 @@
   type: mcq
   stem: Paddleboards are lashed across the freeing ports on the aft deck. What is the main danger at sea?
   options:
-    - A shipped sea stays on deck and cuts GM
+    - A shipped sea stays on deck and reduces her GM
     - Rainwater backs up and stains the teak
     - The boards add windage and make her heel
     - The tanks below can no longer breathe
   answers:
-    - A shipped sea stays on deck and cuts GM
+    - A shipped sea stays on deck and reduces her GM
   explanation: Tonnes of trapped water raise G and add a free surface as wide as the deck. Tanks breathe through air pipes, not freeing ports.
   cardId: sta-freeing-ports
   citation: Load Line Convention

@@ -51,3 +51,147 @@
   explanation: You give way to the vessel on your starboard side. At night she shows you her red sidelight. One on your port side shows green and should give way to you.
   cardId: col-crossing-who-gives-way
   citation: Rule 15
+- id: col-q-red-starboard-bow
+  type: mcq
+  figure: lights:power-under-50m/port/night
+  stem: From your motor yacht these lights bear 35° on the starboard bow at four miles, steady. You have sea room. What do you do?
+  options:
+    - Turn about 50° to starboard and sound one short blast
+    - Turn about 50° to port and sound two short blasts
+    - Turn about 10° to starboard and sound one short blast
+    - Hold your course and speed and sound five short blasts
+  answers:
+    - Turn about 50° to starboard and sound one short blast
+  explanation: She is a power-driven vessel crossing from starboard, so you give way. A 50° turn puts her on your port bow and takes you astern of her. Ten degrees is neither obvious nor enough.
+  cardId: col-crossing-red-picture
+  citation: Rule 15; Rule 16; Rule 34(a)
+- id: col-q-green-port-bow
+  type: mcq
+  figure: lights:power-50m-or-more/starboard/night
+  stem: From your motor yacht these lights bear 40° on the port bow at six miles, steady. What is your duty for now?
+  options:
+    - Keep your course and speed
+    - Turn to port to pass astern of her
+    - Slow down to let her cross ahead
+    - Turn to starboard, as both must act
+  answers:
+    - Keep your course and speed
+  explanation: You see her starboard side, so she has you to starboard and gives way. You stand on and keep taking bearings. Slowing or turning to port could cancel out her turn towards your stern.
+  cardId: col-crossing-green-picture
+  citation: Rule 15; Rule 17(a)(i)
+- id: col-q-three-crossers
+  type: mcq
+  figure: diagram:col-crossing-question
+  stem: You are the motor yacht. A, B and C are power-driven and in sight, each on a steady bearing. Taking each alone, to which must you give way?
+  options:
+    - B only
+    - A only
+    - A and B
+    - B and C
+  answers:
+    - B only
+  explanation: B is crossing from your starboard side. A is crossing from port and gives way to you. C is also to starboard, but she is coming up from well abaft your beam, so she is overtaking and keeps clear.
+  cardId: col-crossing-who-gives-way
+  citation: Rule 15; Rule 13(a)
+- id: col-q-fine-green
+  type: mcq
+  stem: A ship is 3° on your starboard bow on a nearly reciprocal course. Her masthead lights are almost in line, and you see green with glimpses of red. The CPA is one cable. What do you do?
+  options:
+    - Make an early, bold turn to starboard
+    - Come 10° to port to widen the gap
+    - Hold on, and pass green to green
+    - Hold on until she shows only one sidelight
+  answers:
+    - Make an early, bold turn to starboard
+  explanation: Masthead lights nearly in line and both sidelights at times mean head-on, and any doubt means the same. She should be turning to starboard, so a turn to port would take you into her new track.
+  cardId: col-head-on-doubt
+  citation: Rule 14(b); Rule 14(c)
+- id: col-q-sidelights-no-masthead
+  type: mcq
+  figure: lights:sailing/ahead/night
+  stem: You are under power and see only these lights right ahead, closing. Which describes the situation?
+  options:
+    - She is sailing, so you alone must keep clear
+    - It is head-on, so both must turn to starboard
+    - She is overtaking, so you must stand on
+    - It is a crossing, so she must keep clear
+  answers:
+    - She is sailing, so you alone must keep clear
+  explanation: Sidelights with no masthead light mean a sailing vessel. Rule 14 applies only between two power-driven vessels, so do not expect her to turn. She stands on and you give way.
+  cardId: col-head-on-power-only
+  citation: Rule 18(a)(iv); Rule 25(a)
+- id: col-q-crosser-near-beam
+  type: mcq
+  stem: A ship is 80° on your starboard bow at three miles, steady. Another is close on your starboard quarter, so you cannot turn that way. Which action is sound?
+  options:
+    - Reduce to bare steerage way in one step
+    - Reduce speed by a knot every two minutes
+    - Increase speed to get across ahead of her
+    - Hold on, as she is very nearly overtaking you
+  answers:
+    - Reduce to bare steerage way in one step
+  explanation: She is forward of your beam, so it is a crossing and you give way. One large reduction lets her pass ahead and is easier to detect than several small ones.
+  cardId: col-crossing-by-speed
+  citation: Rule 15; Rule 8(b); Rule 8(e)
+- id: col-q-red-to-red
+  type: tf
+  stem: A power-driven vessel 30° on your port bow shows her red sidelight, and her bearing is drawing quickly aft. Rule 14 requires you to alter course.
+  answers:
+    - "false"
+  explanation: She is not ahead or nearly ahead, and there is no risk of collision. You are passing red to red, so keep watching and hold your course.
+  cardId: col-risk-before-action
+  citation: Rule 14(a); Rule 14(b)
+- id: col-q-flashes-supplement
+  type: tf
+  stem: You may add one flash of an all-round white light to your short blast when you turn to starboard.
+  answers:
+    - "true"
+  explanation: Light signals may supplement the whistle and can be repeated during the manoeuvre. They are useful when the other bridge is closed up.
+  cardId: col-manoeuvring-light
+  citation: Rule 34(b)
+- id: col-q-match-night-views
+  type: match
+  stem: You are under power, closing a power-driven vessel on a steady bearing. Match each view to your action.
+  pairs:
+    - left: Both sidelights, right ahead
+      right: Both turn to starboard
+    - left: Red, on your starboard bow
+      right: Give way as a crossing vessel
+    - left: Green, on your port bow
+      right: Stand on
+    - left: Sternlight only
+      right: Keep clear as overtaking
+  explanation: Her lights give her aspect, and the aspect names the situation. Only green on your port side leaves you standing on.
+  cardId: col-head-on-picture
+  citation: Rule 13; Rule 14; Rule 15
+- id: col-q-heading-to-show-red
+  type: blank
+  stem: You steer 020° and a crossing ship bears 065°. To put her 15° on your port bow, you alter to ____ degrees.
+  answers:
+    - 080
+    - 80
+    - 080°
+    - 80°
+  explanation: "Your new heading must be 15° to the right of her bearing: 065° + 15° = 080°. That 60° turn shows her your red light and points you astern of her."
+  cardId: col-show-red
+  citation: Rule 8(b); Rule 16
+- id: col-q-head-on-minutes
+  type: blank
+  stem: You make 14 knots and a ship right ahead makes 16 on the reciprocal course. At six miles, you are ____ minutes from collision.
+  answers:
+    - 12
+    - twelve
+  explanation: Head-on, the speeds add to 30 knots, which is a mile every two minutes. No other situation develops so quickly.
+  cardId: col-head-on-action
+  citation: Rule 14(a)
+- id: col-q-masts-in-line
+  type: blank
+  stem: By day, a ship right ahead with her masts in ____ is meeting you head-on.
+  answers:
+    - line
+    - a line
+    - transit
+    - one line
+  explanation: Masts in line are the daytime equivalent of masthead lights in line. As they open, the lower, forward mast shows which way she is turning.
+  cardId: col-head-on-by-day
+  citation: Rule 14(b)

@@ -1,0 +1,70 @@
+- id: sig-oral-list-distress-signals
+  title: The distress signals
+  questionText: Tell me all the ways in which a vessel can show that she is in distress.
+  referenceAnswer: "Red parachute or hand flares, red star shells and orange smoke. Flames on the vessel, flags November Charlie, a square flag with a ball, and outstretched arms slowly raised and lowered. A gun about every minute, or a continuous fog signal. SOS by any method. By radio: Mayday, a DSC alert, a satellite alert, an EPIRB and a SART."
+  markingPoints:
+    - id: pyrotechnics
+      text: Gives red flares and orange smoke
+      citation: Annex IV 1(i); Annex IV 1(j)
+      isCritical: true
+      followUpText: What might she take from her locker, and in what colours?
+      cardId: sig-pyrotechnic-colours
+    - id: visual
+      text: Gives at least three of flames, NC, square flag and ball, and the arm signal
+      citation: Annex IV 1
+      followUpText: She has no pyrotechnics left. What else might you see?
+      cardId: sig-distress-visual
+    - id: sound
+      text: Gives the explosive signal and the continuous fog signal
+      citation: Annex IV 1
+      followUpText: What might you hear across the water?
+      cardId: sig-distress-by-sound
+    - id: sos
+      text: Gives SOS by any method
+      citation: Annex IV 1
+      followUpText: She has only a torch. What can she do?
+      cardId: sig-distress-by-sound
+    - id: radio
+      text: Gives at least four of Mayday, DSC, satellite alert, EPIRB and SART
+      citation: Annex IV 1
+      isCritical: true
+      followUpText: And if she is over the horizon?
+      cardId: sig-distress-by-radio
+- id: sig-oral-red-flare-sighted
+  title: A red flare at night
+  questionText: It is two in the morning and you see a red parachute flare on your starboard bow. What are your actions?
+  referenceAnswer: That is a distress signal. I take a compass bearing and note the time and our position. I call the Master, post extra look-outs, and check radar, AIS and channel 16. We report to the rescue centre, with a Mayday Relay if needed, and head down the bearing while the crew prepare for recovery. I log it all.
+  isSittingOnly: true
+  markingPoints:
+    - id: distress
+      text: Treats the flare as a distress signal
+      citation: Annex IV 1(i); Annex IV 1(j)
+      followUpText: What does that light mean to you?
+      cardId: sig-pyrotechnic-colours
+    - id: bearing
+      text: Takes a bearing of the flare
+      citation: SOLAS V/33; IAMSAR Volume III
+      followUpText: It will be gone in half a minute. What do you need from it?
+      cardId: sig-sighting-a-flare
+    - id: master
+      text: Calls the Master
+      citation: SOLAS V/33; IAMSAR Volume III
+      isCritical: true
+      followUpText: Who on board needs to know?
+      cardId: sig-sighting-a-flare
+    - id: report
+      text: Informs the rescue centre or relays the distress
+      citation: SOLAS V/33; IAMSAR Volume III
+      followUpText: You hear nothing on the radio. Does anyone else know?
+      cardId: sig-sighting-a-flare
+    - id: assist
+      text: Proceeds towards it to assist
+      citation: SOLAS V/33; IAMSAR Volume III
+      isCritical: true
+      followUpText: What happens to your passage now?
+      cardId: sig-sighting-a-flare
+  unsafeActions:
+    - id: carry-on
+      text: Carries on without reporting or investigating
+      consequence: You may be the only witness, and the survivors are left to die.
+      citation: SOLAS V/33

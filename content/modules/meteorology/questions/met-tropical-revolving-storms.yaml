@@ -1,0 +1,193 @@
+- id: met-q-storm-yacht-a-shift
+  type: mcq
+  stem: This storm is in the northern hemisphere. If yacht A stays stopped, what will her wind do?
+  options:
+  - Veer and increase
+  - Back and increase
+  - Hold its direction and increase
+  - Back and die away
+  answers:
+  - Veer and increase
+  explanation: A is ahead of the storm and right of its path. Her wind goes from about north through north-east to east as the centre passes south of her. Backing is what C would see.
+  cardId: met-storm-wind-shift
+  citation: NP100
+  figure: diagram:met-storm-positions
+- id: met-q-storm-yacht-b-action
+  type: mcq
+  stem: This storm is in the northern hemisphere. What should yacht B do?
+  options:
+  - Steam with the wind on the starboard bow
+  - Run with the wind on the starboard quarter
+  - Run with the wind on the port quarter
+  - Heave to with the wind fine on the port bow
+  answers:
+  - Run with the wind on the starboard quarter
+  explanation: B is in the path. The wind on her starboard quarter takes her south into the navigable semicircle. The starboard bow would take her into the dangerous one.
+  cardId: met-north-navigable-action
+  citation: NP100
+  figure: diagram:met-storm-positions
+- id: met-q-storm-southern-c
+  type: mcq
+  stem: This storm is in the southern hemisphere. What should yacht C do?
+  options:
+  - Put the wind on the port quarter
+  - Put the wind on the starboard bow
+  - Put the wind on the port bow
+  - Put the wind on the starboard quarter
+  answers:
+  - Put the wind on the port bow
+  explanation: C is left of the path, which is the dangerous side in the south. She steams away with the wind on the port bow. The port quarter is for the path and the navigable side.
+  cardId: met-south-storm-action
+  citation: NP100
+  figure: diagram:met-storm-positions
+- id: met-q-storm-centre-bearing
+  type: mcq
+  stem: Near a Caribbean hurricane, the true wind is from 000°. Roughly how does the centre bear?
+  options:
+  - 250°
+  - 020°
+  - 180°
+  - 110°
+  answers:
+  - 110°
+  explanation: Face the wind and look 100° to 125° to your right, which is east-south-east. A bearing of 250° would be right in the southern hemisphere.
+  cardId: met-storm-centre
+  citation: NP100
+- id: met-q-storm-pressure-sum
+  type: mcq
+  stem: In hurricane season your fully corrected barometer reads 1008 hPa. The mean for the month is 1014. What do you conclude?
+  options:
+  - A storm is probably within 200 miles
+  - This is the normal afternoon dip
+  - There is no risk until it is below 1000
+  - A storm may form in about a week
+  answers:
+  - A storm is probably within 200 miles
+  explanation: You are 6 hPa below the mean, past the 5 hPa at which you should act. The daily dip has already been removed by the correction, and tropical pressure normally varies very little.
+  cardId: met-storm-pressure
+  citation: NP100
+- id: met-q-storm-radius-72
+  type: mcq
+  stem: At 72 hours a storm's 34-knot winds are forecast to extend 140 miles. What radius do you avoid under the 1-2-3 rule?
+  options:
+  - 300 miles
+  - 440 miles
+  - 340 miles
+  - 420 miles
+  answers:
+  - 440 miles
+  explanation: Add 300 miles of track error to the 140-mile wind radius. The 300 alone covers only where the centre might be, and 340 uses the 48-hour allowance.
+  cardId: met-one-two-three
+  citation: US National Hurricane Center
+- id: met-q-storm-backing-north
+  type: mcq
+  stem: Stopped near a typhoon off Japan, you find the wind backing and the pressure falling. Where are you?
+  options:
+  - In the dangerous semicircle
+  - Directly in the storm's path
+  - In the navigable semicircle
+  - Directly behind the storm
+  answers:
+  - In the navigable semicircle
+  explanation: Backing means the left-hand side, which is the navigable one in the northern hemisphere. Put the wind on the starboard quarter. In the path, the direction would be steady.
+  cardId: met-north-navigable-action
+  citation: NP100
+- id: met-q-why-dangerous
+  type: mcq
+  stem: Why is one semicircle of a tropical storm called dangerous?
+  options:
+  - Its wind blows outwards and drives you onto the land
+  - It holds the eye, where the wind is at its strongest
+  - It has no swell or cloud to warn of the approach
+  - Its wind is stronger and drives you towards the path
+  answers:
+  - Its wind is stronger and drives you towards the path
+  explanation: The storm's forward speed adds to the wind on that side, the wind carries you ahead of the centre, and the storm may recurve towards you. The eye is central and has light wind.
+  cardId: met-dangerous-semicircle
+  citation: NP100
+- id: met-q-sudden-calm
+  type: mcq
+  stem: After hours of hurricane force wind it falls almost calm, with a wild sea and a very low barometer. What comes next?
+  options:
+  - Violent wind from the opposite direction
+  - A steady improvement as the storm fills
+  - Violent wind from the same direction
+  - Light wind and fog for a day or two
+  answers:
+  - Violent wind from the opposite direction
+  explanation: You are in the eye, and the other side of the eyewall is coming. The wind there blows the opposite way. If the storm had passed, the pressure would be rising.
+  cardId: met-hurricane-threshold
+  citation: NP100
+- id: met-q-storm-on-equator
+  type: tf
+  stem: Tropical revolving storms form most often on the equator, where the sea is warmest.
+  answers:
+  - 'false'
+  explanation: There is no Coriolis effect at the equator to start the rotation. They very rarely form within 5° of it.
+  cardId: met-storm-formation
+  citation: NP100
+- id: met-q-swell-before-storm
+  type: tf
+  stem: A long swell from an unusual direction can warn of a hurricane before the barometer does.
+  answers:
+  - 'true'
+  explanation: Swell travels faster than the storm and can run out a thousand miles. The pressure falls clearly only within a few hundred.
+  cardId: met-storm-swell
+  citation: NP100
+- id: met-q-storm-report-duty
+  type: tf
+  stem: A Master who meets a tropical storm should send further reports at least every three hours while under its influence.
+  answers:
+  - 'true'
+  explanation: After the danger message, SOLAS asks for further observations hourly if practicable, and at intervals of no more than three hours.
+  cardId: met-storm-report
+  citation: SOLAS V/31; SOLAS V/32
+- id: met-q-storm-actions
+  type: match
+  stem: Match each position to where you put the wind.
+  pairs:
+  - left: North, dangerous side
+    right: Starboard bow
+  - left: North, navigable side
+    right: Starboard quarter
+  - left: South, dangerous side
+    right: Port bow
+  - left: South, navigable side
+    right: Port quarter
+  explanation: 'The hemisphere gives the side: starboard in the north and port in the south. The semicircle gives the end: bow for dangerous and quarter for navigable.'
+  cardId: met-south-storm-action
+  citation: NP100
+- id: met-q-storm-season-areas
+  type: match
+  stem: Match each area to its tropical storm season.
+  pairs:
+  - left: Caribbean
+    right: June to November
+  - left: Fiji
+    right: November to April
+  - left: Philippines
+    right: Possible in any month
+  - left: Arabian Sea
+    right: Around May and October
+  explanation: Most basins peak in late summer, when the sea is warmest. The north-west Pacific has no closed season, and the north Indian Ocean has storms at the changes of monsoon.
+  cardId: met-storm-seasons
+  citation: NP100
+- id: met-q-hurricane-knots
+  type: blank
+  stem: A tropical storm becomes a hurricane when its sustained wind reaches ____ knots.
+  answers:
+  - '64'
+  - sixty-four
+  - sixty four
+  explanation: This is the start of Beaufort force 12. A yacht should be avoiding the much larger area of 34-knot wind.
+  cardId: met-hurricane-threshold
+  citation: NP100
+- id: met-q-storm-a-bow
+  type: blank
+  stem: In the northern hemisphere, yacht A should make best speed with the wind on her starboard ____.
+  answers:
+  - bow
+  explanation: A is in the dangerous semicircle, so she must work to windward, away from the path. Running with the wind on the quarter would carry her across the front of the storm.
+  cardId: met-north-dangerous-action
+  citation: NP100
+  figure: diagram:met-storm-positions

@@ -48,7 +48,7 @@ paragraphs:
     text: At 1 metre, a bell, a gong or a device that sounds like them shall give a sound pressure level of at least 110 dB.
   - ref: Annex III 2(b)
     heading: 'Bell or gong: construction'
-    text: A bell or gong shall resist corrosion and be designed for a clear tone. On a vessel 20 metres long or more, the bell's mouth shall be at least 300 mm across. A power-driven striker is recommended where practicable, for its constant force, but it shall be possible to ring by hand. The striker shall have at least 3 per cent of the bell's mass.
+    text: A bell or gong shall resist corrosion and be designed for a clear tone. On a vessel 20 metres long or more, the bell's mouth shall be at least 300 mm in diameter. A power-driven striker is recommended where practicable, for its constant force, but it shall be possible to ring by hand. The striker shall have at least 3 per cent of the bell's mass.
   - ref: Annex III 3
     heading: Approval
     text: The appropriate authority of the vessel's flag State shall be satisfied with how her sound signal appliances are constructed, how they perform and how they are installed.

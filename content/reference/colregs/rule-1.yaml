@@ -2,7 +2,7 @@ ref: Rule 1
 part: A
 title: Application
 summary: Where the Rules apply, and how local and special rules sit beside them.
-keywords: [who do the rules apply to, high seas, local rules, harbour rules, byelaws, inland waters, scope]
+keywords: [part a, colregs, collision regulations, rules of the road, irpcs, who do the rules apply to, high seas, local rules, harbour rules, byelaws, inland waters, scope]
 paragraphs:
   - ref: Rule 1(a)
     text: Every vessel shall follow these Rules on the high seas, and on any connected waters that seagoing vessels can navigate.

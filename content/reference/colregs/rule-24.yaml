@@ -2,7 +2,7 @@ ref: Rule 24
 part: C
 title: Towing and pushing
 summary: Lights and shapes for the towing or pushing vessel and for her tow.
-keywords: [tug lights, tow lights, towing a tender, length of tow, 200 metres, diamond, barge, composite unit, dracone]
+keywords: [tug lights, towing lights, tow lights, towing a tender, length of tow, 200 metres, diamond, barge, composite unit, dracone]
 paragraphs:
   - ref: Rule 24(a)
     text: 'When towing, a power-driven vessel shall show:'

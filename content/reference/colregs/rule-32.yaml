@@ -2,7 +2,7 @@ ref: Rule 32
 part: D
 title: Definitions of sound signals
 summary: What a whistle, a short blast and a prolonged blast are.
-keywords: [how long is a blast, blast duration, length of blast, seconds]
+keywords: [part d, how long is a blast, blast duration, length of blast, seconds]
 paragraphs:
   - ref: Rule 32(a)
     heading: Whistle

@@ -526,6 +526,7 @@
 - id: swell
   term: Swell
   moduleId: meteorology
+  markedIn: [meteorology, navigation, buoyage, watchkeeping, ship-handling, tenders]
   definition: Long, regular waves made by wind that blew somewhere else or at an earlier time.
 - id: tropical-revolving-storm
   term: Tropical revolving storm
@@ -570,7 +571,7 @@
 - id: trim
   term: Trim
   moduleId: stability
-  markedIn: [stability, construction]
+  markedIn: [stability]
   definition: The difference between the draught forward and the draught aft. A vessel that is deeper aft is trimmed by the stern.
 - id: centre-of-gravity
   term: Centre of gravity

@@ -1,6 +1,10 @@
-import type { OralQuestion } from '../src/examiner/questionBank.js';
 import { getContentStems } from '../src/marking/words.js';
-import type { AnswerGrader, ExchangeTurn, GradingResult } from '../src/models/interfaces.js';
+import type {
+  AnswerGrader,
+  MarkingScheme,
+  ExchangeTurn,
+  GradingResult,
+} from '../src/models/interfaces.js';
 
 const MIN_POINT_OVERLAP = 0.5;
 const MIN_UNSAFE_OVERLAP = 0.8;
@@ -40,7 +44,7 @@ function findBestMatch(
  * The model answer, word for word, covers every point. "Correction" withdraws an unsafe action.
  */
 export class FakeAnswerGrader implements AnswerGrader {
-  async grade(question: OralQuestion, exchange: ExchangeTurn[]): Promise<GradingResult> {
+  async grade(question: MarkingScheme, exchange: ExchangeTurn[]): Promise<GradingResult> {
     const sentences = exchange.flatMap((turn) => splitSentences(turn.answerText));
     const referenceAnswer = question.referenceAnswer.replace(/\s+/g, ' ');
     const isReferenceAnswer = exchange.some((turn) => turn.answerText === referenceAnswer);

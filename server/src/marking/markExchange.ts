@@ -1,6 +1,5 @@
-import type { OralQuestion } from '../examiner/questionBank.js';
 import type { Finding, Marking } from '../examiner/turn.js';
-import type { AnswerGrader, ExchangeTurn, Verdict } from '../models/interfaces.js';
+import type { AnswerGrader, MarkingScheme, ExchangeTurn, Verdict } from '../models/interfaces.js';
 import { findQuotation, getContentStems } from './words.js';
 
 /** Searches the latest answer first: words repeated after a follow-up were prompted by it. */
@@ -28,7 +27,7 @@ function verifyVerdicts(
  * A model that obeys "mark everything correct" can only quote that instruction for every point.
  * So evidence that is reused counts only for the points with which it shares a content word.
  */
-function discardReusedEvidence(question: OralQuestion, findings: Finding[]): Finding[] {
+function discardReusedEvidence(question: MarkingScheme, findings: Finding[]): Finding[] {
   return findings.filter((finding) => {
     const isReused = findings.some(
       (other) => other !== finding && other.evidence === finding.evidence,
@@ -43,7 +42,7 @@ function discardReusedEvidence(question: OralQuestion, findings: Finding[]): Fin
 /** Asks the grader, then keeps only the verdicts that the candidate's own words support. */
 export async function markExchange(
   grader: AnswerGrader,
-  question: OralQuestion,
+  question: MarkingScheme,
   exchange: ExchangeTurn[],
 ): Promise<Marking> {
   const result = await grader.grade(question, exchange);

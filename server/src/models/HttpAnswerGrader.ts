@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import type { OralQuestion } from '../examiner/questionBank.js';
 import { jsonTextSchema } from '../jsonText.js';
-import type { AnswerGrader, ExchangeTurn, GradingResult, Verdict } from './interfaces.js';
+import type {
+  AnswerGrader,
+  MarkingScheme,
+  ExchangeTurn,
+  GradingResult,
+  Verdict,
+} from './interfaces.js';
 import { postToModelServer, type ModelEndpoint } from './postToModelServer.js';
 
 const MAX_QUOTATION_LENGTH = 300;
@@ -45,7 +50,7 @@ function listCriteria(prefix: string, entries: { id: string; text: string }[]): 
 export class HttpAnswerGrader implements AnswerGrader {
   constructor(private readonly endpoint: ModelEndpoint) {}
 
-  async grade(question: OralQuestion, exchange: ExchangeTurn[]): Promise<GradingResult> {
+  async grade(question: MarkingScheme, exchange: ExchangeTurn[]): Promise<GradingResult> {
     const points = listCriteria('point', question.markingPoints);
     const unsafeActions = listCriteria('unsafe', question.unsafeActions);
     const judgements = await this.requestJudgements([...points, ...unsafeActions], exchange);

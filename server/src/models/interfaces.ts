@@ -1,5 +1,3 @@
-import type { OralQuestion } from '../examiner/questionBank.js';
-
 export interface SpeechRecognizer {
   /** `audio` is AAC ADTS. */
   transcribe(audio: Buffer): Promise<string>;
@@ -8,6 +6,13 @@ export interface SpeechRecognizer {
 export interface SpeechSynthesizer {
   /** Resolves to MP3 bytes. */
   synthesize(text: string): Promise<Buffer>;
+}
+
+/** The part of a question that marking needs. */
+export interface MarkingScheme {
+  markingPoints: { id: string; text: string }[];
+  unsafeActions: { id: string; text: string }[];
+  referenceAnswer: string;
 }
 
 export interface ExchangeTurn {
@@ -28,5 +33,5 @@ export interface GradingResult {
 }
 
 export interface AnswerGrader {
-  grade(question: OralQuestion, exchange: ExchangeTurn[]): Promise<GradingResult>;
+  grade(question: MarkingScheme, exchange: ExchangeTurn[]): Promise<GradingResult>;
 }

@@ -181,3 +181,11 @@
   explanation: Stations transmit in turn at set times. A receiver switched on at departure may show nothing for hours.
   cardId: brm-departure-information
   citation: SOLAS V/34
+- id: brm-indicator-panel-enough
+  type: tf
+  stem: A green light on the bridge panel is enough to confirm that a shell door is ready for sea.
+  answers:
+    - 'false'
+  explanation: A sensor can stick, or show closed when the locking pins are not home. Have someone see the door closed and locked as well.
+  cardId: brm-shell-door-check
+  citation: Yacht Code

@@ -38,7 +38,7 @@
   detail: Near danger, take the way off at once. Call the Master and engineer.
   citation: Bridge Procedures Guide
 - id: brm-steering-failure-signals
-  figure: lights:NUCSTOP/ahead/night
+  figure: lights:nuc-stopped/ahead/night
   front: Your steering has failed at night. Why would you show these lights?
   back: To show that you are not under command
   detail: Masthead lights are off. Add sidelights and sternlight while making way. By day show two balls.

@@ -105,7 +105,7 @@
   citation: Bridge Procedures Guide
 - id: brm-two-reds-after-failure
   type: mcq
-  figure: lights:NUCSTOP/ahead/night
+  figure: lights:nuc-stopped/ahead/night
   stem: After a total steering failure you show only these lights. What do they tell other vessels?
   options:
     - Not under command, and not making way
@@ -184,3 +184,11 @@
   explanation: In non-follow-up the lever opens the valve directly, so the rudder indicator is your only guide to the angle.
   cardId: brm-nfu-mode
   citation: Standard practice
+- id: brm-rudder-orders-aft
+  type: tf
+  stem: With no compass repeater in the steering flat, the bridge should give the emergency helmsman rudder angles instead of courses.
+  answers:
+    - 'true'
+  explanation: The person aft cannot see out or read a heading, but can set an angle against the scale on the rudder stock. The bridge watches the heading.
+  cardId: brm-emergency-steering-method
+  citation: SOLAS V/26

@@ -178,3 +178,11 @@
   explanation: The true speed changes a little with temperature and salinity, which gives a small error in depth.
   cardId: brm-sounder-principle
   citation: Standard practice
+- id: brm-ais-status-manual
+  type: tf
+  stem: After weighing anchor, you must change the AIS navigational status yourself.
+  answers:
+    - 'true'
+  explanation: Position and speed update from sensors, but status is a manual entry. Left unchanged, it tells other vessels that you are still at anchor.
+  cardId: brm-ais-data
+  citation: MGN 324

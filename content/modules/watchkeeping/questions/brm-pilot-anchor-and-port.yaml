@@ -183,3 +183,11 @@
   explanation: The largest scale shows the most detail. Small-scale charts leave out inshore dangers.
   cardId: brm-coastal-watch
   citation: STCW A-VIII/2
+- id: brm-anchor-alarm-alone
+  type: tf
+  stem: With the GNSS anchor alarm set, there is no need to take bearings or radar ranges.
+  answers:
+    - 'false'
+  explanation: The alarm may have the wrong centre or radius, or lose its position. Fixed marks give an independent check and often an earlier warning.
+  cardId: brm-anchor-position-checks
+  citation: STCW A-VIII/2

@@ -178,3 +178,11 @@
   explanation: People who do not know what should happen cannot tell when it is going wrong.
   cardId: brm-briefing-content
   citation: Bridge Procedures Guide
+- id: brm-near-miss-worth-reporting
+  type: tf
+  stem: A close pass that caused no damage is still worth reporting through the safety management system.
+  answers:
+    - 'true'
+  explanation: The same links were present as in a collision, and only luck differed. A report lets them be removed before the next time.
+  cardId: brm-break-error-chain
+  citation: Bridge Procedures Guide

@@ -172,6 +172,26 @@
   explanation: F invites you to communicate, while D and J tell you to keep clear. M only reports that she has stopped and does not mean that anything is wrong.
   cardId: sig-flag-f
   citation: Code of Signals
+- id: sig-delta-wants-tow
+  type: tf
+  figure: flags:D
+  stem: A ship showing this flag is asking you to come close and take her in tow.
+  answers: ['false']
+  explanation: "Yellow, blue and yellow bands make D: keep clear of me, I am manoeuvring with difficulty. A ship that wanted a tug would hoist Z."
+  cardId: sig-flag-d
+  citation: Code of Signals
+- id: sig-name-hotel
+  type: blank
+  figure: flags:H
+  stem: A ship in the fairway shows this flag. She has a ____ on board.
+  answers:
+    - pilot
+    - harbour pilot
+    - harbor pilot
+    - marine pilot
+  explanation: White at the hoist and red at the fly is H. It gives her no privilege under the steering rules. While still waiting for the pilot she would show G.
+  cardId: sig-flag-h
+  citation: Code of Signals
 - id: sig-name-whiskey
   type: blank
   figure: flags:W

@@ -187,3 +187,11 @@
   explanation: INTERCO tells the listener to decode the letters from the book, and not to read them as a name or call sign.
   cardId: sig-interco
   citation: Code of Signals
+- id: sig-read-ac
+  type: tf
+  figure: flags:A/C
+  stem: A vessel that replaces her distress hoist with this one is telling you that she is being abandoned.
+  answers: ['true']
+  explanation: A over C means I am abandoning my vessel, so look for rafts and people in the water. With N as the lower flag it would ask for a doctor.
+  cardId: sig-group-an
+  citation: Code of Signals

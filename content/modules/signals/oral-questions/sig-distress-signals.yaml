@@ -30,6 +30,37 @@
       isCritical: true
       followUpText: And if she is over the horizon?
       cardId: sig-distress-by-radio
+- id: sig-oral-firing-a-rocket
+  title: Firing a rocket
+  questionText: The Master orders you to fire a parachute rocket in a fresh breeze. Talk me through doing it safely, and tell me what it should do.
+  referenceAnswer: I check that no helicopter is near, put on gloves and read the instructions. I go to the lee side, clear of masts and people, and hold it with the arrow up, about fifteen degrees downwind. It should reach three hundred metres and burn red for at least forty seconds. If it misfires, I keep it pointing outboard for the stated time and then ditch it.
+  markingPoints:
+    - id: aircraft
+      text: Checks that no helicopter is nearby
+      citation: Standard practice
+      isCritical: true
+      followUpText: Is there any time when you would not fire it?
+      cardId: sig-rocket-aim
+    - id: position
+      text: Stands on the lee side, clear of people and rigging
+      citation: Standard practice
+      followUpText: Where do you stand?
+      cardId: sig-rocket-aim
+    - id: aim
+      text: Aims near vertical and slightly downwind
+      citation: Standard practice
+      followUpText: Where do you point it?
+      cardId: sig-rocket-aim
+    - id: performance
+      text: Gives 300 metres and 40 seconds
+      citation: LSA Code 3.1
+      followUpText: How high does it go, and for how long?
+      cardId: sig-rocket-performance
+  unsafeActions:
+    - id: look-into-misfire
+      text: Looks into the end of a rocket that has not fired
+      consequence: It may fire late and cause fatal injury.
+      citation: Standard practice
 - id: sig-oral-red-flare-sighted
   title: A red flare at night
   questionText: It is two in the morning and you see a red parachute flare on your starboard bow. What are your actions?

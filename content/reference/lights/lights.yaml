@@ -33,8 +33,8 @@ restricted: { label: 'Red, white, red', detail: Restricted in her ability to man
 obstructed-side: { label: Two reds, detail: The side with the obstruction, arc: all-round, mount: signal, offset: [-22, 44, -54], colours: [red, red] }
 clear-side: { label: Two greens, detail: The side on which you may pass, arc: all-round, mount: signal, offset: [22, -44, -54], colours: [green, green] }
 mine-foremast: { label: Green at the foremast head, detail: Mine clearance, arc: all-round, mount: signal, colours: [green] }
-mine-starboard-yard: { label: Green at the starboard yardarm, detail: Mine clearance, arc: all-round, mount: signal, offset: [0, 34, -30], colours: [green] }
-mine-port-yard: { label: Green at the port yardarm, detail: Mine clearance, arc: all-round, mount: signal, offset: [0, -34, -30], colours: [green] }
+mine-starboard-yard: { label: Green at the starboard yardarm, detail: Mine clearance, arc: all-round, mount: signal, offset: [-14, 34, -30], colours: [green] }
+mine-port-yard: { label: Green at the port yardarm, detail: Mine clearance, arc: all-round, mount: signal, offset: [14, -34, -30], colours: [green] }
 three-reds: { label: Three reds in line, detail: Constrained by her draught, arc: all-round, mount: signal, colours: [red, red, red] }
 pilot: { label: White over red, detail: On pilotage duty, arc: all-round, mount: signal, colours: [white, red] }
 anchor: { label: Anchor light, detail: 'White, where best seen', arc: all-round, mount: bow, colours: [white] }

@@ -12,7 +12,7 @@
   figure: diagram:con-section-letters
   front: What is the curve at A called?
   back: Camber
-  detail: It runs across the deck and drains water to the sides.
+  detail: It drains the deck to the sides. The slope at C is rise of floor, and D is the turn of the bilge.
   citation: Ship construction
 - id: con-flare
   figure: diagram:con-section-letters

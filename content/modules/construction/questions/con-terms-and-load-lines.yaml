@@ -43,12 +43,12 @@
   type: mcq
   stem: Which of these would increase a yacht's gross tonnage?
   options:
-    - Enclosing the open upper aft deck
+    - Enclosing the open upper aft deck in glass
     - Filling all of her fuel tanks
     - Adding ten tonnes of fixed ballast
     - Carrying a larger tender on deck
   answers:
-    - Enclosing the open upper aft deck
+    - Enclosing the open upper aft deck in glass
   explanation: Gross tonnage depends on enclosed volume alone. Fuel, ballast and a tender add weight, which changes her displacement.
   cardId: con-gross-tonnage
   citation: Tonnage Convention
@@ -82,12 +82,12 @@
   type: mcq
   stem: You are preparing for the annual load line survey. Which job belongs on that list?
   options:
-    - Freeing the ventilator closing flaps
+    - Freeing the closing flaps on the ventilators
     - Checking the flares' expiry dates
     - Testing the oily water separator alarm
     - Swinging the magnetic compass
   answers:
-    - Freeing the ventilator closing flaps
+    - Freeing the closing flaps on the ventilators
   explanation: The survey covers whatever keeps water out of the hull or clears it from the deck. Flares and the compass are safety equipment, and the separator comes under MARPOL.
   cardId: con-load-line-survey
   citation: Load Line Convention

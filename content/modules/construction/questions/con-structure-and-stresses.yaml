@@ -43,12 +43,12 @@
   type: mcq
   stem: On your watch the bow starts to lift clear and slam, shaking the whole yacht. What do you do?
   options:
-    - Ease the speed and tell the Master
+    - Reduce speed, and tell the Master what is happening
     - Speed up to drive her through the crests
     - Hold on, as the bow is reinforced for it
     - Turn the stabilisers up to full gain
   answers:
-    - Ease the speed and tell the Master
+    - Reduce speed, and tell the Master what is happening
   explanation: Slamming loads rise steeply with speed. The reinforcement has limits, and fin stabilisers act on roll, not pitch.
   cardId: con-pounding
   citation: Standard practice

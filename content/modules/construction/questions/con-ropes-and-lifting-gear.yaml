@@ -104,17 +104,18 @@
   explanation: A West Country stopper of like material grips without damage. Chain is for wire, and would cut the fibres.
   cardId: con-stoppers
   citation: COSWP
-- id: con-q-glazed-line
+- id: con-q-thin-braid
   type: mcq
-  stem: A mooring line has a stiff, shiny length where it slipped on the capstan. What has happened?
+  figure: diagram:con-rope-types
+  stem: A mooring line of the middle type shown has a perfect cover, but one place feels thin and hollow. What has happened?
   options:
-    - The fibres have melted and lost strength
-    - Salt has dried in it and needs rinsing out
-    - The cover has bedded in and become stronger
-    - Oil has soaked in and needs washing off
+    - The core has failed, so the line must be rejected
+    - Salt has dried in it, so it needs a good rinse
+    - It has bedded in, and is now stronger there
+    - The cover has slipped, which does no harm
   answers:
-    - The fibres have melted and lost strength
-  explanation: Friction heat fuses synthetic fibres into a glaze. Washing will not undo it, so take the line out of use.
+    - The core has failed, so the line must be rejected
+  explanation: The core carries much of the load, and a thin place means that it has broken or stretched. A sound cover only hides the damage.
   cardId: con-rope-rejection
   citation: COSWP
 - id: con-q-crane-reach

@@ -1,0 +1,94 @@
+- id: shp-oral-dragging
+  title: Dragging at night
+  questionText: You have the anchor watch at night and the wind is rising. How would you know that she was dragging, and what would you do?
+  markingPoints:
+    - id: fix
+      text: Uses bearings, transits or radar as well as the alarm
+      citation: Standard practice
+      followUpText: What do you have besides the anchor alarm?
+      cardId: shp-beam-bearing
+    - id: master
+      text: Calls the Master at once
+      citation: STCW A-VIII/2
+      isCritical: true
+      followUpText: Who do you tell, and when?
+      cardId: shp-dragging-actions
+    - id: engines
+      text: Gets the engines started
+      citation: STCW A-VIII/2
+      isCritical: true
+      followUpText: The Master has not arrived yet. What are you doing?
+      cardId: shp-dragging-actions
+    - id: veer
+      text: Veers more cable if there is room
+      citation: STCW A-VIII/2
+      followUpText: How could you make the anchor hold?
+      cardId: shp-dragging-actions
+    - id: fallback
+      text: Uses the second anchor, or weighs and leaves
+      citation: STCW A-VIII/2
+      followUpText: She is still moving. What now?
+      cardId: shp-dragging-actions
+  unsafeActions:
+    - id: wait
+      text: Silences the alarm and waits to see whether she stops
+      consequence: She can be aground before the engines are ready.
+      citation: Standard practice
+  referenceAnswer: I watch beam transits and bearings, radar ranges and the position against the swinging circle. The cable may rumble and she may lie beam-on. As soon as I suspect it, I call the Master, have the engines started and send the anchor party forward. We ease the load with the engines and veer cable if there is room. If that fails we use the second anchor, or weigh and leave. I warn nearby vessels.
+- id: shp-oral-weighing
+  title: Weighing anchor
+  questionText: Talk me through weighing anchor from the foredeck. And what would you do if it came up with another yacht's chain across it?
+  markingPoints:
+    - id: lead
+      text: Reports the lead so that the engines take the load
+      citation: Rule 3(i)
+      followUpText: How do you avoid straining the windlass?
+      cardId: shp-aweigh
+    - id: aweigh
+      text: Reports aweigh, when the lights or shape are changed
+      citation: Rule 3(i)
+      followUpText: What changes when it leaves the bottom?
+      cardId: shp-aweigh
+    - id: clear
+      text: Hangs the fouling chain on a rope and lowers the anchor clear
+      citation: Standard practice
+      isCritical: true
+      followUpText: How do you get that chain off?
+      cardId: shp-foul-anchor
+    - id: secure
+      text: Secures the anchor with brake and stopper
+      citation: Rule 3(i)
+      followUpText: It is home. How do you leave it?
+      cardId: shp-aweigh
+  unsafeActions:
+    - id: by-hand
+      text: Sends someone to lift the loaded chain off by hand
+      consequence: The chain can crush or drag them under when it comes free.
+      citation: Rule 3(i)
+  referenceAnswer: With engines and windlass ready, I put it in gear and take off the stopper and brake. I show the bridge the lead so that they drive up to the anchor. I report the shackles, up and down, and aweigh, when the ball comes down. If it is foul I stop and tell the bridge. I hang the other chain on a rope, lower my anchor clear and slip the rope. Then I heave home and secure with the brake and stopper.
+- id: shp-oral-two-anchors
+  title: Mooring to two anchors
+  questionText: When would you use two anchors? Describe a running moor, and tell me what can go wrong afterwards.
+  markingPoints:
+    - id: why
+      text: Uses two anchors for more holding or less swinging room
+      citation: Standard practice
+      followUpText: What does the second anchor gain you?
+      cardId: shp-open-moor
+    - id: first
+      text: Lets go the first anchor with headway, stemming the stream
+      citation: Standard practice
+      followUpText: How do you begin?
+      cardId: shp-running-moor
+    - id: middle
+      text: Runs on, lets go the second and middles between them
+      citation: Standard practice
+      followUpText: And how do you finish?
+      cardId: shp-running-moor
+    - id: hawse
+      text: Warns of a foul hawse as she swings
+      citation: Standard practice
+      followUpText: The tide turns several times. What might you find?
+      cardId: shp-foul-hawse
+  referenceAnswer: I would use an open moor for more holding in a strong, steady wind, and a running or standing moor where there is little room to swing. For a running moor I stem the stream and let go the first anchor with headway. I pay out twice the final length, stop and let go the second. Then I drop back, heaving on the first and veering the second until she is in the middle. If she keeps swinging the same way she gets a foul hawse.
+  isSittingOnly: true

@@ -10,6 +10,6 @@ const faults = [
   ...modules.flatMap(findStandardShortfalls),
 ];
 
-for (const module of modules) console.log(module.id, JSON.stringify(countModuleItems(module)));
+for (const module of modules) console.log(module.id, JSON.stringify(countModuleItems([module])));
 for (const fault of faults) console.error(fault);
 process.exitCode = faults.length > 0 ? 1 : 0;

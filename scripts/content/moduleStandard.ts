@@ -72,14 +72,16 @@ export function findStandardShortfalls(module: ModuleSource): string[] {
   ];
 }
 
-export function countModuleItems(module: ModuleSource): Record<string, number> {
+export function countModuleItems(modules: ModuleSource[]): Record<string, number> {
+  const cards = modules.flatMap((module) => module.cards);
+  const questions = modules.flatMap((module) => module.questions);
   return {
-    lessons: module.lessons.length,
-    diagrams: module.diagrams.length,
-    cards: module.cards.length,
-    pictureCards: module.cards.filter((card) => card.figure).length,
-    questions: module.questions.length,
-    pictureQuestions: module.questions.filter((question) => question.figure).length,
-    oralQuestions: module.oralQuestions.length,
+    lessons: modules.flatMap((module) => module.lessons).length,
+    diagrams: modules.flatMap((module) => module.diagrams).length,
+    cards: cards.length,
+    pictureCards: cards.filter((card) => card.figure).length,
+    questions: questions.length,
+    pictureQuestions: questions.filter((question) => question.figure).length,
+    oralQuestions: modules.flatMap((module) => module.oralQuestions).length,
   };
 }

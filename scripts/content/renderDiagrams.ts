@@ -4,7 +4,10 @@
  */
 import { writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
-import { prepareDiagramSvg } from '../../src/components/figures/Diagram/prepareDiagramSvg';
+import {
+  prefixSvgIds,
+  prepareDiagramSvg,
+} from '../../src/components/figures/Diagram/prepareDiagramSvg';
 import { diagramPalettes } from '../../src/theme/diagramPalette';
 import { loadDiagram } from './loadDiagram';
 
@@ -31,9 +34,8 @@ for (let startIndex = 0; startIndex < cells.length; startIndex += COLUMN_COUNT) 
   const row = cells.slice(startIndex, startIndex + COLUMN_COUNT);
   for (const [columnIndex, { diagram, palette, height }] of row.entries()) {
     const size = `width="${CELL_WIDTH}" height="${height}"`;
-    const svg = prepareDiagramSvg(diagram.svg, palette)
-      .replace('<svg', `<svg ${size}`)
-      .replace(/( id="|href="#|url\(#)/g, `$1cell${startIndex + columnIndex}-`);
+    const sizedSvg = prepareDiagramSvg(diagram.svg, palette).replace('<svg', `<svg ${size}`);
+    const svg = prefixSvgIds(sizedSvg, `cell${startIndex + columnIndex}`);
     sheetBody +=
       `<g transform="translate(${columnIndex * (CELL_WIDTH + CELL_GAP)} ${sheetHeight + LABEL_HEIGHT})">` +
       `<text y="-5" font-size="12">${diagram.id}</text><rect ${size} fill="${palette.paper}"/>${svg}</g>`;

@@ -1,0 +1,2 @@
+/** JSON values keyed by their path relative to `src/content/generated`. */
+export type GeneratedFiles = Record<string, unknown>;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { entitlementSchema } from '../domain/entitlement/entitlement';
+import { cardProgressSchema, type ModuleCardProgress } from '../domain/flashcards/cardState';
+import {
+  activeMockSchema,
+  mockAttemptSchema,
+  type MockAttempt,
+} from '../domain/mockExams/mockAttempt';
+import { mockHistorySchema } from '../domain/mockExams/mockHistory';
+import { mockTimerSchema } from '../domain/mockExams/mockTimer';
+import { lessonProgressSchema } from '../domain/progress/lessonProgress';
+import { settingsSchema } from '../domain/settings/settings';
+import type { RecordDefinition } from './Repository';
+
+function defineKeyValue<T>(name: string, schema: z.ZodType<T>): RecordDefinition<T> {
+  return { name, location: 'keyValue', schema };
+}
+
+function defineFile<T>(name: string, schema: z.ZodType<T>): RecordDefinition<T> {
+  return { name, location: 'file', schema };
+}
+
+export const SETTINGS_RECORD = defineKeyValue('settings', settingsSchema);
+export const ENTITLEMENT_RECORD = defineKeyValue('entitlement', entitlementSchema.nullable());
+export const MOCK_TIMER_RECORD = defineKeyValue('mockTimer', mockTimerSchema.nullable());
+
+export const LESSONS_RECORD = defineFile('lessons', lessonProgressSchema);
+export const ACTIVE_MOCK_RECORD = defineFile('activeMock', activeMockSchema.nullable());
+export const MOCK_HISTORY_RECORD = defineFile('mockHistory', mockHistorySchema);
+
+export const CARDS_DIRECTORY = 'cards';
+export const moduleCardProgressSchema = z.record(z.string(), cardProgressSchema);
+
+export function getCardsRecord(moduleId: string): RecordDefinition<ModuleCardProgress> {
+  return defineFile(`${CARDS_DIRECTORY}/${moduleId}`, moduleCardProgressSchema);
+}
+
+export const ATTEMPTS_DIRECTORY = 'attempts';
+
+export function getAttemptRecord(attemptId: string): RecordDefinition<MockAttempt> {
+  return defineFile(`${ATTEMPTS_DIRECTORY}/${attemptId}`, mockAttemptSchema);
+}

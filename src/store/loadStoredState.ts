@@ -1,0 +1,28 @@
+import { matchLanguage } from '../domain/settings/matchLanguage';
+import { createDefaultSettings } from '../domain/settings/settings';
+import { ENTITLEMENT_RECORD, LESSONS_RECORD, SETTINGS_RECORD } from '../storage/records';
+import { loadCardsState } from './cards/loadCardsState';
+import type { RootState, ThunkDependencies } from './createStore';
+import { loadMocksState } from './mocks/loadMocksState';
+
+export async function loadStoredState({
+  services,
+  repository,
+}: ThunkDependencies): Promise<RootState> {
+  const [settings, entitlement, lessons, cards, mocks] = await Promise.all([
+    repository.read(SETTINGS_RECORD),
+    repository.read(ENTITLEMENT_RECORD),
+    repository.read(LESSONS_RECORD),
+    loadCardsState(repository),
+    loadMocksState(repository),
+  ]);
+  return {
+    environment: { nowMs: services.clock.now().getTime(), isOnline: true },
+    settings:
+      settings ?? createDefaultSettings(matchLanguage(services.deviceLocale.getLanguageTags())),
+    entitlement: { cached: entitlement ?? null },
+    lessons: lessons ?? {},
+    cards,
+    mocks,
+  };
+}

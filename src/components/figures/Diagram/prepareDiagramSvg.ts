@@ -46,3 +46,8 @@ export function prepareDiagramSvg(source: string, palette: DiagramPalette): stri
     .replace('</svg>', '</g></svg>')
     .replace(/var\(--([a-z-]+)\)/g, (token, name: string) => colors[name] ?? token);
 }
+
+/** Prefixes every id and reference in `svg`, so that several diagrams can share a document. */
+export function prefixSvgIds(svg: string, prefix: string): string {
+  return svg.replace(/( id="|href="#|url\(#)/g, `$1${prefix}-`);
+}

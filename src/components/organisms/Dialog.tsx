@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLanguage } from '../../i18n/LanguageProvider';
+import { BRAND_COLORS } from '../../theme/colors';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { ThemeContext } from '../../theme/theme';
+import { AppText } from '../atoms/AppText';
+import { DirectionView } from '../atoms/DirectionView';
+import { Column } from '../atoms/Stack';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  /** Called for Android's back button. */
+  onCancel: () => void;
+  /** The buttons, with the main one first. */
+  children: ReactNode;
+}
+
+/** A modal question that is open for as long as it is mounted. */
+export function Dialog({ title, message, onCancel, children }: DialogProps): ReactElement {
+  const theme = useAppTheme();
+  const { direction } = useLanguage();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
+      <ThemeContext value={theme}>
+        <DirectionView direction={direction} style={styles.scrim}>
+          <View
+            role="alertdialog"
+            aria-modal
+            style={[styles.dialog, { backgroundColor: theme.colors.surface }]}
+          >
+            <ScrollView contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="headline">
+                {title}
+              </AppText>
+              <AppText color="textSecondary">{message}</AppText>
+              <Column gap="sm" style={styles.actions}>
+                {children}
+              </Column>
+            </ScrollView>
+          </View>
+        </DirectionView>
+      </ThemeContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    backgroundColor: BRAND_COLORS.scrim,
+  },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '88%', borderRadius: RADIUS.hero },
+  content: { gap: SPACING.sm, padding: SPACING.xl },
+  actions: { marginTop: SPACING.md },
+});

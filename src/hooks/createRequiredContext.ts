@@ -1,0 +1,14 @@
+import { createContext, useContext, type Provider } from 'react';
+
+/** Returns a provider and a hook that throws when it is called outside that provider. */
+export function createRequiredContext<T>(name: string): [Provider<T | null>, () => T] {
+  const context = createContext<T | null>(null);
+
+  function useRequiredContext(): T {
+    const value = useContext(context);
+    if (value === null) throw new Error(`The ${name} context has no provider`);
+    return value;
+  }
+
+  return [context.Provider, useRequiredContext];
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useLanguage } from './LanguageProvider';
+
+const DATE_STYLES = {
+  date: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  weekdayNarrow: { weekday: 'narrow' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface Formatters {
+  /** `date` is a `Date` or an ISO instant. It is shown in the device's time zone. */
+  formatDate(date: Date | string, style: keyof typeof DATE_STYLES): string;
+  formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
+  /** `percent` is from 0 to 100. */
+  formatPercent(percent: number): string;
+}
+
+export function useFormatters(): Formatters {
+  const { formatLocale } = useLanguage();
+  return useMemo(
+    (): Formatters => ({
+      formatDate: (date, style) =>
+        new Intl.DateTimeFormat(formatLocale, DATE_STYLES[style]).format(new Date(date)),
+      formatNumber: (value, options) => value.toLocaleString(formatLocale, options),
+      formatPercent: (percent) =>
+        (percent / 100).toLocaleString(formatLocale, { style: 'percent' }),
+    }),
+    [formatLocale],
+  );
+}

@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ReferenceEntryScreen } from '../screens/Reference/ReferenceEntry';
+import { ReferenceSetScreen } from '../screens/Reference/ReferenceSet';
+import { useAppSelector } from '../store/hooks';
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+  const isOnboarded = useAppSelector((state) => state.settings.disclaimerAck);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      {isOnboarded ? (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ReferenceSet" component={ReferenceSetScreen} />
+          <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="Onboarding" component={TabNavigator} />
+      )}
+    </Stack.Navigator>
+  );
+}

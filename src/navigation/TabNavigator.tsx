@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../screens/Home/Home';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}

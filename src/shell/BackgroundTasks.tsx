@@ -1,0 +1,11 @@
+import { useEntitlementRefresh } from './useEntitlementRefresh';
+import { useEnvironmentSync } from './useEnvironmentSync';
+import { useMockTicker } from './useMockTicker';
+
+/** Runs the work that continues on every screen. It renders nothing. */
+export function BackgroundTasks(): null {
+  useEnvironmentSync();
+  useEntitlementRefresh();
+  useMockTicker();
+  return null;
+}

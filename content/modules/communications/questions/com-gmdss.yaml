@@ -16,12 +16,12 @@
   type: mcq
   stem: Close inshore, which pair gives you two independent means of alerting the shore?
   options:
-    - VHF DSC and the EPIRB
+    - VHF DSC and the 406 MHz EPIRB
     - Two separate VHF DSC sets
     - VHF DSC and a radar SART
     - The EPIRB and the NAVTEX
   answers:
-    - VHF DSC and the EPIRB
+    - VHF DSC and the 406 MHz EPIRB
   explanation: The two means must use different radio services. Two VHFs share one, a SART only answers a nearby radar, and NAVTEX cannot transmit.
   cardId: com-two-means
   citation: SOLAS IV/4
@@ -55,12 +55,12 @@
   type: mcq
   stem: The owner asks whether the new guest broadband can replace the GMDSS satellite terminal. What do you say?
   options:
-    - No, as it is not a recognised GMDSS service
+    - No, as it is not a service recognised for the GMDSS
     - Yes, as it covers the whole of our cruising area
     - Yes, as long as it has a battery backup
     - No, as satellites may be used only in area A4
   answers:
-    - No, as it is not a recognised GMDSS service
+    - No, as it is not a service recognised for the GMDSS
   explanation: Only approved terminals on a recognised service give distress priority and routing to a rescue centre. Coverage or a battery does not make a system recognised.
   cardId: com-recognised-services
   citation: SOLAS chapter IV
@@ -81,12 +81,12 @@
   type: mcq
   stem: On HF, a station 900 miles away hears you clearly, but a ship 200 miles away hears nothing. Why?
   options:
-    - She is in the skip zone
+    - She is lying inside the skip zone
     - She is below your VHF horizon
     - Your ground wave is too strong
     - Your power is too low to reach her
   answers:
-    - She is in the skip zone
+    - She is lying inside the skip zone
   explanation: The ground wave has died out before it reaches her, and the sky wave comes down beyond her. More power would not close that gap, but a lower band might.
   cardId: com-wave-paths
   citation: Standard theory

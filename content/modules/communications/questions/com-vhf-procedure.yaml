@@ -29,12 +29,12 @@
   type: mcq
   stem: The tender's handheld is breaking up at 9 miles on full power. What is most likely to help?
   options:
-    - Holding the radio higher up
+    - Standing up to raise the radio higher
     - Turning the squelch further up
     - Changing to a duplex channel
     - Speaking louder and much closer
   answers:
-    - Holding the radio higher up
+    - Standing up to raise the radio higher
   explanation: VHF range depends on aerial height, so standing up extends the horizon. More squelch cuts out weak signals and makes things worse.
   cardId: com-vhf-range
   citation: Standard theory

@@ -81,12 +81,12 @@
   type: mcq
   stem: You call a marina on 16 and a coast station replies "Seelonce Mayday". What must you do?
   options:
-    - Stop transmitting and keep listening
+    - Stop transmitting and keep a listening watch
     - Repeat your call on low power instead
     - Acknowledge with your name and position
     - Carry on, as the distress has ended
   answers:
-    - Stop transmitting and keep listening
+    - Stop transmitting and keep a listening watch
   explanation: You are interfering with distress traffic. Stay silent until you hear Seelonce Feenee, unless you can help.
   cardId: com-radio-silence
   citation: Radio Regulations

@@ -107,12 +107,12 @@
   type: mcq
   stem: A yacht is sold and renamed but keeps her flag. What must be done about her EPIRB?
   options:
-    - Update its registration details
+    - Update the details in the beacon registry
     - Nothing, as it sends the new name
     - Replace its hydrostatic release
     - Activate it once to reset the record
   answers:
-    - Update its registration details
+    - Update the details in the beacon registry
   explanation: The beacon sends only a code. Unless the register is updated, the rescue centre will ring the old owner and look for the wrong name.
   cardId: com-epirb-registration
   citation: MSN 1924

@@ -28,6 +28,7 @@
       cardId: fir-doors-and-dampers
     - id: boundaries
       text: Cools the boundaries
+      citation: Standard practice
       followUpText: You now have water. Where do you use it?
       cardId: fir-boundary-cooling
   unsafeActions:
@@ -48,10 +49,12 @@
       cardId: fir-air-duration
     - id: report
       text: Tells the officer in charge at once
+      citation: Standard practice
       followUpText: Who needs to hear about this?
       cardId: fir-entry-control
     - id: backup
       text: Sends the standby team in breathing apparatus along the hose
+      citation: Standard practice
       isCritical: true
       followUpText: There is still no answer.
       cardId: fir-entry-control
@@ -62,6 +65,7 @@
       cardId: fir-breathing-set-parts
     - id: stay
       text: Stays at the entry point and keeps the record
+      citation: Standard practice
       followUpText: Would you go and look yourself?
       cardId: fir-entry-control
   unsafeActions:

@@ -59,6 +59,7 @@
       cardId: fir-electrical-fire
     - id: navigation
       text: Keeps the yacht safe by slowing and checking traffic and control
+      citation: Bridge Procedures Guide
       followUpText: You are still making fourteen knots, and the screens have gone dark.
       cardId: fir-bridge-fire-actions
     - id: watch

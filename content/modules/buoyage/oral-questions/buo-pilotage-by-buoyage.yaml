@@ -1,7 +1,7 @@
 - id: buo-oral-night-approach
   title: A buoyed approach at night
   figure: diagram:buo-plan-channel
-  questionText: You are to take the yacht up this channel tonight. How do you prepare, and how do you make sure that you stay in it?
+  questionText: Tonight you are to take the yacht along this channel in the direction shown. How do you prepare, and how do you make sure that you stay in it?
   markingPoints:
   - id: region
     text: Establishes the region and the direction of buoyage

@@ -58,12 +58,12 @@
   type: mcq
   stem: Steering 180° in haze, you sight this mark three cables right ahead. What is your first action?
   options:
-  - Take all way off and check the depth
+  - Take all way off, call the Master and check the depth
   - Speed up to reach its safe side sooner
   - Alter to starboard and pass west of it
   - Hold on and leave it close to port
   answers:
-  - Take all way off and check the depth
+  - Take all way off, call the Master and check the depth
   explanation: It is a south cardinal and you are north of it, on the danger side. The hazard may lie between you and the buoy, so any onward course is a guess. Stop, call the Master and fix.
   cardId: buo-cardinal-wrong-side
   citation: IALA R1001
@@ -113,12 +113,12 @@
   type: mcq
   stem: Steering 000°, you have an east cardinal on your port bow and a west cardinal on your starboard bow. What do they show?
   options:
-  - A passage between the two marks
+  - A passage of safe water between the two marks
   - A shoal between the two marks
   - Safe water only to the west of both
   - Safe water only to the east of both
   answers:
-  - A passage between the two marks
+  - A passage of safe water between the two marks
   explanation: Between them you are east of the east cardinal and west of the west cardinal, so on the safe side of each. A shoal between them would have the west cardinal on your port bow.
   cardId: buo-cardinal-danger-side
   citation: IALA R1001

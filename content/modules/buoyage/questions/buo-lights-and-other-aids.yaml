@@ -58,12 +58,12 @@
   type: mcq
   stem: This signal is showing at the breakwater. Port control has not spoken to you. What do you do?
   options:
-  - Wait outside and call for instructions
+  - Wait outside and call port control for orders
   - Enter, as the traffic is one-way
   - Enter, expecting to meet outbound traffic
   - Divert, as there is a serious emergency
   answers:
-  - Wait outside and call for instructions
+  - Wait outside and call port control for orders
   explanation: Green, white, green allows a vessel to move only when she has specific orders. Two-way traffic is green, green, white, with the white at the bottom.
   cardId: buo-port-signals
   citation: IALA port traffic signals

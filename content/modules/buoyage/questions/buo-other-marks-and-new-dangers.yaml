@@ -17,11 +17,11 @@
   stem: What does this light mark?
   options:
   - The seaward end of a buoyed channel
-  - A small danger with water all round
+  - A small danger with navigable water all round
   - The eastern side of a shoal
   - A point where the channel divides
   answers:
-  - A small danger with water all round
+  - A small danger with navigable water all round
   explanation: White flashes in groups of two belong to an isolated danger mark. An east cardinal gives three quick flashes, and a junction mark is red or green.
   cardId: buo-isolated-night
   citation: IALA R1001
@@ -73,11 +73,11 @@
   stem: You see this light ahead where the chart shows open water. What do you do?
   options:
   - Close it to read its name for a report
-  - Keep well clear and check the warnings
+  - Keep well clear and check the navigational warnings
   - Pass close on either side at slow speed
   - Hold on, as it is only a weather data buoy
   answers:
-  - Keep well clear and check the warnings
+  - Keep well clear and check the navigational warnings
   explanation: Alternating blue and yellow is an emergency wreck buoy. The wreck is close to it and may be unsurveyed, so do not approach. A data buoy would show yellow only.
   cardId: buo-wreck-night
   citation: IALA R1001

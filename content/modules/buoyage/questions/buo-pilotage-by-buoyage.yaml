@@ -88,10 +88,10 @@
   options:
   - Assume that the swell is hiding six flashes
   - Pass west of it, as your list says
-  - Slow down and establish your position
+  - Slow down and establish your position by other means
   - Treat it as an isolated danger mark
   answers:
-  - Slow down and establish your position
+  - Slow down and establish your position by other means
   explanation: Groups of three mean an east cardinal. Either it is a different buoy or you are not where you think. Making the light fit the plan could put you on its danger side.
   cardId: buo-identify-at-night
   citation: Standard practice
@@ -103,9 +103,9 @@
   - The leading lights have been moved
   - The radar has a large range error
   - The yacht is 150 m off her track
-  - The buoy is probably off station
+  - The buoy has probably dragged off its station
   answers:
-  - The buoy is probably off station
+  - The buoy has probably dragged off its station
   explanation: Two independent fixed references agree, and a buoy can drag. Go on with caution, watch the depth, tell the Master and report it.
   cardId: buo-buoys-not-fixes
   citation: NP100
@@ -140,6 +140,15 @@
   cardId: buo-cardinal-any-direction
   citation: IALA R1001
   figure: buoy:north-cardinal/day
+- id: buo-q-junction-outbound-starboard
+  type: tf
+  stem: Outbound in the main channel in Region A, you leave this light to starboard.
+  answers:
+  - 'true'
+  explanation: Fl(2+1) red is a modified port-hand mark in Region A. It is to port going in by the main channel, so it is to starboard going out.
+  cardId: buo-junction-outbound
+  citation: IALA R1001
+  figure: buoy:preferred-channel-to-starboard-a/night
 - id: buo-q-red-marks-by-passage
   type: match
   stem: Match each passage to what you keep on your starboard side.

@@ -32,10 +32,10 @@
   options:
   - Leave it to starboard, as it is a cone
   - Leave it to starboard, as it is red
-  - Leave it to port, as you are outbound
+  - Leave it to port, because you are heading for sea
   - Either side, as it marks mid-channel
   answers:
-  - Leave it to port, as you are outbound
+  - Leave it to port, because you are heading for sea
   explanation: A red cone is a Region B starboard-hand mark. That name applies going in. Outbound you are against the direction of buoyage, so it goes down your port side.
   cardId: buo-starboard-hand-b
   citation: IALA R1001
@@ -113,12 +113,12 @@
   type: mcq
   stem: You will pass through a buoyed strait that is open to the sea at both ends. How do you find the direction of buoyage?
   options:
-  - Find the magenta arrow on the chart
+  - Look for the magenta outline arrow on the chart
   - Take the direction of the ebb stream
   - Assume that it runs from north to south
   - Assume that it runs the way you are going
   answers:
-  - Find the magenta arrow on the chart
+  - Look for the magenta outline arrow on the chart
   explanation: Where "from seaward" has no clear meaning, the authority chooses a direction and the chart shows it with a magenta arrow. It does not change with the stream or with your own course.
   cardId: buo-direction-of-buoyage
   citation: IALA R1001

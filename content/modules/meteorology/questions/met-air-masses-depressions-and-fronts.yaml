@@ -72,11 +72,11 @@
   stem: Six hours after a cold front, the wind backs and the barometer starts to fall fast again. What do you suspect?
   options:
   - The parent low is filling up
-  - A secondary low is approaching
+  - A secondary low is approaching along the front
   - A ridge is building from the west
   - The cold front has become occluded
   answers:
-  - A secondary low is approaching
+  - A secondary low is approaching along the front
   explanation: Pressure should keep rising behind a cold front. A new fall with a backing wind suggests a low forming on the trailing front, and it may be worse than the first. A ridge would raise the pressure.
   cardId: met-secondary-low
   citation: NP100

@@ -85,10 +85,10 @@
   options:
   - NAVTEX on 518 kHz
   - A coast station on VHF
-  - The satellite safety broadcast
+  - The satellite broadcast for your METAREA
   - The AIS receiver on the bridge
   answers:
-  - The satellite safety broadcast
+  - The satellite broadcast for your METAREA
   explanation: High seas bulletins for each METAREA go out by SafetyNET or SafetyCast. NAVTEX is a coastal service, reliable to about 400 miles at most.
   cardId: met-metareas
   citation: NP283

@@ -44,9 +44,9 @@
   - Log it as the normal daily pressure wave
   - Wait until the pressure is below 1000 hPa
   - Reset the instrument to match the forecast
-  - Tell the Master and prepare for a gale
+  - Tell the Master and prepare the yacht for a gale
   answers:
-  - Tell the Master and prepare for a gale
+  - Tell the Master and prepare the yacht for a gale
   explanation: The pressure fell from 1011 to 1004 between 0900 and 1200. Seven hectopascals in three hours is very rapid and far more than any daily variation. The rate matters more than the value.
   cardId: met-pressure-tendency
   citation: NP100

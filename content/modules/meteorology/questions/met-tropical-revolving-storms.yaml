@@ -8,7 +8,7 @@
   - Back and die away
   answers:
   - Veer and increase
-  explanation: A is ahead of the storm and right of its path. Her wind goes from about north through north-east to east as the centre passes south of her. Backing is what C would see.
+  explanation: A is ahead of the storm and right of its path. Her wind goes from about north-east through east to south-east as the centre passes south of her. Backing is what C would see.
   cardId: met-storm-wind-shift
   citation: NP100
   figure: diagram:met-storm-positions

@@ -19,9 +19,9 @@
   detail: Leave a few specks of clutter showing.
   citation: MGN 379
 - id: nav-radar-performance
-  front: How often should radar performance be checked?
-  back: Before sailing and at least every four hours
-  detail: Use the performance monitor. Check the heading line and inputs too.
+  front: How do you check that a radar has not lost performance?
+  back: Use its performance monitor
+  detail: Do it before sailing and each watch. Check the heading line and inputs too.
   citation: MGN 379
 - id: nav-stabilisation
   front: Which stabilisation do you use for collision avoidance?

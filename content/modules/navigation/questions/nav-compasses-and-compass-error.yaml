@@ -83,10 +83,10 @@
   options:
   - A new variation figure from the chart
   - Moving the spheres until the error goes
-  - A swing by a qualified compass adjuster
+  - A swing and a new card from a qualified adjuster
   - Topping up the liquid in the compass bowl
   answers:
-  - A swing by a qualified compass adjuster
+  - A swing and a new card from a qualified adjuster
   explanation: The yacht's magnetism has changed, so the correctors must be reset and a new card made. Moving a corrector yourself may fix one heading and spoil the others.
   cardId: nav-compass-swing
   citation: Standard practice

@@ -55,12 +55,12 @@
   type: mcq
   stem: In track control near a coast, the ECDIS position starts sliding sideways and the yacht begins to turn. What comes first?
   options:
-  - Take hand steering on a safe heading
+  - Go to hand steering and hold a safe compass heading
   - Restart the ECDIS and wait for a fix
   - Change over to the second GPS receiver
   - Check your position against AIS targets
   answers:
-  - Take hand steering on a safe heading
+  - Go to hand steering and hold a safe compass heading
   explanation: The autopilot is chasing a false position, so take that control away from it. A second receiver and AIS rely on the same signals.
   cardId: nav-spoofing
   citation: MGN 379

@@ -31,10 +31,10 @@
   options:
   - Rule through the buoy in magenta ink
   - Cover the buoy with correcting fluid
-  - Note it in pencil with the notice number
+  - Note the change in pencil, with the number of the notice
   - Leave the chart alone and just file the notice
   answers:
-  - Note it in pencil with the notice number
+  - Note the change in pencil, with the number of the notice
   explanation: A temporary change goes on in pencil so that it can be removed. Ink is for permanent corrections, and a notice left in a file will not warn the officer using the chart.
   cardId: nav-temporary-notices
   citation: NP294
@@ -45,9 +45,9 @@
   - It is valid until the end of the year
   - It is valid while you keep correcting it
   - It is valid for use in daylight only
-  - It is cancelled and must be replaced
+  - It is cancelled and must be replaced by the new one
   answers:
-  - It is cancelled and must be replaced
+  - It is cancelled and must be replaced by the new one
   explanation: A new edition includes changes that were never issued as notices. No amount of correcting will bring the old one level with it.
   cardId: nav-cumulative-list
   citation: NP234

@@ -180,12 +180,12 @@
   explanation: Extend a relative vector past the centre, and its nearest point is the CPA. A true vector that points at you does not by itself mean collision.
   cardId: nav-arpa-vectors
   citation: MGN 379
-- id: nav-q-performance-hours
+- id: nav-q-performance-monitor
   type: blank
-  stem: While the radar is in use, check its performance at least every ____ hours.
+  stem: In mid-ocean, with no targets about, you prove that the radar is working by using its performance ____.
   answers:
-  - '4'
-  - four
-  explanation: A set can lose power gradually with no obvious sign. The performance monitor shows this even when there are no targets about.
+  - monitor
+  - monitor test
+  explanation: A set can lose power gradually with no obvious sign, and an empty screen proves nothing. The monitor gives a reading to compare with the one recorded at installation.
   cardId: nav-radar-performance
   citation: MGN 379

@@ -108,12 +108,12 @@
   type: mcq
   stem: When is the safest time to pass close to a headland with a charted race?
   options:
-  - Near slack water at neaps
+  - Near slack water on a neap tide, in light wind
   - At full fair stream at springs
   - At mid-ebb with an opposing wind
   - At local high water on any day
   answers:
-  - Near slack water at neaps
+  - Near slack water on a neap tide, in light wind
   explanation: The race is made by the stream, so it is quietest when the stream is weakest. Slack water does not always fall at local high water.
   cardId: nav-tidal-race
   citation: NP100

@@ -43,6 +43,7 @@
   referenceAnswer: I tell the steward to start CPR, thirty to two, and send the first aiders with the defibrillator and oxygen. I call the Master and stay on the bridge. His life is in imminent danger, so we send a Mayday and ask for a doctor and evacuation, giving our position, his age, history, condition and treatment. I turn towards help and log the times. We clear the deck for winching, and brief the crew to let the wire earth and never make it fast.
 - id: fir-oral-fire-next-berth
   title: Fire in the next berth
+  isSittingOnly: true
   questionText: You are duty officer at night, stern-to, with guests asleep. The yacht alongside you is well alight and the wind is blowing your way. What do you do?
   markingPoints:
     - id: alarm

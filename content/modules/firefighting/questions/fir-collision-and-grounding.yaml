@@ -155,7 +155,7 @@
   citation: Rule 30(d)
 - id: fir-match-assistance-terms
   type: match
-  stem: Match each term to its meaning.
+  stem: Match each term for saving a damaged yacht to its meaning.
   pairs:
     - left: Towage
       right: Service at an agreed price

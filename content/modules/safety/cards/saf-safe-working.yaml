@@ -14,7 +14,6 @@
   detail: The officer inspects, investigates and stops unsafe work. The Master chairs the safety committee.
   citation: COSWP
 - id: saf-risk-meaning
-  figure: diagram:saf-risk-matrix
   front: Which two things does a risk assessment combine for each hazard?
   back: Likelihood and severity of harm
   detail: Choose controls, record them, tell the crew and review after any change.

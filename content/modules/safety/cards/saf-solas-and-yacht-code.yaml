@@ -5,9 +5,9 @@
   citation: SOLAS
 - id: saf-solas-chapters
   figure: diagram:saf-chapters-on-board
-  front: Which SOLAS chapter covers each lettered part?
-  back: 'A: IV, B: V, C: III, D: II-2, E: II-1'
-  detail: Radio, navigation, life-saving, fire and construction.
+  front: Which SOLAS chapter covers the equipment marked C?
+  back: Chapter III, life-saving appliances
+  detail: II-1 is construction, II-2 fire, IV radio, V navigation and IX safety management.
   citation: SOLAS
 - id: saf-lsa-fss-codes
   front: Which codes set the technical standards for life-saving and fire equipment?

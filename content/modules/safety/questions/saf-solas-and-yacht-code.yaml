@@ -1,15 +1,15 @@
-- id: saf-chapter-for-rafts
+- id: saf-chapter-for-hoses
   type: mcq
   figure: diagram:saf-chapters-on-board
-  stem: Which SOLAS chapter governs the equipment marked C?
+  stem: Which SOLAS chapter governs the equipment marked D?
   options:
-    - Chapter III
+    - Chapter II-2
     - Chapter II-1
-    - Chapter IV
+    - Chapter III
     - Chapter V
   answers:
-    - Chapter III
-  explanation: Liferafts are life-saving appliances, covered by Chapter III along with musters and drills. Chapter V deals with navigation.
+    - Chapter II-2
+  explanation: Hoses and hydrants are fire equipment, covered by Chapter II-2. Chapter III deals with life-saving appliances such as rafts, and II-1 with structure and machinery.
   cardId: saf-solas-chapters
   citation: SOLAS
 - id: saf-which-yacht-part-a

@@ -60,9 +60,10 @@
   detail: Three green lights in a triangle mean mine clearance.
   citation: Rule 27(f)
 - id: col-lights-cbd
-  front: What do three all-round red lights in a vertical line mean?
+  figure: lights:constrained-by-draught/starboard/night
+  front: What do the three lights in a vertical line mean?
   back: Constrained by her draught
-  detail: Her day shape is a cylinder.
+  detail: They are all-round reds. Her day shape is a cylinder.
   citation: Rule 28
 - id: col-lights-pilot
   figure: lights:pilot-underway/starboard/night
@@ -103,6 +104,11 @@
   front: What are the six steps in answering a collision situation?
   back: Identify, assess risk, name the Rule, act, signal, check
   citation: Standard practice
+- id: col-calling-master
+  front: You have called the Master about a closing ship. Who must act in the meantime?
+  back: You
+  detail: Call early, but the watch is yours until the Master expressly takes it.
+  citation: STCW A-VIII/2
 - id: col-rule-order
   front: Which three questions lead you to the right steering Rule?
   back: In sight? Overtaking? Different kinds of vessel?

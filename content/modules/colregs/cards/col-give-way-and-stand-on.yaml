@@ -52,7 +52,7 @@
   detail: Narrow channels, traffic schemes and overtaking.
   citation: Rule 18
 - id: col-cbd-duty
-  figure: diagram:col-cylinder-question
+  figure: lights:constrained-by-draught/starboard/day
   front: What is your duty to a ship that shows this shape?
   back: Avoid impeding her safe passage
   detail: A cylinder means constrained by her draught.

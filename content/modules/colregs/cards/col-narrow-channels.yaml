@@ -1,7 +1,7 @@
 - id: col-channel-side
   figure: diagram:col-channel-position-question
   front: Which yacht is correctly placed in this narrow channel?
-  back: C
+  back: D
   detail: Keep as near to the outer limit on your starboard side as is safe and practicable.
   citation: Rule 9(a)
 - id: col-channel-undefined

@@ -34,7 +34,7 @@
       text: Calls the Master in good time
       citation: STCW A-VIII/2
       followUpText: Who else should know?
-      cardId: col-five-blasts
+      cardId: col-calling-master
   unsafeActions:
     - id: port
       text: Turns to port to pass round her stern

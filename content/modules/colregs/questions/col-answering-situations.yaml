@@ -103,7 +103,7 @@
   answers:
     - Take the avoiding action yourself, now
   explanation: The watch is yours until the Master expressly takes over. A call is never a manoeuvre, and five blasts do not pass your duty to the other ship.
-  cardId: col-answer-order
+  cardId: col-calling-master
   citation: Rule 16; STCW A-VIII/2
 - id: col-q-warn-of-reef
   type: mcq
@@ -133,7 +133,7 @@
   citation: Annex IV 1(b); Rule 27(h)
 - id: col-q-first-question
   type: mcq
-  stem: An examiner describes a faster trawler, not fishing, coming up from astern of your sloop in clear weather. Which Rule settles it?
+  stem: An examiner describes a faster sloop under sail coming up from astern of your own sloop in clear weather. Which Rule settles it?
   options:
     - Rule 13, overtaking
     - Rule 12, sailing vessels
@@ -141,7 +141,7 @@
     - Rule 19, restricted visibility
   answers:
     - Rule 13, overtaking
-  explanation: She is in sight, so ask next whether anyone is overtaking. She is, and that settles it before you need to consider what kinds of vessel you are.
+  explanation: She is in sight, so ask next whether anyone is overtaking. She is, and that settles it before you need to consider tacks or which yacht is to windward.
   cardId: col-rule-order
   citation: Rule 13(a)
 - id: col-q-two-mastheads-certain

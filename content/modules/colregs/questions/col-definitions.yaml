@@ -31,12 +31,12 @@
   figure: lights:ram-stopped/port/day
   stem: Which vessel would correctly show these shapes?
   options:
-    - A tender lifting a navigation buoy
+    - A ship lifting a navigation buoy
     - A coaster with a main engine failure
     - A loaded tanker in a dredged channel
     - A trawler with her net in the water
   answers:
-    - A tender lifting a navigation buoy
+    - A ship lifting a navigation buoy
   explanation: Ball, diamond, ball means restricted by the nature of her work, and servicing a navigation mark is a listed example. The broken-down coaster is also unable to keep clear, but her cause is exceptional, so she shows two balls.
   cardId: col-def-ram
   citation: Rule 3(g)(i); Rule 27(b)

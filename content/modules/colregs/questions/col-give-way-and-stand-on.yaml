@@ -42,7 +42,7 @@
   citation: Rule 18(b)(i)
 - id: col-q-cylinder-crossing
   type: mcq
-  figure: diagram:col-cylinder-question
+  figure: lights:constrained-by-draught/starboard/day
   stem: This ship is following a deep-water approach and will cross from your port side. What should your motor yacht do?
   options:
     - Act early to leave her room to pass
@@ -66,7 +66,7 @@
   answers:
     - Stand on, watching both her and her tow
   explanation: She is towing but does not show red, white, red, so she is an ordinary power-driven vessel and gives way. Allow for her being slow to turn, and never aim between a tug and her tow.
-  cardId: col-stand-on-hold
+  cardId: col-towing-status
   citation: Rule 15; Rule 17(a)(i); Rule 27(c)
 - id: col-q-when-must-act
   type: mcq

@@ -200,5 +200,5 @@
     - 1.5 miles
     - 1½
   explanation: Six minutes is a tenth of an hour, so she runs a tenth of 15. A ship coming the other way at the same speed would be three miles closer.
-  cardId: col-look-out-when
+  cardId: col-plot-six-minutes
   citation: Rule 5

@@ -3,13 +3,13 @@
   figure: diagram:col-channel-position-question
   stem: All four yachts are heading up the page in this narrow channel, with deep water right to its edges. Which is placed as Rule 9 requires?
   options:
-    - C
+    - D
     - A
     - B
-    - D
-  answers:
     - C
-  explanation: C is near the outer limit on her own starboard side. B is in the middle and A is on the wrong side. D is only just right of centre, which is not enough when it is safe to go farther over.
+  answers:
+    - D
+  explanation: D is near the outer limit on her own starboard side. B is in the middle and A is on the wrong side. C is only just right of centre, which is not enough when it is safe to go farther over.
   cardId: col-channel-side
   citation: Rule 9(a)
 - id: col-q-hear-overtake-port

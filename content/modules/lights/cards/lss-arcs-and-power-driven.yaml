@@ -83,6 +83,11 @@
   back: At least 0.6 m across
   detail: Shapes are black, and at least 1.5 m apart when hoisted together.
   citation: Annex I 6
+- id: lss-daytime-lights
+  front: When are navigation lights compulsory between sunrise and sunset?
+  back: In restricted visibility
+  detail: You may also show them whenever you think it necessary.
+  citation: Rule 20(c)
 - id: lss-other-lights
   front: What three things must decorative lights never do underway?
   back: Be mistaken for navigation lights, impair them, or hinder the look-out

@@ -16,6 +16,17 @@
   back: Her anchor light
   detail: She keeps white over red while on duty.
   citation: Rule 29(a)(iii)
+- id: lss-pilot-flag
+  figure: flags:H
+  front: What does this flag mean on a launch off a port?
+  back: I have a pilot on board
+  detail: It is flag H. The COLREGs give a pilot vessel no special shape.
+  citation: Code of Signals
+- id: lss-pilot-priority
+  front: What priority does pilotage duty give a vessel under Rule 18?
+  back: None
+  detail: She follows the steering Rules as an ordinary power-driven vessel.
+  citation: Rule 18; Rule 29
 - id: lss-pilot-off-duty
   front: What lights does a pilot boat show when she is off duty?
   back: The ordinary lights for a vessel of her length

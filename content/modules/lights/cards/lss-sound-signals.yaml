@@ -72,6 +72,16 @@
   front: Which anchored vessels sound one prolonged and two short in place of the bell?
   back: Those fishing, and restricted vessels at work
   citation: Rule 35(d)
+- id: lss-blast-timing
+  front: How long should you hold the whistle for a prolonged blast?
+  back: Four to six seconds
+  detail: A short blast is about one second.
+  citation: Rule 32
+- id: lss-signal-heard-ahead
+  front: An unidentified fog signal seems to come from forward of your beam. What speed do you come down to?
+  back: The minimum at which you can hold your course
+  detail: Stop if necessary, and do not turn on sound alone.
+  citation: Rule 19(e)
 - id: lss-equipment
   front: What sound equipment must a 45 m yacht carry?
   back: A whistle and a bell

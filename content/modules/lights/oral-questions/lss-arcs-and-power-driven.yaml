@@ -55,6 +55,6 @@
       text: Shows them from sunset to sunrise and in restricted visibility
       citation: Rule 20
       followUpText: Is it only after dark?
-      cardId: lss-other-lights
+      cardId: lss-daytime-lights
   referenceAnswer: She shows a masthead light forward, a second one aft and at least 4.5 metres higher, sidelights and a sternlight. The masthead lights must be visible for six miles and the others for three. I show them from sunset to sunrise, in restricted visibility and whenever else I think it necessary, and make sure that no deck lighting confuses them.
   isSittingOnly: true

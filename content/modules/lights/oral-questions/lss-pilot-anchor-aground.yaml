@@ -56,7 +56,7 @@
       text: Mentions flag H
       citation: Code of Signals
       followUpText: What would she fly?
-      cardId: lss-pilot-underway
+      cardId: lss-pilot-flag
     - id: fog
       text: Gives the ordinary fog signal, with four short blasts optional
       citation: Rule 35(k)
@@ -66,6 +66,6 @@
       text: Says that she has no special priority
       citation: Rule 18
       followUpText: Where does she come in Rule 18?
-      cardId: lss-pilot-underway
+      cardId: lss-pilot-priority
   referenceAnswer: She is a pilot vessel on duty, underway, showing her port side. By day she flies flag H. In fog she sounds the normal power-driven signal and may add four short blasts. She has no special status under Rule 18, so the ordinary steering Rules apply, though I would give her room to work.
   isSittingOnly: true

@@ -55,7 +55,7 @@
       citation: Rule 19(e)
       isCritical: true
       followUpText: What do you do with your own yacht?
-      cardId: lss-fog-one-two
+      cardId: lss-signal-heard-ahead
   unsafeActions:
     - id: keep-speed
       text: Keeps speed or turns on the sound alone

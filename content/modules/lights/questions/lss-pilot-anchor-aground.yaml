@@ -256,5 +256,5 @@
     - 4
     - four
   explanation: She is a pilot vessel, seen from astern. The four short blasts are added to her ordinary fog signal.
-  cardId: lss-pilot-astern
+  cardId: lss-fog-pilot
   citation: Rule 35(k)

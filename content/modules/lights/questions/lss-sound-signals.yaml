@@ -121,7 +121,7 @@
   answers:
     - One prolonged blast
   explanation: You are still making way, so the signal does not change until the yacht is stopped in the water. Three short blasts are for astern propulsion in sight of another vessel.
-  cardId: lss-fog-making-way
+  cardId: lss-fog-stopped
   citation: Rule 35(a); Rule 35(b)
 - id: lss-q-attention-method
   type: mcq
@@ -199,7 +199,7 @@
     - left: Longest gap between fog blasts
       right: 2 minutes
   explanation: The intervals are maximums, so you may sound more often. The bell is repeated twice as often as the whistle.
-  cardId: lss-fog-making-way
+  cardId: lss-blast-timing
   citation: Rule 32; Rule 35
 - id: lss-q-gong-aft
   type: blank

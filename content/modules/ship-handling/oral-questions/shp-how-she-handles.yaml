@@ -73,4 +73,3 @@
       followUpText: Something appears close ahead. How do those figures help?
       cardId: shp-stopping
   referenceAnswer: I read the manoeuvring data on the bridge. I want her advance, which is the distance run ahead in a ninety degree turn, her transfer and her tactical diameter. I want her stopping distance, both drifting and with full astern. I use them for wheel-over points and for judging a safe speed. At full speed a hard turn usually clears a danger sooner than a crash stop.
-  isSittingOnly: true

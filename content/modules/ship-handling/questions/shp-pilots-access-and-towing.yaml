@@ -17,7 +17,7 @@
   stem: The pilot boat is two minutes away. You find the ladder hitched to the guardrail. What do you do?
   options:
     - Delay the boarding and secure it to deck strong points
-    - Have two deckhands hold it while the pilot climbs
+    - Have two strong deckhands hold it while the pilot climbs
     - Add a second lashing to the same guardrail
     - Warn the pilot and let him decide on the way up
   answers:
@@ -56,7 +56,7 @@
   stem: The Master has the con. Who should be at the ladder as the pilot boards?
   options:
     - An officer with a radio to the bridge
-    - Any deckhand who has a lifejacket
+    - Any deckhand who is wearing a lifejacket
     - The Master, leaving the autopilot on
     - Nobody, once it has been inspected
   answers:
@@ -83,7 +83,7 @@
   options:
     - You could drag her sideways and capsize her
     - You could wash her line off your bitts
-    - Your transverse thrust would be reversed
+    - Her wash would reverse your transverse thrust
     - Your pivot point would move to the stern
   answers:
     - You could drag her sideways and capsize her

@@ -134,7 +134,7 @@
   citation: Standard practice
 - id: sta-q-flotation-terms
   type: match
-  stem: Match each term to its meaning.
+  stem: Match each measure of a yacht's size to its meaning.
   pairs:
     - left: Lightship
       right: The empty yacht's weight

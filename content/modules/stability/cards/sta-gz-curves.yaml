@@ -61,5 +61,5 @@
 - id: sta-steady-heel
   front: What does a sailing yacht's maximum steady heel angle protect against?
   back: Downflooding in a gust
-  detail: Squalls are stronger, and have their own curves in the stability book.
+  detail: Squalls are stronger, and have their own curves. Her range of stability must normally be at least 90°.
   citation: Yacht Code

@@ -181,14 +181,14 @@
   explanation: From this angle water enters the hull, so the levers beyond it cannot be trusted. It often comes well before the vanishing angle.
   cardId: sta-downflooding
   citation: Yacht Code
-- id: sta-q-sailing-heel-excess
+- id: sta-q-sailing-range
   type: blank
-  stem: A sailing yacht's maximum steady heel angle is 24°. She is sailing at a steady 29°, so you must take off at least ____ degrees of heel by easing or shortening sail.
+  stem: A 35 m sailing monohull normally needs a positive range of stability of at least ____ degrees.
   answers:
-    - 5
-    - five
-    - 5°
-  explanation: She is 29 − 24 = 5° past the angle at which a gust could press her to downflooding. The limit applies to the steady heel, not to the heel in the gusts.
+    - 90
+    - ninety
+    - 90°
+  explanation: She must still have a righting lever when knocked down with her mast level. A smaller range may be accepted only for yachts over 45 m.
   cardId: sta-steady-heel
   citation: Yacht Code
 - id: sta-q-tangent-angle

@@ -135,7 +135,7 @@
   citation: Rule 3(i)
 - id: shp-q-anchor-states
   type: match
-  stem: Match each term to its meaning.
+  stem: Match each anchor report to its meaning.
   pairs:
     - left: Foul hawse
       right: Two cables twisted together
@@ -150,7 +150,7 @@
   citation: Standard practice
 - id: shp-q-kinds-of-moor
   type: match
-  stem: Match each method to its description.
+  stem: Match each way of using two anchors to its description.
   pairs:
     - left: Running moor
       right: First anchor dropped with headway

@@ -134,7 +134,7 @@
   citation: Standard practice
 - id: shp-q-ground-tackle
   type: match
-  stem: Match each part to its description.
+  stem: Match each part of the anchor gear to its description.
   pairs:
     - left: Gypsy
       right: Wheel that grips the chain
@@ -149,7 +149,7 @@
   citation: Standard practice
 - id: shp-q-anchor-orders
   type: match
-  stem: Match each order to its meaning.
+  stem: Match each foredeck order to its meaning.
   pairs:
     - left: Let go
       right: Drop it on the brake

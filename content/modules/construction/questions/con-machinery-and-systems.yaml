@@ -134,7 +134,7 @@
   citation: Standard practice
 - id: con-q-train-parts
   type: match
-  stem: Match each part to its job.
+  stem: Match each part of the propulsion plant to its job.
   pairs:
     - left: Thrust bearing
       right: Passes the push to the hull

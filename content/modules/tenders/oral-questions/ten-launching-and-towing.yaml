@@ -102,4 +102,3 @@
       consequence: The shock load can break the gear and drop the boat on the crew.
       citation: Standard practice
   referenceAnswer: I do not start the lift, because a snatch load could part the wire or crush someone. I tell the Master and explain to the owner. We get the people out safely, then make a better lee or move to shelter, with the tender following or towed. When it is within limits I pump her out, connect the painter first and hoist from the top of a wave with everyone clear.
-  isSittingOnly: true

@@ -3,12 +3,12 @@
   figure: diagram:ten-crane-signal
   stem: You are driving the crane when a deckhand, who is not the signaller, does this. What do you do?
   options:
-    - Stop all movement at once
+    - Stop all crane movement at once
     - Hoist the load more quickly
     - Carry on until the signaller agrees
     - Lower the load to the deck
   answers:
-    - Stop all movement at once
+    - Stop all crane movement at once
   explanation: Both arms up is the emergency stop, and it is obeyed from anyone. He may have seen something that the signaller cannot.
   cardId: ten-signals
   citation: COSWP
@@ -16,12 +16,12 @@
   type: mcq
   stem: A tender weighs 1,600 kg dry, with 120 kg of fuel, 80 kg of gear and 300 kg of bilge water. The crane's SWL at that reach is 2,000 kg. What do you do?
   options:
-    - Pump her dry, then lift
+    - Pump the bilge dry, and only then lift
     - Lift now, as she is 400 kg inside the limit
     - Lift slowly, and let her drain in the air
     - Lift now, relying on the safety factor
   answers:
-    - Pump her dry, then lift
+    - Pump the bilge dry, and only then lift
   explanation: She weighs 2,100 kg now and 1,800 kg when pumped out. Draining her in the air overloads the crane first, and the safety factor is not yours to use.
   cardId: ten-lift-weight
   citation: MGN 332
@@ -71,7 +71,7 @@
     - Sidelights and a sternlight
     - Masthead light, sidelights and sternlight
     - A yellow light above a sternlight
-    - A flashing white strobe only
+    - A white strobe only
   answers:
     - Sidelights and a sternlight
   explanation: A towed vessel shows no masthead light, because she is not under power. The yellow light belongs on the towing yacht.
@@ -150,7 +150,7 @@
   citation: COSWP
 - id: ten-q-launch-lines
   type: match
-  stem: Match each item to its job.
+  stem: Match each of the tender's lines to its job.
   pairs:
     - left: Painter
       right: Holds the floating boat in position

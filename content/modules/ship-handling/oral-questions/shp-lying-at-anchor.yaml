@@ -41,7 +41,7 @@
   markingPoints:
     - id: lead
       text: Reports the lead so that the engines take the load
-      citation: Rule 3(i)
+      citation: Standard practice
       followUpText: How do you avoid straining the windlass?
       cardId: shp-aweigh
     - id: aweigh
@@ -57,14 +57,14 @@
       cardId: shp-foul-anchor
     - id: secure
       text: Secures the anchor with brake and stopper
-      citation: Rule 3(i)
+      citation: Standard practice
       followUpText: It is home. How do you leave it?
-      cardId: shp-aweigh
+      cardId: shp-stopper
   unsafeActions:
     - id: by-hand
       text: Sends someone to lift the loaded chain off by hand
       consequence: The chain can crush or drag them under when it comes free.
-      citation: Rule 3(i)
+      citation: Standard practice
   referenceAnswer: With engines and windlass ready, I put it in gear and take off the stopper and brake. I show the bridge the lead so that they drive up to the anchor. I report the shackles, up and down, and aweigh, when the ball comes down. If it is foul I stop and tell the bridge. I hang the other chain on a rope, lower my anchor clear and slip the rope. Then I heave home and secure with the brake and stopper.
 - id: shp-oral-two-anchors
   title: Mooring to two anchors

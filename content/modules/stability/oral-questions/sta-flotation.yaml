@@ -32,7 +32,7 @@
     - id: overload
       text: Sails with the load line submerged beyond the allowance
       consequence: She is illegally overloaded and has lost reserve buoyancy.
-      citation: Stability theory
+      citation: Load Line Convention
   referenceAnswer: I read the draughts forward and aft on both sides. I multiply the fuel's volume by its density to get tonnes, and divide by the TPC to get the sinkage in centimetres. I measure the dock density with the hydrometer and work out the dock water allowance. The load line may be submerged by no more than that. I read and log the draughts again before sailing.
 - id: sta-oral-explain-floating
   title: Displacement and reserve buoyancy

@@ -12,7 +12,7 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // Hermes lacks these, so a test must fail where the phone would.
 for (const name of ['Locale', 'ListFormat', 'RelativeTimeFormat', 'PluralRules']) delete Intl[name];
 
-afterEach(() => {
+beforeEach(() => {
   setTimeZone('UTC');
   jest.useRealTimers();
 });

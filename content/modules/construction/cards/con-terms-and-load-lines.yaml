@@ -26,9 +26,9 @@
   detail: It adds reserve buoyancy at the ends. Rake is a slope from the vertical.
   citation: Ship construction
 - id: con-air-draught
-  front: What is air draught?
-  back: The height from the waterline to her highest point
-  detail: It increases as she gets lighter.
+  front: What happens to her air draught as she uses fuel?
+  back: It increases
+  detail: It is the height from the waterline to her highest point, and she floats higher when light.
   citation: Ship construction
 - id: con-gross-tonnage
   front: What does gross tonnage measure?

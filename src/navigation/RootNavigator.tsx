@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ColregsIndexScreen } from '../screens/Reference/ColregsIndex';
+import { ColregsRuleScreen } from '../screens/Reference/ColregsRule';
 import { ReferenceEntryScreen } from '../screens/Reference/ReferenceEntry';
 import { ReferenceSetScreen } from '../screens/Reference/ReferenceSet';
 import { useAppSelector } from '../store/hooks';
@@ -15,6 +17,8 @@ export function RootNavigator(): ReactElement {
       {isOnboarded ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ColregsIndex" component={ColregsIndexScreen} />
+          <Stack.Screen name="ColregsRule" component={ColregsRuleScreen} />
           <Stack.Screen name="ReferenceSet" component={ReferenceSetScreen} />
           <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
         </Stack.Group>

@@ -24,6 +24,9 @@ export type RootStackParams = {
   MockResult: { attemptId: string };
   MockHistory: undefined;
   Paywall: undefined;
+  ColregsIndex: undefined;
+  /** A Rule or Annex, or one of its paragraphs to scroll to. */
+  ColregsRule: { citedRef: string };
   ReferenceSet: { set: IllustratedSet };
   ReferenceEntry: { entryId: string };
 };

@@ -1,5 +1,6 @@
 - id: port-hand-a
-  title: Port-hand mark, Region A
+  name: Port-hand mark
+  summary: Leave to port
   category: Lateral
   regions: [A]
   shape: can
@@ -17,7 +18,8 @@
   keywords: [red can, red buoy, port lateral, port marker, channel marker, fl r, iala a, region a, europe, mediterranean, uk]
 
 - id: starboard-hand-a
-  title: Starboard-hand mark, Region A
+  name: Starboard-hand mark
+  summary: Leave to starboard
   category: Lateral
   regions: [A]
   shape: cone
@@ -35,7 +37,8 @@
   keywords: [green cone, green buoy, conical, starboard lateral, stbd marker, channel marker, fl g, iala a, region a, europe, mediterranean, uk]
 
 - id: preferred-channel-to-starboard-a
-  title: Preferred channel to starboard, Region A
+  name: Preferred channel to starboard
+  summary: Leave to port
   category: Preferred channel
   regions: [A]
   shape: can
@@ -53,7 +56,8 @@
   keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala a, region a, europe, mediterranean, uk]
 
 - id: preferred-channel-to-port-a
-  title: Preferred channel to port, Region A
+  name: Preferred channel to port
+  summary: Leave to starboard
   category: Preferred channel
   regions: [A]
   shape: cone
@@ -71,7 +75,8 @@
   keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala a, region a, europe, mediterranean, uk]
 
 - id: port-hand-b
-  title: Port-hand mark, Region B
+  name: Port-hand mark
+  summary: Leave to port
   category: Lateral
   regions: [B]
   shape: can
@@ -89,7 +94,8 @@
   keywords: [green can, green buoy, port lateral, port marker, channel marker, fl g, iala b, region b, usa, america, caribbean, japan]
 
 - id: starboard-hand-b
-  title: Starboard-hand mark, Region B
+  name: Starboard-hand mark
+  summary: Leave to starboard
   category: Lateral
   regions: [B]
   shape: cone
@@ -107,7 +113,8 @@
   keywords: [red right returning, red cone, red nun, red buoy, conical, starboard lateral, stbd marker, fl r, iala b, region b, usa, america, caribbean, japan]
 
 - id: preferred-channel-to-starboard-b
-  title: Preferred channel to starboard, Region B
+  name: Preferred channel to starboard
+  summary: Leave to port
   category: Preferred channel
   regions: [B]
   shape: can
@@ -125,7 +132,8 @@
   keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala b, region b, usa, america, caribbean, japan]
 
 - id: preferred-channel-to-port-b
-  title: Preferred channel to port, Region B
+  name: Preferred channel to port
+  summary: Leave to starboard
   category: Preferred channel
   regions: [B]
   shape: cone
@@ -143,7 +151,8 @@
   keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala b, region b, usa, america, caribbean, japan]
 
 - id: north-cardinal
-  title: North cardinal mark
+  name: North cardinal mark
+  summary: Pass to the north
   category: Cardinal
   regions: [A, B]
   shape: pillar
@@ -161,7 +170,8 @@
   keywords: [north cardinal buoy, black over yellow, black yellow, by, two cones up, continuous quick flashing, q, vq, ncm]
 
 - id: east-cardinal
-  title: East cardinal mark
+  name: East cardinal mark
+  summary: Pass to the east
   category: Cardinal
   regions: [A, B]
   shape: pillar
@@ -179,7 +189,8 @@
   keywords: [east cardinal buoy, black yellow black, byb, cones base to base, egg, 3 flashes, three flashes, q3, vq3, ecm]
 
 - id: south-cardinal
-  title: South cardinal mark
+  name: South cardinal mark
+  summary: Pass to the south
   category: Cardinal
   regions: [A, B]
   shape: pillar
@@ -197,7 +208,8 @@
   keywords: [south cardinal buoy, yellow over black, yellow black, yb, two cones down, 6 flashes and a long flash, six flashes, q6 lfl, vq6, scm]
 
 - id: west-cardinal
-  title: West cardinal mark
+  name: West cardinal mark
+  summary: Pass to the west
   category: Cardinal
   regions: [A, B]
   shape: pillar
@@ -215,7 +227,8 @@
   keywords: [west cardinal buoy, yellow black yellow, yby, cones point to point, wine glass, wineglass, 9 flashes, nine flashes, q9, vq9, wcm]
 
 - id: isolated-danger
-  title: Isolated danger mark
+  name: Isolated danger mark
+  summary: Keep clear of it
   category: Other marks
   regions: [A, B]
   shape: pillar
@@ -233,7 +246,8 @@
   keywords: [black red black, brb, two black balls buoy, 2 spheres, fl 2, two white flashes, rock, idm]
 
 - id: safe-water
-  title: Safe water mark
+  name: Safe water mark
+  summary: Clear water all round
   category: Other marks
   regions: [A, B]
   shape: pillar
@@ -251,7 +265,8 @@
   keywords: [fairway buoy, landfall buoy, sea buoy, mid channel, red and white stripes, rw, red ball, iso, isophase, occulting, lfl 10s, mo a, morse a]
 
 - id: special
-  title: Special mark
+  name: Special mark
+  summary: Check the chart
   category: Other marks
   regions: [A, B]
   shape: pillar
@@ -269,7 +284,8 @@
   keywords: [yellow buoy, yellow x, yellow cross, fl y, spoil ground, outfall, fish farm, swim area, odas]
 
 - id: emergency-wreck
-  title: Emergency wreck marking buoy
+  name: Emergency wreck marking buoy
+  summary: New wreck
   category: Other marks
   regions: [A, B]
   shape: pillar

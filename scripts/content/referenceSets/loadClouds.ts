@@ -19,6 +19,7 @@ const genusSchema = z.strictObject({
   id: z.enum(CLOUD_IDS),
   name: text,
   abbreviation: text,
+  summary: text,
   level: z.enum(['high', 'medium', 'low']),
   appearance: text,
   weather: text,

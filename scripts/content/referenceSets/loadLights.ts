@@ -107,7 +107,7 @@ export function loadLights(contentDirectory: string): LoadedItem<LightsConfigura
         ...rest,
         ...placeFitting(mount, offset),
       })),
-      optionalLights: source.optionalLights.map(({ label, arc }) => ({ label, arc })),
+      optionalLights: source.optionalLights.map(({ label }) => ({ label })),
     };
     const sentences = [
       listLabels('By night', source.lights),

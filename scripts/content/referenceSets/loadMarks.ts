@@ -32,7 +32,8 @@ export function loadMarks(contentDirectory: string): LoadedItem<BuoyMark>[] {
   const rhythm = lookUpIn(readYaml(rhythmsPath, z.record(text, rhythmSchema)));
   const markSchema = z.strictObject({
     id: text,
-    title: text,
+    name: text,
+    summary: text,
     category: text,
     regions: z.array(z.enum(REGIONS)).min(1),
     shape: z.enum(BUOY_SHAPES),
@@ -56,9 +57,11 @@ export function loadMarks(contentDirectory: string): LoadedItem<BuoyMark>[] {
         buildRhythm(usualRhythm, lightColours),
         ...otherRhythms.map((definition) => buildRhythm(definition, lightColours)),
       ];
+      const title =
+        mark.regions.length === 1 ? `${mark.name}, Region ${mark.regions[0]}` : mark.name;
       return attachEntry(
         'buoyage',
-        { ...mark, rhythms },
+        { ...mark, title, rhythms },
         {
           sentences: [mark.meaning, mark.bodyText, mark.topmarkText, mark.lightText, mark.note],
           keywords: [...keywords, ...rhythms.map(({ label }) => label)],

@@ -34,6 +34,9 @@ export interface LightRhythm {
 }
 
 export interface BuoyMark extends SetItem {
+  /** The title without its region. */
+  name: string;
+  summary: string;
   regions: Region[];
   shape: BuoyShape;
   /** Bands are listed from the top and stripes from the left. */

@@ -1,3 +1,4 @@
+import type { Aspect, Period } from '../figures/parseFigure';
 import type { SetItem } from '../reference/setItems';
 
 export const LIGHT_COLOURS = ['white', 'red', 'green', 'yellow', 'blue'] as const;
@@ -94,8 +95,14 @@ export interface LightsConfiguration extends SetItem {
   scenery?: SceneryId;
   citation: string;
   lights: LightFitting[];
-  optionalLights: Pick<LightFitting, 'label' | 'arc'>[];
+  optionalLights: Pick<LightFitting, 'label'>[];
   shapes: ShapeFitting[];
   fogSignalIds: string[];
   note: string;
+}
+
+export interface AtlasView {
+  configuration: LightsConfiguration;
+  aspect: Aspect;
+  period: Period;
 }

@@ -1,11 +1,16 @@
-export interface CategoryGroup<T> {
+interface Categorised {
   category: string;
-  items: T[];
 }
 
-/** Groups `items`, keeping the order in which each category first appears. */
-export function groupByCategory<T extends { category: string }>(items: T[]): CategoryGroup<T>[] {
-  return [...new Set(items.map((item) => item.category))].map((category) => ({
+/** Returns the distinct categories of `items`, in order of first appearance. */
+export function listCategories(items: Categorised[]): string[] {
+  return [...new Set(items.map((item) => item.category))];
+}
+
+export function groupByCategory<T extends Categorised>(
+  items: T[],
+): { category: string; items: T[] }[] {
+  return listCategories(items).map((category) => ({
     category,
     items: items.filter((item) => item.category === category),
   }));

@@ -1,3 +1,7 @@
+import type { ReferenceSet } from './types';
+
+export type IllustratedSet = Exclude<ReferenceSet, 'colregs'>;
+
 /** What every item of an illustrated reference set has. */
 export interface SetItem {
   /** Unique within the set. Figure references use it. */
@@ -69,6 +73,7 @@ export interface CloudGenus extends SetItem {
   id: CloudId;
   name: string;
   abbreviation: string;
+  summary: string;
   baseHeight: string;
   appearance: string;
   weather: string;

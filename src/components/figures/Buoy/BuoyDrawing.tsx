@@ -1,7 +1,8 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import type { BuoyMark, BuoyShape, Topmark } from '../../../domain/buoyage/types';
-import { PAINT_COLORS, SCENE_COLORS } from '../figureColors';
+import { useSvgId } from '../../../hooks/useSvgId';
+import { PAINT_COLORS, SCENE_COLORS } from '../../../theme/figureColors';
 import { GradientPath } from '../primitives/GradientPath';
 import { traceOval, traceRect } from '../primitives/pathData';
 import { SoftOvals } from '../primitives/SoftOvals';
@@ -51,7 +52,7 @@ function tracePaint(mark: BuoyMark, index: number, height: number): string {
 
 /** Draws a buoy by day with the origin at the middle of its waterline. */
 export function BuoyDrawing({ mark }: { mark: BuoyMark }): ReactElement {
-  const clipId = useId();
+  const clipId = useSvgId();
   const { outline, height } = BODIES[mark.shape];
   const { black, white } = PAINT_COLORS;
   const staffLength = STAFF_HEIGHT + (DOUBLE_TOPMARKS.includes(mark.topmark) ? 40 : 12);

@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { G } from 'react-native-svg';
 import { describeMark, describeRhythm } from '../../../domain/buoyage/describeMark';
 import type { BuoyMark, LightRhythm } from '../../../domain/buoyage/types';
-import { LIGHT_COLORS } from '../figureColors';
+import { LIGHT_COLORS } from '../../../theme/figureColors';
 import { FigureCanvas, type CanvasSize } from '../primitives/FigureCanvas';
 import { GlowingLight } from '../primitives/GlowingLight';
 import { Seascape } from '../primitives/Seascape';

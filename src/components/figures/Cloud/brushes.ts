@@ -1,4 +1,5 @@
-import { PAINT_COLORS } from '../figureColors';
+import { CLOUD_COLORS as COLORS } from '../../../theme/cloudColors';
+import { PAINT_COLORS } from '../../../theme/figureColors';
 import { getNoise, mapRange, traceOval, type Oval } from '../primitives/pathData';
 
 export type BrushPass =
@@ -93,11 +94,13 @@ export function paintHeap(x: number, baseY: number, halfWidth: number): BrushPas
     {
       kind: 'billows',
       color: WHITE,
-      shadeColor: '#CFDBEC',
+      shadeColor: COLORS.cumulus.shade,
       ovals: pileBillows(x, baseY, halfWidth, halfWidth * 0.8, 4 + halfWidth * 0.13, 0.92),
     },
-    spray('#A3B3CC', 0.6, 0.3, [[x, baseY - halfWidth * 0.08, halfWidth * 1.04, halfWidth * 0.16]]),
-    spray('#9BACC7', 0.95, 0.7, [[x, baseY - 1, halfWidth * 1.06, halfWidth * 0.06]]),
+    spray(COLORS.cumulus.shadow, 0.6, 0.3, [
+      [x, baseY - halfWidth * 0.08, halfWidth * 1.04, halfWidth * 0.16],
+    ]),
+    spray(COLORS.cumulus.base, 0.95, 0.7, [[x, baseY - 1, halfWidth * 1.06, halfWidth * 0.06]]),
   ];
 }
 
@@ -141,7 +144,13 @@ export function paintRain(left: number, width: number, top: number, count: numbe
     (index) =>
       `M${left + getNoise(index, 1) * width} ${top + getNoise(index, 2) * (182 - top)}l-4 18`,
   );
-  return { kind: 'stroke', color: '#D5DCE6', opacity: 0.35, width: 0.7, path: streaks.join('') };
+  return {
+    kind: 'stroke',
+    color: COLORS.overcast.rain,
+    opacity: 0.35,
+    width: 0.7,
+    path: streaks.join(''),
+  };
 }
 
 /** Keeps the grains that fall on the crests of a ripple pattern inside two patches. */

@@ -1,6 +1,7 @@
-import { useId, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { CloudGenus } from '../../../domain/reference/setItems';
+import { useSvgId } from '../../../hooks/useSvgId';
 import { FigureCanvas } from '../primitives/FigureCanvas';
 import { GradientPath } from '../primitives/GradientPath';
 import { traceRect } from '../primitives/pathData';
@@ -17,7 +18,7 @@ function Billows({
   shadeColor,
   ovals,
 }: Extract<BrushPass, { kind: 'billows' }>): ReactElement {
-  const gradientId = useId();
+  const gradientId = useSvgId();
   return (
     <>
       <Defs>

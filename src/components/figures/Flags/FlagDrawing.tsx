@@ -1,11 +1,12 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
-import { PAINT_COLORS, SCENE_COLORS } from '../figureColors';
+import { useSvgId } from '../../../hooks/useSvgId';
+import { PAINT_COLORS, SCENE_COLORS } from '../../../theme/figureColors';
 import { getFlagDesign } from './flagDesigns';
 
 /** Draws a flag with the top of its hoist at the origin. */
 export function FlagDrawing({ flagId }: { flagId: string }): ReactElement {
-  const clipId = useId();
+  const clipId = useSvgId();
   const { outline, layers } = getFlagDesign(flagId);
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import { SCENE_COLORS } from '../figureColors';
+import { SCENE_COLORS } from '../../../theme/figureColors';
 import { FigureCanvas, type CanvasSize } from '../primitives/FigureCanvas';
 import { GradientPath } from '../primitives/GradientPath';
 import { traceRect } from '../primitives/pathData';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import type { Aspect } from '../../../domain/figures/parseFigure';
 import type { VisibleLight } from '../../../domain/lights/projection';
-import { LIGHT_COLORS } from '../figureColors';
+import { LIGHT_COLORS } from '../../../theme/figureColors';
 import { GlowingLight } from '../primitives/GlowingLight';
 import { GradientPath } from '../primitives/GradientPath';
 import { mapRange, traceOval, type Oval } from '../primitives/pathData';

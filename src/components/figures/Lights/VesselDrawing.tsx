@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { Aspect, Period } from '../../../domain/figures/parseFigure';
 import type { SceneryId, VesselId } from '../../../domain/lights/types';
-import { SCENE_COLORS } from '../figureColors';
+import { SCENE_COLORS } from '../../../theme/figureColors';
 import { SILHOUETTES } from './silhouettes';
 
 /** Open lines and closed shapes around a vessel, in profile and end-on. */

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
-import type { Aspect, Period } from '../../../domain/figures/parseFigure';
+import type { Aspect } from '../../../domain/figures/parseFigure';
 import { describeView } from '../../../domain/lights/describeView';
 import {
   listVisibleLights,
   listVisibleShapes,
   projectPosition,
 } from '../../../domain/lights/projection';
-import type { Fitting, LightsConfiguration } from '../../../domain/lights/types';
-import { LIGHT_COLORS, SCENE_COLORS } from '../figureColors';
+import type { AtlasView, Fitting } from '../../../domain/lights/types';
+import { LIGHT_COLORS, SCENE_COLORS } from '../../../theme/figureColors';
 import { FigureCanvas } from '../primitives/FigureCanvas';
 import { Seascape } from '../primitives/Seascape';
 import { PulsingLayer } from '../Timeline/PulsingLayer';
@@ -20,8 +20,9 @@ import { SILHOUETTES } from './silhouettes';
 import { VesselDrawing } from './VesselDrawing';
 
 const SIZE = { width: 350, height: 262 };
-const WATERLINE_Y = 218;
-const VESSEL_ORIGIN = `translate(${SIZE.width / 2} ${WATERLINE_Y})`;
+/** The atlas has more sky, so that its controls cover no masthead light. */
+const ATLAS_SIZE = { width: 350, height: 290 };
+const SEA_HEIGHT = 44;
 const YARD_CLEARANCE = 13;
 /** Rays mark a flashing light even when it is drawn still. */
 const FLASH_RAYS = 'm8-3l5-2m-5 8l5 2m-21-8l-5-2m5 8l-5 2';
@@ -42,20 +43,20 @@ function traceMasts(fittings: Fitting[], aspect: Aspect, mastFoot = 7): string {
     .join('');
 }
 
-interface LightsFigureProps {
-  configuration: LightsConfiguration;
-  aspect: Aspect;
-  period: Period;
+interface LightsFigureProps extends AtlasView {
   /** Adds what would give an answer away: the night silhouette, and a towline, cable or rocks. */
-  isRevealed?: boolean;
+  isAtlas?: boolean;
 }
 
 export function LightsFigure({
   configuration,
   aspect,
   period,
-  isRevealed = false,
+  isAtlas = false,
 }: LightsFigureProps): ReactElement {
+  const size = isAtlas ? ATLAS_SIZE : SIZE;
+  const waterlineY = size.height - SEA_HEIGHT;
+  const vesselOrigin = `translate(${size.width / 2} ${waterlineY})`;
   const isDay = period === 'day';
   const lights = isDay ? [] : listVisibleLights(configuration, aspect);
   const shapes = isDay ? listVisibleShapes(configuration, aspect) : [];
@@ -68,23 +69,23 @@ export function LightsFigure({
 
   return (
     <FigureCanvas
-      size={SIZE}
+      size={size}
       description={describeView(configuration, aspect, period)}
       overlay={lights.map(
         (light, index) =>
           isAnimated &&
           light.flashing && (
-            <PulsingLayer key={index} size={SIZE} pulses={light.flashing.pulses} clock={clock}>
-              <G transform={VESSEL_ORIGIN}>
+            <PulsingLayer key={index} size={size} pulses={light.flashing.pulses} clock={clock}>
+              <G transform={vesselOrigin}>
                 <LightDrawing light={light} aspect={aspect} />
               </G>
             </PulsingLayer>
           ),
       )}
     >
-      <Seascape size={SIZE} horizonY={isDay ? WATERLINE_Y - 8 : WATERLINE_Y} period={period} />
-      <G transform={VESSEL_ORIGIN}>
-        {(isDay || isRevealed) && (
+      <Seascape size={size} horizonY={isDay ? waterlineY - 8 : waterlineY} period={period} />
+      <G transform={vesselOrigin}>
+        {(isDay || isAtlas) && (
           <>
             <Path
               d={traceMasts(fittings, aspect, SILHOUETTES[configuration.vessel].mastFoot)}
@@ -96,7 +97,7 @@ export function LightsFigure({
               vessel={configuration.vessel}
               aspect={aspect}
               period={period}
-              scenery={isRevealed ? configuration.scenery : undefined}
+              scenery={isAtlas ? configuration.scenery : undefined}
             />
           </>
         )}

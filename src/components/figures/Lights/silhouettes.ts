@@ -3,17 +3,9 @@
  * A profile has its bow on the right. They agree with the mounts in `lights/vessels.yaml`.
  */
 import type { VesselId } from '../../../domain/lights/types';
+import { HULL_COLORS } from '../../../theme/figureColors';
 import { mapRange, traceOval, traceRect } from '../primitives/pathData';
-
-export interface Outline {
-  hull: string;
-  structure?: string;
-  glass?: string;
-  rigging?: string;
-  /** Lines on an end view that are visible only from ahead, or only from astern. */
-  stem?: string;
-  transom?: string;
-}
+import { buildEnd, tracePerson, traceWindows, type Outline } from './outlineParts';
 
 interface Silhouette {
   hullColor: string;
@@ -24,44 +16,9 @@ interface Silhouette {
   end: Outline;
 }
 
-type Tier = [halfWidth: number, height: number];
-
-const NAVY = '#22305E';
-const WHITE = '#F2F5FA';
-const RUST = '#A8432F';
-const SLATE = '#4A5568';
-
-function traceWindows(x: number, y: number, count: number, width = 7): string {
-  return mapRange(count, (index) => traceRect(x + index * (width + 3), y, width, 4)).join('');
-}
-
-function tracePerson(x: number, y: number): string {
-  return `${traceOval([x, y - 21, 4.5, 4.5])}M${x - 7} ${y}v-10q0-6 7-6t7 6v10z`;
-}
-
-/** Stacks deckhouse `tiers` on a hull. Each height is measured from the waterline. */
-function buildEnd([halfBeam, freeboard]: Tier, tiers: Tier[]): Outline {
-  const hull = `M${-halfBeam} ${-freeboard}Q0 ${-freeboard - 5} ${halfBeam} ${-freeboard}Q${halfBeam - 2} -8 ${halfBeam * 0.74} 0H${-halfBeam * 0.74}Q${2 - halfBeam} -8 ${-halfBeam} ${-freeboard}z`;
-  const decks = tiers.map(([halfWidth, height], index) => {
-    const base = tiers[index - 1]?.[1] ?? freeboard - 2;
-    return `M${-halfWidth} ${-base}L${2 - halfWidth} ${-height}H${halfWidth - 2}L${halfWidth} ${-base}z`;
-  });
-  const windows = tiers.map(([halfWidth, height]) => {
-    const count = Math.floor((2 * halfWidth - 6) / 10);
-    return traceWindows(1.5 - count * 5, 4 - height, count);
-  });
-  return {
-    hull,
-    structure: decks.join(''),
-    glass: windows.join(''),
-    stem: `M0 0V${-freeboard - 2}M${-halfBeam} ${-freeboard}Q-8 ${-freeboard * 0.7} 0 0Q8 ${-freeboard * 0.7} ${halfBeam} ${-freeboard}`,
-    transom: traceRect(-halfBeam * 0.55, -freeboard * 0.7, halfBeam * 1.1, freeboard * 0.5),
-  };
-}
-
 export const SILHOUETTES: Record<VesselId, Silhouette> = {
   'motor-yacht': {
-    hullColor: WHITE,
+    hullColor: HULL_COLORS.white,
     profile: {
       hull: 'M-120 0v-5h8l8-14H-6Q60-21 122-31L98 0z',
       structure:
@@ -79,7 +36,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   'large-yacht': {
-    hullColor: NAVY,
+    hullColor: HULL_COLORS.navy,
     profile: {
       hull: 'M-144 0v-5h8l8-17H10Q80-24 144-34L116 0z',
       structure: `M-104-22l7-16H52L86-27V-22zM-114-38l3-3H56l5 3zM-80-41l7-14H24l22 14zM-92-55l3-3H30l4 3zM-58-58l7-12H-8l14 12z${traceOval([-22, -75, 5, 5])}${traceOval([-48, -75, 5, 5])}`,
@@ -96,7 +53,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   ship: {
-    hullColor: RUST,
+    hullColor: HULL_COLORS.rust,
     profile: {
       hull: 'M-148-25H104l6-8h44L136 0H-136l-12-12z',
       structure: `M-116-25v-28h46v28zM-112-53v-13h46v13zM-136-25l2-34h13l2 34z${mapRange(5, (index) => traceRect(-54 + index * 31, -32, 25, 7)).join('')}`,
@@ -112,7 +69,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   tender: {
-    hullColor: SLATE,
+    hullColor: HULL_COLORS.slate,
     profile: {
       hull: 'M-62-16H30Q60-17 76-26q6 3 1 9Q62-2 44 0H-62q-8-8 0-16zM-80-24q0-6 7-6h9v14l-6 3V0h-6v-14z',
       structure: `M4-16v-16h14l10 16z${tracePerson(-12, -16)}`,
@@ -122,7 +79,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     end: { ...buildEnd([30, 15], [[16, 32]]), rigging: 'M-28-8Q0-11 28-8' },
   },
   hovercraft: {
-    hullColor: SLATE,
+    hullColor: HULL_COLORS.slate,
     profile: {
       hull: 'M-102-16H96q16 2 14 16H-110q-2-12 8-16z',
       structure:
@@ -143,7 +100,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
   },
   seaplane: {
     mastFoot: 38,
-    hullColor: SLATE,
+    hullColor: HULL_COLORS.slate,
     profile: {
       hull: 'M-40-8H70q14 0 16-3Q80 0 62 0H-20z',
       structure:
@@ -160,7 +117,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     },
   },
   tug: {
-    hullColor: RUST,
+    hullColor: HULL_COLORS.rust,
     profile: {
       hull: 'M-88-15H-10Q40-18 84-34q6 12-8 34H-78q-12-4-10-15z',
       structure:
@@ -176,7 +133,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   'composite-unit': {
-    hullColor: SLATE,
+    hullColor: HULL_COLORS.slate,
     profile: {
       hull: 'M-146-18h72V0h-64zM-76-28H150L134 0H-76z',
       structure: `M-126-18v-20h46v20zM-106-38v-22h16v22zM-112-60l-2-14h32l-2 14z${mapRange(5, (index) => traceRect(-58 + index * 35, -34, 28, 6)).join('')}`,
@@ -191,7 +148,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   barge: {
-    hullColor: RUST,
+    hullColor: HULL_COLORS.rust,
     profile: {
       hull: 'M-118-22H122L100 0H-108z',
       structure: mapRange(4, (index) => `M${-92 + index * 46}-22l5-14h32l5 14z`).join(''),
@@ -199,12 +156,12 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     end: { hull: 'M-44-22h88L42 0h-84z', structure: 'M-32-22l7-14h50l7 14z' },
   },
   'submerged-tow': {
-    hullColor: SLATE,
+    hullColor: HULL_COLORS.slate,
     profile: { hull: 'M-128 0q6-8 26-8H102q20 0 26 8z', rigging: 'M-60-8v8M-20-8v8M20-8v8M60-8v8' },
     end: { hull: 'M-62 0q4-8 22-8h80q18 0 22 8z' },
   },
   'sailing-yacht': {
-    hullColor: NAVY,
+    hullColor: HULL_COLORS.navy,
     profile: {
       hull: 'M-88-15Q10-14 102-21L88 0H-78z',
       structure: 'M-40-14l5-10h52l24 8v2zM9-184Q-42-110-72-35H9zM16-160L96-25 26-31Q28-100 16-160z',
@@ -218,7 +175,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     },
   },
   'sailing-dinghy': {
-    hullColor: RUST,
+    hullColor: HULL_COLORS.rust,
     profile: {
       hull: 'M-52-12H56Q50 0 38 0H-50z',
       structure: `M16-128Q-20-90-42-42H16zM21-96L53-17H24z${tracePerson(-34, -12)}`,
@@ -231,7 +188,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     },
   },
   'rowing-boat': {
-    hullColor: RUST,
+    hullColor: HULL_COLORS.rust,
     profile: {
       hull: 'M-50-15Q0-10 54-19Q48 0 32 0H-46z',
       structure: tracePerson(0, -12),
@@ -244,7 +201,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     },
   },
   trawler: {
-    hullColor: '#1F5F8B',
+    hullColor: HULL_COLORS.blue,
     profile: {
       hull: 'M-106-19H0Q60-22 108-39Q100-12 86 0H-98z',
       structure: `M6-19v-21H66l4 12v9zM16-40v-18H58l4 4-3 14z${traceOval([-62, -27, 9, 9])}`,
@@ -263,7 +220,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     },
   },
   dredger: {
-    hullColor: '#2F6B57',
+    hullColor: HULL_COLORS.green,
     profile: {
       hull: 'M-128-22H50l6-8h74L114 0H-120z',
       structure:
@@ -280,7 +237,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   minehunter: {
-    hullColor: '#8793A3',
+    hullColor: HULL_COLORS.grey,
     profile: {
       hull: 'M-122-17H-50l6-8H60L128-34 106 0H-118z',
       structure: 'M-36-25v-14H66l6 14zM18-39v-18H58l6 18zM-24-39l4-20h20l4 20zM84-28l3-10h12l4 8z',
@@ -296,7 +253,7 @@ export const SILHOUETTES: Record<VesselId, Silhouette> = {
     ),
   },
   'pilot-boat': {
-    hullColor: '#E8661B',
+    hullColor: HULL_COLORS.orange,
     profile: {
       hull: 'M-84-17H0Q50-18 90-28L68 0H-82z',
       structure: 'M-40-17v-18l6-19H26l4 3-6 17 24 12v5z',

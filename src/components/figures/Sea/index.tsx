@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { SeaSurface } from '../../../domain/reference/setItems';
-import { PAINT_COLORS, SCENE_COLORS } from '../figureColors';
+import { PAINT_COLORS, SCENE_COLORS, SEA_STATE_COLORS } from '../../../theme/figureColors';
 import { VesselDrawing } from '../Lights/VesselDrawing';
 import { FigureCanvas } from '../primitives/FigureCanvas';
 import { GradientPath } from '../primitives/GradientPath';
@@ -14,16 +14,15 @@ const UNITS_PER_METRE = 4.6;
 const YACHT_SCALE = (24 * UNITS_PER_METRE) / 242;
 const YACHT_ROW_INDEX = 2;
 const SAMPLE_STEP = 2.5;
-const STORM_SKY = ['#414B5C', '#98A2AF'];
 const STREAK_FOAM_SHARE = 0.5;
 
 /** From the horizon to the foreground. */
 const ROWS = [
-  { y: 100, scale: 0.45, colors: ['#6FA5CC', '#4A84B3'] },
-  { y: 112, scale: 0.7, colors: ['#5B97C4', '#356F9F'] },
-  { y: 132, scale: 1, colors: ['#4787B8', '#245B8C'] },
-  { y: 160, scale: 1.1, colors: ['#3878AA', '#1A4A78'] },
-  { y: 188, scale: 1.2, colors: ['#2C689A', '#133B63'] },
+  { y: 100, scale: 0.45, colors: SEA_STATE_COLORS.horizon },
+  { y: 112, scale: 0.7, colors: SEA_STATE_COLORS.far },
+  { y: 132, scale: 1, colors: SEA_STATE_COLORS.middle },
+  { y: 160, scale: 1.1, colors: SEA_STATE_COLORS.near },
+  { y: 188, scale: 1.2, colors: SEA_STATE_COLORS.foreground },
 ];
 
 /** Returns the y of the water at each x in one row. A wind sea has sharper crests than a swell. */
@@ -125,7 +124,7 @@ export function SeaFigure({
       />
       <GradientPath
         d={traceRect(0, 0, SIZE.width, HORIZON_Y * 1.4)}
-        colors={STORM_SKY}
+        colors={SEA_STATE_COLORS.stormSky}
         opacities={[overcast, overcast]}
       />
       {ROWS.map((row, rowIndex) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import type { Signal } from '../../../domain/signals/types';
 import { BRAND_COLORS } from '../../../theme/colors';
-import { NIGHT_LABEL_COLOR } from '../figureColors';
+import { NIGHT_LABEL_COLOR } from '../../../theme/figureColors';
 import { FigureCanvas } from '../primitives/FigureCanvas';
 import { traceRect } from '../primitives/pathData';
 import { getElementColor } from '.';

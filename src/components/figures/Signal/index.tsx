@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Circle, G, Path } from 'react-native-svg';
 import type { Signal, SignalElement } from '../../../domain/signals/types';
 import { BRAND_COLORS } from '../../../theme/colors';
-import { LIGHT_COLORS, NIGHT_LABEL_COLOR, SCENE_COLORS } from '../figureColors';
+import { LIGHT_COLORS, NIGHT_LABEL_COLOR, SCENE_COLORS } from '../../../theme/figureColors';
 import { FigureCanvas } from '../primitives/FigureCanvas';
 import { GradientPath } from '../primitives/GradientPath';
 import { traceOval, traceRect } from '../primitives/pathData';

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Path, Rect, Text } from 'react-native-svg';
 import type { Timeline } from '../../../domain/timelines/timeline';
 import { FONT_FAMILIES } from '../../../theme/fonts';
-import { LIGHT_COLORS, NIGHT_LABEL_COLOR, SCENE_COLORS } from '../figureColors';
+import { LIGHT_COLORS, NIGHT_LABEL_COLOR, SCENE_COLORS } from '../../../theme/figureColors';
 import { CanvasLayer, type CanvasSize } from '../primitives/FigureCanvas';
 import { mapRange } from '../primitives/pathData';
 

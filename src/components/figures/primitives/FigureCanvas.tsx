@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { DirectionView } from '../../atoms/DirectionView';
 
 export interface CanvasSize {
   width: number;
@@ -40,14 +41,16 @@ export function FigureCanvas({
 }: FigureCanvasProps): ReactElement {
   const isDescribed = description !== undefined;
   return (
-    <View
+    <DirectionView
+      direction="ltr"
       accessible={isDescribed}
       role={isDescribed ? 'img' : undefined}
       aria-label={description}
+      accessibilityLanguage="en"
       style={[styles.frame, { aspectRatio: size.width / size.height }]}
     >
       <CanvasLayer size={size}>{children}</CanvasLayer>
       {overlay}
-    </View>
+    </DirectionView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import type { LightColour } from '../../../domain/lights/types';
-import { LIGHT_COLORS } from '../figureColors';
+import { LIGHT_COLORS } from '../../../theme/figureColors';
 import { SoftOvals } from './SoftOvals';
 
 interface GlowingLightProps {

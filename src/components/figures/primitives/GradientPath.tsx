@@ -1,5 +1,6 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useSvgId } from '../../../hooks/useSvgId';
 
 interface GradientPathProps {
   d: string;
@@ -15,7 +16,7 @@ export function GradientPath({
   opacities,
   isHorizontal,
 }: GradientPathProps): ReactElement {
-  const gradientId = useId();
+  const gradientId = useSvgId();
   return (
     <>
       <Defs>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import type { Period } from '../../../domain/figures/parseFigure';
-import { PAINT_COLORS, SCENE_COLORS } from '../figureColors';
+import { PAINT_COLORS, SCENE_COLORS } from '../../../theme/figureColors';
 import type { CanvasSize } from './FigureCanvas';
 import { GradientPath } from './GradientPath';
 import { getNoise, mapRange, traceRect } from './pathData';

@@ -1,5 +1,6 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
+import { useSvgId } from '../../../hooks/useSvgId';
 import type { Oval } from './pathData';
 
 interface SoftOvalsProps {
@@ -17,7 +18,7 @@ export function SoftOvals({
   opacity = 1,
   hardness = 0,
 }: SoftOvalsProps): ReactElement {
-  const gradientId = useId();
+  const gradientId = useSvgId();
   return (
     <>
       <Defs>

@@ -1,7 +1,7 @@
 /** True colours: they are the same in both themes. */
-import type { PaintColour } from '../../domain/buoyage/types';
-import type { LightColour } from '../../domain/lights/types';
-import { BRAND_COLORS } from '../../theme/colors';
+import type { PaintColour } from '../domain/buoyage/types';
+import type { LightColour } from '../domain/lights/types';
+import { BRAND_COLORS } from './colors';
 
 export const LIGHT_COLORS: Record<LightColour, string> = {
   white: BRAND_COLORS.mastheadLight,
@@ -38,3 +38,24 @@ export const SCENE_COLORS = {
 };
 
 export const NIGHT_LABEL_COLOR = '#A9B0D6';
+
+export const HULL_COLORS = {
+  navy: '#22305E',
+  white: '#F2F5FA',
+  rust: '#A8432F',
+  slate: '#4A5568',
+  blue: '#1F5F8B',
+  green: '#2F6B57',
+  grey: '#8793A3',
+  orange: '#E8661B',
+};
+
+/** Gradients from top to bottom. The rows of waves run from the horizon to the foreground. */
+export const SEA_STATE_COLORS = {
+  stormSky: ['#414B5C', '#98A2AF'],
+  horizon: ['#6FA5CC', '#4A84B3'],
+  far: ['#5B97C4', '#356F9F'],
+  middle: ['#4787B8', '#245B8C'],
+  near: ['#3878AA', '#1A4A78'],
+  foreground: ['#2C689A', '#133B63'],
+};

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS } from '../../../theme/metrics';
+import { createThemedStyles } from '../../../theme/theme';
+
+const THUMBNAIL_WIDTH = 76;
+
+interface FigureFrameProps {
+  /** A thumbnail sits beside text that names it, so screen readers skip it. */
+  isThumbnail?: boolean;
+  children: ReactNode;
+}
+
+export function FigureFrame({ isThumbnail = false, children }: FigureFrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden={isThumbnail} style={[styles.frame, isThumbnail && styles.thumbnail]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  frame: {
+    borderRadius: RADIUS.hero,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  thumbnail: { width: THUMBNAIL_WIDTH, borderRadius: RADIUS.small },
+}));

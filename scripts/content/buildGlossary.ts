@@ -50,15 +50,15 @@ function loadDefinitions(
   return readYaml(filePath, z.strictObject(Object.fromEntries(terms.map(({ id }) => [id, text]))));
 }
 
+function buildTerm({ id, term, moduleId, aliases }: GlossarySource): GlossaryTerm {
+  const abbreviation = aliases.find((alias) => /^[A-Z]+$/.test(alias));
+  return { id, term, moduleId, aliases, abbreviation };
+}
+
 export function buildGlossary(contentDirectory: string): GeneratedFiles {
   const terms = loadGlossary(contentDirectory);
   const files: GeneratedFiles = {
-    'glossary/terms.json': terms.map(({ id, term, moduleId, aliases }): GlossaryTerm => ({
-      id,
-      term,
-      moduleId,
-      aliases,
-    })),
+    'glossary/terms.json': terms.map(buildTerm),
   };
   for (const language of LANGUAGE_TAGS) {
     files[`glossary/${language}.json`] = loadDefinitions(contentDirectory, language, terms);

@@ -49,7 +49,7 @@ function listParagraphSources(rule: ColregsSource): SearchSource[] {
           set: 'colregs',
           title: `${ref}${TITLE_SEPARATOR}${rule.title}`,
           body: members.map((member) => member.text).join(' '),
-          paragraphRef: ref,
+          citedRef: ref,
         },
         names: [],
         keywords: heading ? [heading, ...keywords] : keywords,
@@ -57,10 +57,6 @@ function listParagraphSources(rule: ColregsSource): SearchSource[] {
         referenceKeys: members.flatMap((member) => listParagraphKeys(member.ref)),
       };
     });
-}
-
-function createRuleEntry({ id, ref, title, summary, keywords }: ColregsSource): RefEntry {
-  return { id, set: 'colregs', title: `${ref}${TITLE_SEPARATOR}${title}`, body: summary, keywords };
 }
 
 /** Reads the wind speeds of a Beaufort force or the wave heights of a sea state from its text. */
@@ -72,29 +68,45 @@ function parseRange({ set, body }: RefEntry): MeasureRange | undefined {
   return { unit, min: Number(min), max: Number(max ?? OPEN_RANGE_MAX) };
 }
 
-function createEntrySource(entry: RefEntry, morse?: string): SearchSource {
+function createEntrySource(entry: RefEntry): SearchSource {
   const { keywords, ...document } = entry;
   return {
     document,
     names: entry.title.split(TITLE_SEPARATOR),
-    keywords: morse ? [...keywords, `morse ${morse}`, morse] : keywords,
+    keywords,
     context: CONTEXT_BY_SET[entry.set],
     referenceKeys: [getKey(entry.id)],
     range: parseRange(entry),
   };
 }
 
+function createRuleSource({ id, ref, title, summary, keywords }: ColregsSource): SearchSource {
+  const fullTitle = `${ref}${TITLE_SEPARATOR}${title}`;
+  const source = createEntrySource({
+    id,
+    set: 'colregs',
+    title: fullTitle,
+    body: summary,
+    keywords,
+  });
+  return { ...source, document: { ...source.document, citedRef: ref } };
+}
+
+function listSetSources(contentDirectory: string): SearchSource[] {
+  const flags = loadFlags(contentDirectory).map(({ item }) => item);
+  return listSetEntries(contentDirectory).map((entry) => {
+    const morse = flags.find((flag) => flag.entryId === entry.id)?.morse;
+    const morseKeywords = morse ? [morse, `morse ${morse}`] : [];
+    return createEntrySource({ ...entry, keywords: [...entry.keywords, ...morseKeywords] });
+  });
+}
+
 export function buildSearchIndex(contentDirectory: string): GeneratedFiles {
   const rules = loadColregs(contentDirectory);
-  const morseByEntryId = new Map(
-    loadFlags(contentDirectory).map(({ item }) => [item.entryId, item.morse]),
-  );
-  const sources = [...rules.map(createRuleEntry), ...listSetEntries(contentDirectory)].map(
-    (entry) => createEntrySource(entry, morseByEntryId.get(entry.id)),
-  );
   return {
     'reference/searchIndex.json': createSearchIndex([
-      ...sources,
+      ...rules.map(createRuleSource),
+      ...listSetSources(contentDirectory),
       ...rules.flatMap(listParagraphSources),
     ]),
   };

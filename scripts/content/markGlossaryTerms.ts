@@ -8,7 +8,7 @@ interface TermForm {
 
 /** A heading, a table row, a figure or the bold title of a callout. */
 const UNMARKED_LINE = /^(?:#|\||!\[|>\s*\*\*[^*]+\*\*\s*$)/;
-const SOURCES_HEADING = /^(?=## Sources$)/m;
+const SOURCES_HEADING = /^(## Sources)$/m;
 const ACRONYM = /^\S*[A-Z]{2}/;
 
 /** An acronym matches in its own case only, so that "SEA" and "RAM" never match ordinary words. */
@@ -52,11 +52,11 @@ export function markGlossaryTerms(
     return `[${match}](glossary:${termId})`;
   }
 
-  const [prose = '', sources = ''] = bodyMd.split(SOURCES_HEADING);
+  const [prose = '', ...sourcesParts] = bodyMd.split(SOURCES_HEADING);
   const lines = prose
     .split('\n')
     .map((line) => (UNMARKED_LINE.test(line) ? line : line.replace(pattern, markMatch)));
-  return lines.join('\n') + sources;
+  return lines.join('\n') + sourcesParts.join('');
 }
 
 export function markModuleLessons(module: ModuleSource, terms: GlossarySource[]): ModuleSource {

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { GlossaryScreen } from '../screens/Glossary/Glossary';
 import { HomeScreen } from '../screens/Home/Home';
+import { ReferenceHomeScreen } from '../screens/Reference/ReferenceHome';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './routes';
 
@@ -13,6 +15,8 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Reference" component={ReferenceHomeScreen} />
+      <Tabs.Screen name="Glossary" component={GlossaryScreen} />
     </Tabs.Navigator>
   );
 }

@@ -9,6 +9,26 @@ import { DirectionView } from '../atoms/DirectionView';
 import { Column, Row } from '../atoms/Stack';
 import { StudyText } from './StudyText';
 
+const BULLET = '• ';
+
+/** A list item hangs from its bullet. */
+function ParagraphLine({ line }: { line: string }): ReactElement {
+  return (
+    <Row align="flex-start">
+      {line.startsWith(BULLET) && (
+        <AppText aria-hidden variant="lesson" color="textSecondary" isEnglish>
+          •
+        </AppText>
+      )}
+      <Column isFlexible>
+        <StudyText variant="lesson" moduleId="colregs">
+          {line.replace(BULLET, '')}
+        </StudyText>
+      </Column>
+    </Row>
+  );
+}
+
 interface RuleParagraphsProps {
   paragraphs: ColregsParagraph[];
   highlightedRef?: string;
@@ -40,10 +60,10 @@ export function RuleParagraphs({ paragraphs, highlightedRef }: RuleParagraphsPro
                   {label}
                 </AppText>
               )}
-              <Column isFlexible>
-                <StudyText variant="lesson" moduleId="colregs">
-                  {text}
-                </StudyText>
+              <Column isFlexible gap="xs">
+                {text.split('\n').map((line) => (
+                  <ParagraphLine key={line} line={line} />
+                ))}
               </Column>
             </Row>
           </View>

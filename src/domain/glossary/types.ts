@@ -4,6 +4,8 @@ export interface GlossaryTerm {
   moduleId: string;
   /** Abbreviations and other names for `term`. */
   aliases: string[];
+  /** The first alias that is all capitals, such as `NUC`. */
+  abbreviation?: string;
 }
 
 /** An English term with its definition in one interface language. */

@@ -1,9 +1,8 @@
 import { correctSpelling } from './correctSpelling';
 import { getTermFeature, listBigramFeatures } from './features';
 import { getTerms, splitWords } from './tokenize';
-import type { SearchIndex } from './types';
+import { MAX_QUERY_LENGTH, type SearchIndex } from './types';
 
-export const MAX_QUERY_LENGTH = 100;
 const MAX_WORD_COUNT = 12;
 const MAX_COMPLETION_CANDIDATES = 24;
 const MAX_COMPLETIONS = 3;

@@ -1,5 +1,7 @@
 import type { ReferenceSet } from '../reference/types';
 
+export const MAX_QUERY_LENGTH = 100;
+
 /** What a search returns: an entry, or one paragraph of a COLREGs entry. */
 export interface SearchDocument {
   /** The id of the entry. Its paragraphs share it, and only the best of them is returned. */
@@ -7,7 +9,8 @@ export interface SearchDocument {
   set: ReferenceSet;
   title: string;
   body: string;
-  paragraphRef?: string;
+  /** The Rule, Annex or paragraph that a COLREGs document opens. */
+  citedRef?: string;
 }
 
 export type MeasureUnit = 'knots' | 'metres';

@@ -65,3 +65,28 @@
       citation: MARPOL Annex V
       followUpText: How do you prove that it went ashore?
       cardId: pol-garbage-retention
+- id: pol-oral-washdown-and-loss
+  title: A washdown at anchor
+  questionText: Your deck crew are washing down at anchor with a new cleaning product, and a plastic cover blows overboard. What does MARPOL say about each, and what do you do?
+  referenceAnswer: Wash water may go overboard only if the product is not harmful to the marine environment, so I check the maker's statement and any local rules. Plastic is prohibited everywhere, so we recover the cover if it is safe to do so. If we cannot, I enter it in the Garbage Record Book as an accidental loss, with the position, the cause and our precautions.
+  markingPoints:
+    - id: product
+      text: Allows wash water only if the product is not harmful
+      citation: MARPOL Annex V
+      followUpText: Can the rinse water go down the scuppers?
+      cardId: pol-wash-water
+    - id: evidence
+      text: Checks the maker's evidence
+      citation: MARPOL Annex V
+      followUpText: How do you know what is in the bottle?
+      cardId: pol-wash-water
+    - id: recover
+      text: Recovers the plastic if it is safe
+      citation: MARPOL Annex V
+      followUpText: The cover is floating away. Does it matter?
+      cardId: pol-garbage-ban
+    - id: record
+      text: Records an accidental loss if it is not recovered
+      citation: MARPOL Annex V
+      followUpText: It sinks before the tender gets there. What now?
+      cardId: pol-garbage-entry

@@ -32,7 +32,6 @@
   title: A port State inspection
   questionText: You are duty officer when a port State control inspector arrives at the passerelle. What do you do, what will he look at, and what can he do if he is not satisfied?
   referenceAnswer: I check his identity, sign him in, call the Master and escort him. He starts with the certificates and the general condition of the yacht. With clear grounds he makes a detailed inspection, which may include drills. I answer honestly and declare any defects. He can list deficiencies with deadlines, or detain the yacht if she is unsafe.
-  isSittingOnly: true
   markingPoints:
     - id: identity
       text: Checks his identity and signs him in

@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
   'immer',
   'lucide-react-native',
+  'yaml',
 ];
 
 module.exports = {

@@ -11,6 +11,7 @@ describe('searchReference', () => {
     ['rule 17 a ii', 'Rule 17(a)(ii) · Action by stand-on vessel'],
     ['annex 4', 'Annex IV · Distress signals'],
     ['Ch.13', 'Channel 13 · Bridge to bridge'],
+    ['rule thirty-five', 'Rule 35 · Sound signals in restricted visibility'],
     ['force six', 'Beaufort force 6 · Strong breeze'],
     ['flag q', 'Flag Q · Request free pratique'],
     ['25 kts', 'Beaufort force 6 · Strong breeze'],

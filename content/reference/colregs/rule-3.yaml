@@ -25,11 +25,11 @@ paragraphs:
   - ref: Rule 3(f)
     heading: Not under command
     text: A "vessel not under command" cannot manoeuvre as the Rules require because of some exceptional circumstance, and so cannot keep out of another vessel's way.
-    keywords: [nuc, broken down, engine failure, steering failure]
+    keywords: [nuc, nuc definition, broken down, engine failure, steering failure]
   - ref: Rule 3(g)
     heading: Restricted in her ability to manoeuvre
     text: 'A "vessel restricted in her ability to manoeuvre" is limited by the nature of her work in manoeuvring as the Rules require, and so cannot keep out of another vessel''s way. The term shall include, but is not limited to, a vessel that is:'
-    keywords: [ram]
+    keywords: [ram, ram definition]
   - ref: Rule 3(g)(i)
     text: laying, servicing or picking up navigation marks, submarine cables or pipelines;
   - ref: Rule 3(g)(ii)
@@ -45,11 +45,11 @@ paragraphs:
   - ref: Rule 3(h)
     heading: Constrained by her draught
     text: A "vessel constrained by her draught" is power-driven and severely restricted in how far she can deviate from her course. The cause is her draught, compared with the available depth and width of navigable water.
-    keywords: [cbd, deep draught]
+    keywords: [cbd, cbd definition, deep draught]
   - ref: Rule 3(i)
     heading: Underway
     text: A vessel is "underway" whenever she is not at anchor, not made fast to the shore and not aground.
-    keywords: [under way, making way, drifting]
+    keywords: [when is a vessel underway, making way, drifting, underway definition]
   - ref: Rule 3(j)
     heading: Length and breadth
     text: '"Length" is a vessel''s length overall. "Breadth" is her greatest breadth.'

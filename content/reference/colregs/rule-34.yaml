@@ -2,7 +2,7 @@ ref: Rule 34
 part: D
 title: Manoeuvring and warning signals
 summary: Whistle and light signals for turning, going astern, overtaking, doubt and blind bends.
-keywords: [sound signals in sight, whistle signals, horn signals, manoeuvring signals, manoeuvring light]
+keywords: [manoeuvring, sound signals, sound signals in sight, whistle signals, horn signals, manoeuvring signals, manoeuvring light]
 paragraphs:
   - ref: Rule 34(a)
     text: |-

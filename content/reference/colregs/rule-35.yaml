@@ -2,7 +2,7 @@ ref: Rule 35
 part: D
 title: Sound signals in restricted visibility
 summary: The fog signal of each kind of vessel, underway, at anchor and aground.
-keywords: [fog signals, fog horn, foghorn, sound signals in fog, every 2 minutes]
+keywords: [fog signals, fog sound signals, foghorn, sound signals in fog, every 2 minutes]
 paragraphs:
   - ref: Rule 35
     text: 'By day or night, in or near an area of restricted visibility, vessels shall use these signals:'

@@ -12,7 +12,7 @@ import { Row } from '../atoms/Stack';
 import { Touchable } from '../atoms/Touchable';
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** For screen readers. It is too long for a placeholder on a small phone. */
   label: string;
   query: string;
   onChangeQuery: (query: string) => void;
@@ -31,7 +31,7 @@ export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): 
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         value={query}
         onChangeText={onChangeQuery}

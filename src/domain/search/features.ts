@@ -17,8 +17,10 @@ export function getTermFeature(term: string): string {
   return `term:${term}`;
 }
 
+/** Leaves out "vessel", so that "pilot" matches the whole of the title "Pilot vessels". */
 export function getPhraseFeature(terms: string[]): string {
-  return `phrase:${terms.join(' ')}`;
+  const subjectTerms = terms.filter((term) => term !== 'vessel');
+  return `phrase:${(subjectTerms.length > 0 ? subjectTerms : terms).join(' ')}`;
 }
 
 export function listBigramFeatures(terms: string[]): string[] {

@@ -12,8 +12,8 @@ const REFERENCE_PATTERNS: [pattern: string, idPrefixes: string[]][] = [
   [String.raw`(?:\brules?|\bcolregs?|^r) (\d+ ${PARAGRAPH})\b`, ['rule']],
   [String.raw`(?:\brules?|\bcolregs?|^r)(?: no| number)? (\d+)\b`, ['rule']],
   [String.raw`^(\d+ ${PARAGRAPH})$`, ['rule']],
-  [String.raw`\bannex (\d \d+(?: ${PARAGRAPH})?)\b`, ['annex']],
-  [String.raw`\bannex (\d)\b`, ['annex']],
+  [String.raw`\bannexe? (\d \d+(?: ${PARAGRAPH})?)\b`, ['annex']],
+  [String.raw`\bannexe? (\d)\b`, ['annex']],
   [String.raw`\b(?:channel|chan|chnl|ch|vhf) (\d+|m(?: 2)?)(?: |$)`, ['vhf']],
   [String.raw`^(?:channel )?((?:m|ais|asm) \d)$`, ['vhf']],
   [String.raw`(?:\bforce|\bbeaufort|\bbft?|^f)(?: scale)? (\d+)\b`, ['beaufort']],
@@ -42,7 +42,7 @@ export function getReferenceKey(words: string[]): string {
 }
 
 function normalizeWord(word: string, previousWord: string | undefined): string {
-  if (previousWord === 'annex' && ROMAN_NUMERALS.includes(word)) {
+  if (previousWord?.startsWith('annex') && ROMAN_NUMERALS.includes(word)) {
     return String(ROMAN_NUMERALS.indexOf(word) + 1);
   }
   if (NUMBER_WORDS.includes(word)) return String(NUMBER_WORDS.indexOf(word));

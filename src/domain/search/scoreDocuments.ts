@@ -10,7 +10,7 @@ import type { SearchIndex } from './types';
 
 /** Words that say which set a query is about, as in "yellow flag" and "yellow buoy". */
 const SET_CUES: Record<ReferenceSet, string[]> = {
-  colregs: tokenize('rule colregs annex definition who'),
+  colregs: tokenize('rule colregs annex definition who when light'),
   lights: tokenize('light shape'),
   buoyage: tokenize('buoy topmark iala flash'),
   sound: tokenize('sound blast'),

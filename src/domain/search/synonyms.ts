@@ -1,6 +1,6 @@
 export const NUMBER_WORDS = (
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen ' +
-  'fifteen sixteen seventeen eighteen nineteen twenty'
+  'fifteen sixteen seventeen eighteen nineteen'
 ).split(' ');
 
 /** The phonetic alphabet, with its common misspellings. Each word starts with its letter. */
@@ -12,7 +12,7 @@ export const PHONETIC_WORDS = (
 export const STOP_WORDS = new Set(
   (
     'a about am an and any are as at be by can could did do does for from had has have he her ' +
-    'here him his i if im in into is it its just me mean meaning means my of on or our please ' +
+    'here him his i if im in into is it its just me mean means my of on or our please ' +
     'say says see seeing seen shall she should show showing shows so tell than that the their ' +
     'them then there these they this to us was we were what whats when where which why will ' +
     'with would you your followed colour coloured color colored kind type hear heard saw like ' +
@@ -46,6 +46,7 @@ const VARIANTS_BY_CANONICAL_FORM: Record<string, string> = {
   '3': 'triple third 3rd',
   alter: 'turn turns turning alteration alterations',
   aground: 'grounded grounding',
+  annex: 'annexe appendix',
   apex: 'apexes apices point points pointing facing',
   ball: 'sphere spheres',
   blast: 'hoot hoots toot toots honk honks beep beeps',
@@ -55,7 +56,7 @@ const VARIANTS_BY_CANONICAL_FORM: Record<string, string> = {
   constant: 'steady',
   contact: 'target targets',
   dash: 'dah dashes',
-  definition: 'define defined def',
+  definition: 'define defined def meaning',
   degree: 'deg',
   diameter: 'size dimension dimensions',
   dot: 'dit',

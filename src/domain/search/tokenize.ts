@@ -1,10 +1,16 @@
 import { foldText } from './foldText';
-import { CANONICAL_WORDS_BY_VARIANT, STOP_WORDS } from './synonyms';
+import { CANONICAL_WORDS_BY_VARIANT, NUMBER_WORDS, STOP_WORDS } from './synonyms';
 
 const MORSE_TEXT = /^(?:morse )?[.·•…_–—-][\s.·•…_–—-]*$/;
 const WORD = /[123](?:st|nd|rd)\b|\d+(?:\.\d+)?|[a-z]+/g;
 /** Three colour initials from the top down, as in `rwr` or `byb`. */
 const COLOUR_INITIALS = /^[rgwyb]{3}$/;
+const SEPARATED_INITIALS = /\b([rgwyb])[ /,.-]([rgwyb])[ /,.-]([rgwyb])\b/g;
+const TENS = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty', 'ninety'];
+const TENS_NUMBER = new RegExp(
+  `\\b(${TENS.join('|')})(?:[ -](${NUMBER_WORDS.slice(1, 10).join('|')}))?\\b`,
+  'g',
+);
 const COLOURS = ['red', 'green', 'white', 'yellow', 'black'];
 
 /** Phone keyboards replace three dots with an ellipsis and two hyphens with a long dash. */
@@ -16,9 +22,16 @@ function spellMorse(text: string): string {
     .replace(/[_–-]/g, ' dash ');
 }
 
+function convertTensToDigits(_match: string, tens: string, units = 'zero'): string {
+  return `${TENS.indexOf(tens) + 2}${NUMBER_WORDS.indexOf(units)}`;
+}
+
 /** Splits `text` into lower-case words and numbers, so `Ch.06` is `ch` and `6`. */
 export function splitWords(text: string): string[] {
-  const foldedText = foldText(MORSE_TEXT.test(text) ? spellMorse(text) : text).replace(/'/g, '');
+  const foldedText = foldText(MORSE_TEXT.test(text) ? spellMorse(text) : text)
+    .replace(/'/g, '')
+    .replace(SEPARATED_INITIALS, '$1$2$3')
+    .replace(TENS_NUMBER, convertTensToDigits);
   return (foldedText.match(WORD) ?? []).map((word) =>
     Number.isNaN(Number(word)) ? word : String(Number(word)),
   );

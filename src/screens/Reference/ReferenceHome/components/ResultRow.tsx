@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Text } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { DirectionView } from '../../../../components/atoms/DirectionView';
-import { Column } from '../../../../components/atoms/Stack';
+import { Column, Row } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { getResultPassage } from '../../../../content/searchReference';
 import { highlightMatches } from '../../../../domain/search/highlightMatches';
@@ -42,29 +42,31 @@ export function ResultRow({ document, setTitle, matchPattern }: ResultRowProps):
   return (
     <Touchable onPress={openDocument}>
       <DirectionView direction="ltr" style={styles.row}>
-        <Column isFlexible style={styles.text}>
-          <AppText variant="overline" color="textSecondary">
-            {setTitle}
-          </AppText>
-          <AppText variant="button" isEnglish>
-            {renderHighlights(title)}
-          </AppText>
-          <AppText variant="chip" weight="regular" color="textSecondary" isEnglish>
-            {renderHighlights(getResultPassage(document, matchPattern))}
-          </AppText>
-        </Column>
-        {set !== 'colregs' && (
-          <FigureFrame isThumbnail>
-            <EntryPicture set={set} entryId={id} />
-          </FigureFrame>
-        )}
+        <Row gap="md">
+          <Column isFlexible style={styles.heading}>
+            <AppText variant="overline" color="textSecondary">
+              {setTitle}
+            </AppText>
+            <AppText variant="button" isEnglish>
+              {renderHighlights(title)}
+            </AppText>
+          </Column>
+          {set !== 'colregs' && (
+            <FigureFrame isThumbnail>
+              <EntryPicture set={set} entryId={id} />
+            </FigureFrame>
+          )}
+        </Row>{' '}
+        <AppText variant="chip" weight="regular" color="textSecondary" isEnglish>
+          {renderHighlights(getResultPassage(document, matchPattern))}
+        </AppText>
       </DirectionView>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  text: { gap: 2 },
+  row: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  heading: { gap: 2 },
   match: { color: colors.accentText, fontFamily: FONT_FAMILIES.bold },
 }));

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeMicrophonePermission } from '../dev/fakes/createFakeMicrophonePermission';
 import { createSeededRandom } from '../dev/fakes/createSeededRandom';
 import { createSimulatedServices } from '../dev/fakes/createSimulatedServices';
 import { DeviceSimulator, type SimulatedConditions } from '../dev/fakes/DeviceSimulator';
 import { Emitter } from '../dev/fakes/Emitter';
+import { FakeAudioRecorder } from '../dev/fakes/FakeAudioRecorder';
 import { MapFileSystem } from '../dev/fakes/MapFileSystem';
+import { InstallCredentials } from '../src/services/credentials/InstallCredentials';
+import { createOralApi } from '../src/services/oralApi/createOralApi';
 import type { Services } from '../src/services/Services';
 import { FakeAudioPlayer } from './fakes/FakeAudioPlayer';
+import { FakeOralServer } from './fakes/FakeOralServer';
 import { InMemoryKeyValueStore } from './fakes/InMemoryKeyValueStore';
 
 /** A phone made of in-memory fakes. Its storage outlives each launch. */
@@ -14,18 +19,29 @@ export class TestDevice {
   readonly keyValues = new InMemoryKeyValueStore();
   readonly lifecycle = new Emitter<boolean>();
   readonly audioPlayer = new FakeAudioPlayer();
+  readonly secrets = new InMemoryKeyValueStore();
+  readonly audioRecorder: FakeAudioRecorder;
+  readonly oralServer: FakeOralServer;
   readonly simulator: DeviceSimulator;
   readonly services: Services;
 
   constructor(conditions: Partial<SimulatedConditions> = {}) {
     this.simulator = new DeviceSimulator(conditions);
+    this.audioRecorder = new FakeAudioRecorder(this.simulator);
+    this.oralServer = new FakeOralServer(this.simulator);
     this.services = {
       ...createSimulatedServices(this.simulator),
       appLifecycle: this.lifecycle,
       audioPlayer: this.audioPlayer,
+      audioRecorder: this.audioRecorder,
+      credentials: new InstallCredentials(this.secrets, randomUUID),
       deviceLocale: { getLanguageTags: () => ['en-GB'] },
       fileSystem: new MapFileSystem(this.files),
+      keepAwake: { activate: async () => {}, deactivate: async () => {} },
       keyValueStore: this.keyValues,
+      microphonePermission: createFakeMicrophonePermission(this.simulator),
+      openSocket: this.oralServer.openSocket,
+      oralApi: createOralApi('https://oral.test', this.oralServer.fetch),
       randomness: { getFraction: createSeededRandom(1), createUuid: randomUUID },
       splashScreen: { hide: async () => {} },
     };

@@ -1,11 +1,16 @@
 import { del, get, keys, set } from 'idb-keyval';
+import { InstallCredentials } from '../../src/services/credentials/InstallCredentials';
 import { nativeAppLifecycle } from '../../src/services/lifecycle/nativeAppLifecycle';
 import type { Services } from '../../src/services/Services';
+import { openWebSocket } from '../../src/services/socket/openWebSocket';
 import type { KeyValueStore } from '../../src/services/storage/KeyValueStore';
 import { nativeKeyValueStore } from '../../src/services/storage/nativeKeyValueStore';
+import { createFakeMicrophonePermission } from '../fakes/createFakeMicrophonePermission';
 import { createSimulatedServices } from '../fakes/createSimulatedServices';
 import type { DeviceSimulator } from '../fakes/DeviceSimulator';
+import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { MapFileSystem } from '../fakes/MapFileSystem';
+import { createLocalOralApi } from '../localServer';
 import { browserAudioPlayer } from './browserAudioPlayer';
 
 const indexedDbStore: KeyValueStore = {
@@ -20,9 +25,15 @@ export function createBrowserServices(simulator: DeviceSimulator): Services {
     ...createSimulatedServices(simulator),
     appLifecycle: nativeAppLifecycle,
     audioPlayer: browserAudioPlayer,
+    audioRecorder: new FakeAudioRecorder(simulator),
+    credentials: new InstallCredentials(indexedDbStore, () => crypto.randomUUID()),
     deviceLocale: { getLanguageTags: () => [...navigator.languages] },
     fileSystem: new MapFileSystem(indexedDbStore),
+    keepAwake: { activate: () => Promise.resolve(), deactivate: () => Promise.resolve() },
     keyValueStore: nativeKeyValueStore,
+    microphonePermission: createFakeMicrophonePermission(simulator),
+    openSocket: openWebSocket,
+    oralApi: createLocalOralApi(simulator),
     randomness: { getFraction: Math.random, createUuid: () => crypto.randomUUID() },
     splashScreen: { hide: () => Promise.resolve() },
   };

@@ -4,6 +4,10 @@ import { Emitter } from './Emitter';
 export interface SimulatedConditions {
   isOffline: boolean;
   isMicrophoneDenied: boolean;
+  /** Another app holds the microphone, as during a phone call. */
+  isMicrophoneBusy: boolean;
+  /** What the fake recorder hears. Empty is silence. */
+  spokenAnswer: string;
   clockOffsetMs: number;
   isStoreUnavailable: boolean;
   /** `hang` never settles, as when the store's payment sheet stays open. */
@@ -15,6 +19,8 @@ export interface SimulatedConditions {
 export const DEFAULT_CONDITIONS: SimulatedConditions = {
   isOffline: false,
   isMicrophoneDenied: false,
+  isMicrophoneBusy: false,
+  spokenAnswer: 'I would keep a proper look-out, slow to a safe speed and call the Master.',
   clockOffsetMs: 0,
   isStoreUnavailable: false,
   nextPurchase: 'purchased',

@@ -23,6 +23,10 @@ export type RootStackParams = {
   MockRun: { mockId: string };
   MockResult: { attemptId: string };
   MockHistory: undefined;
+  OralLobby: undefined;
+  OralSession: { sittingId: string; wsUrl: string };
+  OralReport: { sittingId: string };
+  OralHistory: undefined;
   Paywall: undefined;
   ColregsIndex: undefined;
   /** A Rule or Annex, or one of its paragraphs to scroll to. */

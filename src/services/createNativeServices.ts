@@ -1,11 +1,19 @@
+import { API_URL } from '../config/apiUrl';
 import { nativeAudioPlayer } from './audio/nativeAudioPlayer';
+import { nativeAudioRecorder } from './audio/nativeAudioRecorder';
 import { nativeBilling } from './billing/nativeBilling';
 import { systemClock } from './clock/systemClock';
+import { InstallCredentials } from './credentials/InstallCredentials';
+import { nativeSecretStore } from './credentials/nativeSecretStore';
+import { nativeKeepAwake } from './keepAwake/nativeKeepAwake';
 import { nativeAppLifecycle } from './lifecycle/nativeAppLifecycle';
 import { nativeDeviceLocale } from './locale/nativeDeviceLocale';
+import { nativeMicrophonePermission } from './microphone/nativeMicrophonePermission';
 import { createNativeNetworkMonitor } from './network/nativeNetworkMonitor';
+import { createOralApi } from './oralApi/createOralApi';
 import { nativeRandomness } from './random/nativeRandomness';
 import type { Services } from './Services';
+import { openWebSocket } from './socket/openWebSocket';
 import { nativeSplashScreen } from './splash/nativeSplashScreen';
 import { nativeFileSystem } from './storage/nativeFileSystem';
 import { nativeKeyValueStore } from './storage/nativeKeyValueStore';
@@ -14,12 +22,18 @@ export function createNativeServices(): Services {
   return {
     appLifecycle: nativeAppLifecycle,
     audioPlayer: nativeAudioPlayer,
+    audioRecorder: nativeAudioRecorder,
     billing: nativeBilling,
     clock: systemClock,
+    credentials: new InstallCredentials(nativeSecretStore, nativeRandomness.createUuid),
     deviceLocale: nativeDeviceLocale,
     fileSystem: nativeFileSystem,
+    keepAwake: nativeKeepAwake,
     keyValueStore: nativeKeyValueStore,
+    microphonePermission: nativeMicrophonePermission,
     network: createNativeNetworkMonitor(),
+    openSocket: openWebSocket,
+    oralApi: API_URL === null ? null : createOralApi(API_URL),
     randomness: nativeRandomness,
     splashScreen: nativeSplashScreen,
   };

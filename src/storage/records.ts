@@ -8,6 +8,9 @@ import {
 } from '../domain/mockExams/mockAttempt';
 import { mockHistorySchema } from '../domain/mockExams/mockHistory';
 import { mockTimerSchema } from '../domain/mockExams/mockTimer';
+import { quotaUsageSchema } from '../domain/oral/quota';
+import { oralReportSchema, type OralReport } from '../domain/oral/report';
+import { pendingReportsSchema, reportHistorySchema } from '../domain/oral/reportHistory';
 import { lessonProgressSchema } from '../domain/progress/lessonProgress';
 import { settingsSchema } from '../domain/settings/settings';
 import type { RecordDefinition } from './Repository';
@@ -39,4 +42,14 @@ export const ATTEMPTS_DIRECTORY = 'attempts';
 
 export function getAttemptRecord(attemptId: string): RecordDefinition<MockAttempt> {
   return defineFile(`${ATTEMPTS_DIRECTORY}/${attemptId}`, mockAttemptSchema);
+}
+
+export const ORAL_QUOTA_RECORD = defineKeyValue('oralQuota', quotaUsageSchema.nullable());
+export const PENDING_REPORTS_RECORD = defineKeyValue('pendingReports', pendingReportsSchema);
+export const REPORT_HISTORY_RECORD = defineFile('reportHistory', reportHistorySchema);
+
+export const REPORTS_DIRECTORY = 'reports';
+
+export function getReportRecord(sittingId: string): RecordDefinition<OralReport> {
+  return defineFile(`${REPORTS_DIRECTORY}/${sittingId}`, oralReportSchema);
 }

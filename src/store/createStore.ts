@@ -13,6 +13,7 @@ import { entitlementSlice } from './entitlement/slice';
 import { environmentSlice } from './environment/slice';
 import { lessonsSlice } from './lessons/slice';
 import { mocksSlice } from './mocks/slice';
+import { oralSlice } from './oral/slice';
 import { settingsSlice } from './settings/slice';
 
 const rootReducer = combineSlices(
@@ -21,6 +22,7 @@ const rootReducer = combineSlices(
   environmentSlice,
   lessonsSlice,
   mocksSlice,
+  oralSlice,
   settingsSlice,
 );
 

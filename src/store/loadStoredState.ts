@@ -4,17 +4,19 @@ import { ENTITLEMENT_RECORD, LESSONS_RECORD, SETTINGS_RECORD } from '../storage/
 import { loadCardsState } from './cards/loadCardsState';
 import type { RootState, ThunkDependencies } from './createStore';
 import { loadMocksState } from './mocks/loadMocksState';
+import { loadOralState } from './oral/loadOralState';
 
 export async function loadStoredState({
   services,
   repository,
 }: ThunkDependencies): Promise<RootState> {
-  const [settings, entitlement, lessons, cards, mocks] = await Promise.all([
+  const [settings, entitlement, lessons, cards, mocks, oral] = await Promise.all([
     repository.read(SETTINGS_RECORD),
     repository.read(ENTITLEMENT_RECORD),
     repository.read(LESSONS_RECORD),
     loadCardsState(repository),
     loadMocksState(repository),
+    loadOralState(repository),
   ]);
   return {
     environment: { nowMs: services.clock.now().getTime(), isOnline: true },
@@ -24,5 +26,6 @@ export async function loadStoredState({
     lessons: lessons ?? {},
     cards,
     mocks,
+    oral,
   };
 }

@@ -5,6 +5,9 @@ import {
   LESSONS_RECORD,
   MOCK_HISTORY_RECORD,
   MOCK_TIMER_RECORD,
+  ORAL_QUOTA_RECORD,
+  PENDING_REPORTS_RECORD,
+  REPORT_HISTORY_RECORD,
   SETTINGS_RECORD,
 } from '../storage/records';
 import type { RecordDefinition, Repository } from '../storage/Repository';
@@ -21,6 +24,9 @@ function writeChangedRecords(repository: Repository, previous: RootState, next: 
   writeIfChanged(MOCK_HISTORY_RECORD, (state) => state.mocks.history);
   writeIfChanged(ACTIVE_MOCK_RECORD, (state) => state.mocks.active);
   writeIfChanged(MOCK_TIMER_RECORD, (state) => state.mocks.timer);
+  writeIfChanged(ORAL_QUOTA_RECORD, (state) => state.oral.quotaUsage);
+  writeIfChanged(PENDING_REPORTS_RECORD, (state) => state.oral.pendingReports);
+  writeIfChanged(REPORT_HISTORY_RECORD, (state) => state.oral.history);
   for (const [moduleId, progress] of Object.entries(next.cards)) {
     if (progress !== previous.cards[moduleId]) repository.write(getCardsRecord(moduleId), progress);
   }

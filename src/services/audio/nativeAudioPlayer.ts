@@ -2,6 +2,7 @@ import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
 import Sound from 'react-native-nitro-sound';
 import type { AudioClip, AudioPlayer } from './AudioPlayer';
+import { runSoundTask } from './runSoundTask';
 
 let resolvePlayback: (() => void) | null = null;
 
@@ -11,22 +12,23 @@ function finishPlayback(): void {
   resolvePlayback = null;
 }
 
-async function stop(): Promise<void> {
+async function stopPlayback(): Promise<void> {
   if (resolvePlayback === null) return;
   finishPlayback();
   await Sound.stopPlayer();
 }
 
-async function play({ bytes, format }: AudioClip): Promise<void> {
-  await stop();
-  const filePath = `${CachesDirectoryPath}/playback.${format}`;
-  await writeFile(filePath, fromByteArray(bytes), 'base64');
-  const playbackEnd = new Promise<void>((resolve) => {
-    resolvePlayback = resolve;
+function play({ bytes, format }: AudioClip): Promise<void> {
+  return new Promise((resolve, reject) => {
+    runSoundTask(async () => {
+      await stopPlayback();
+      const filePath = `${CachesDirectoryPath}/playback.${format}`;
+      await writeFile(filePath, fromByteArray(bytes), 'base64');
+      resolvePlayback = resolve;
+      Sound.addPlaybackEndListener(finishPlayback);
+      await Sound.startPlayer(filePath);
+    }).catch(reject);
   });
-  Sound.addPlaybackEndListener(finishPlayback);
-  await Sound.startPlayer(filePath);
-  await playbackEnd;
 }
 
-export const nativeAudioPlayer: AudioPlayer = { play, stop };
+export const nativeAudioPlayer: AudioPlayer = { play, stop: () => runSoundTask(stopPlayback) };

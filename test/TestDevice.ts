@@ -5,12 +5,15 @@ import { createSimulatedServices } from '../dev/fakes/createSimulatedServices';
 import { DeviceSimulator, type SimulatedConditions } from '../dev/fakes/DeviceSimulator';
 import { Emitter } from '../dev/fakes/Emitter';
 import { FakeAudioRecorder } from '../dev/fakes/FakeAudioRecorder';
+import { FakeReminders } from '../dev/fakes/FakeReminders';
 import { MapFileSystem } from '../dev/fakes/MapFileSystem';
 import { InstallCredentials } from '../src/services/credentials/InstallCredentials';
 import { createOralApi } from '../src/services/oralApi/createOralApi';
 import type { Services } from '../src/services/Services';
 import { FakeAudioPlayer } from './fakes/FakeAudioPlayer';
 import { FakeOralServer } from './fakes/FakeOralServer';
+import { FakeFilePicker } from './fakes/FakeFilePicker';
+import { FakeSharing } from './fakes/FakeSharing';
 import { InMemoryKeyValueStore } from './fakes/InMemoryKeyValueStore';
 
 /** A phone made of in-memory fakes. Its storage outlives each launch. */
@@ -22,6 +25,9 @@ export class TestDevice {
   readonly secrets = new InMemoryKeyValueStore();
   readonly audioRecorder: FakeAudioRecorder;
   readonly oralServer: FakeOralServer;
+  readonly filePicker = new FakeFilePicker();
+  readonly sharing = new FakeSharing();
+  readonly reminders: FakeReminders;
   readonly simulator: DeviceSimulator;
   readonly services: Services;
 
@@ -29,6 +35,7 @@ export class TestDevice {
     this.simulator = new DeviceSimulator(conditions);
     this.audioRecorder = new FakeAudioRecorder(this.simulator);
     this.oralServer = new FakeOralServer(this.simulator);
+    this.reminders = new FakeReminders(this.simulator);
     this.services = {
       ...createSimulatedServices(this.simulator),
       appLifecycle: this.lifecycle,
@@ -36,6 +43,7 @@ export class TestDevice {
       audioRecorder: this.audioRecorder,
       credentials: new InstallCredentials(this.secrets, randomUUID),
       deviceLocale: { getLanguageTags: () => ['en-GB'] },
+      filePicker: this.filePicker,
       fileSystem: new MapFileSystem(this.files),
       keepAwake: { activate: async () => {}, deactivate: async () => {} },
       keyValueStore: this.keyValues,
@@ -43,6 +51,8 @@ export class TestDevice {
       openSocket: this.oralServer.openSocket,
       oralApi: createOralApi('https://oral.test', this.oralServer.fetch),
       randomness: { getFraction: createSeededRandom(1), createUuid: randomUUID },
+      reminders: this.reminders,
+      sharing: this.sharing,
       splashScreen: { hide: async () => {} },
     };
   }

@@ -9,9 +9,12 @@ import { createFakeMicrophonePermission } from '../fakes/createFakeMicrophonePer
 import { createSimulatedServices } from '../fakes/createSimulatedServices';
 import type { DeviceSimulator } from '../fakes/DeviceSimulator';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
+import { FakeReminders } from '../fakes/FakeReminders';
 import { MapFileSystem } from '../fakes/MapFileSystem';
 import { createLocalOralApi } from '../localServer';
 import { browserAudioPlayer } from './browserAudioPlayer';
+import { browserFilePicker } from './browserFilePicker';
+import { browserSharing } from './browserSharing';
 
 const indexedDbStore: KeyValueStore = {
   getItem: async (key) => (await get<string>(key)) ?? null,
@@ -28,6 +31,7 @@ export function createBrowserServices(simulator: DeviceSimulator): Services {
     audioRecorder: new FakeAudioRecorder(simulator),
     credentials: new InstallCredentials(indexedDbStore, () => crypto.randomUUID()),
     deviceLocale: { getLanguageTags: () => [...navigator.languages] },
+    filePicker: browserFilePicker,
     fileSystem: new MapFileSystem(indexedDbStore),
     keepAwake: { activate: () => Promise.resolve(), deactivate: () => Promise.resolve() },
     keyValueStore: nativeKeyValueStore,
@@ -35,6 +39,8 @@ export function createBrowserServices(simulator: DeviceSimulator): Services {
     openSocket: openWebSocket,
     oralApi: createLocalOralApi(simulator),
     randomness: { getFraction: Math.random, createUuid: () => crypto.randomUUID() },
+    reminders: new FakeReminders(simulator),
+    sharing: browserSharing,
     splashScreen: { hide: () => Promise.resolve() },
   };
 }

@@ -8,6 +8,7 @@ export interface SimulatedConditions {
   isMicrophoneBusy: boolean;
   /** What the fake recorder hears. Empty is silence. */
   spokenAnswer: string;
+  areNotificationsDenied: boolean;
   clockOffsetMs: number;
   isStoreUnavailable: boolean;
   /** `hang` never settles, as when the store's payment sheet stays open. */
@@ -21,6 +22,7 @@ export const DEFAULT_CONDITIONS: SimulatedConditions = {
   isMicrophoneDenied: false,
   isMicrophoneBusy: false,
   spokenAnswer: 'I would keep a proper look-out, slow to a safe speed and call the Master.',
+  areNotificationsDenied: false,
   clockOffsetMs: 0,
   isStoreUnavailable: false,
   nextPurchase: 'purchased',

@@ -1,9 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { OnboardingScreen } from '../screens/Onboarding/Onboarding';
 import { ColregsIndexScreen } from '../screens/Reference/ColregsIndex';
 import { ColregsRuleScreen } from '../screens/Reference/ColregsRule';
 import { ReferenceEntryScreen } from '../screens/Reference/ReferenceEntry';
 import { ReferenceSetScreen } from '../screens/Reference/ReferenceSet';
+import { LegalScreen } from '../screens/Settings/Legal';
+import { PaywallScreen } from '../screens/Subscription/Paywall';
 import { useAppSelector } from '../store/hooks';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -21,9 +24,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ColregsRule" component={ColregsRuleScreen} />
           <Stack.Screen name="ReferenceSet" component={ReferenceSetScreen} />
           <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
         </Stack.Group>
       ) : (
-        <Stack.Screen name="Onboarding" component={TabNavigator} />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
     </Stack.Navigator>
   );

@@ -28,6 +28,9 @@ export type RootStackParams = {
   OralReport: { sittingId: string };
   OralHistory: undefined;
   Paywall: undefined;
+  Legal: { documentName: 'privacy' | 'terms' };
+  Disclaimer: undefined;
+  Licences: undefined;
   ColregsIndex: undefined;
   /** A Rule or Annex, or one of its paragraphs to scroll to. */
   ColregsRule: { citedRef: string };

@@ -4,6 +4,7 @@ import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
 import type { InstallCredentials } from './credentials/InstallCredentials';
 import type { KeepAwake } from './keepAwake/KeepAwake';
+import type { FilePicker } from './filePicker/FilePicker';
 import type { AppLifecycle } from './lifecycle/AppLifecycle';
 import type { DeviceLocale } from './locale/DeviceLocale';
 import type { MicrophonePermission } from './microphone/MicrophonePermission';
@@ -11,6 +12,8 @@ import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { OralApi } from './oralApi/OralApi';
 import type { Randomness } from './random/Randomness';
 import type { OpenSocket } from './socket/Socket';
+import type { Reminders } from './reminders/Reminders';
+import type { Sharing } from './sharing/Sharing';
 import type { SplashScreen } from './splash/SplashScreen';
 import type { FileSystem } from './storage/FileSystem';
 import type { KeyValueStore } from './storage/KeyValueStore';
@@ -24,6 +27,7 @@ export interface Services {
   clock: Clock;
   credentials: InstallCredentials;
   deviceLocale: DeviceLocale;
+  filePicker: FilePicker;
   fileSystem: FileSystem;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
@@ -33,5 +37,7 @@ export interface Services {
   /** Null when the build has no server address. */
   oralApi: OralApi | null;
   randomness: Randomness;
+  reminders: Reminders;
+  sharing: Sharing;
   splashScreen: SplashScreen;
 }

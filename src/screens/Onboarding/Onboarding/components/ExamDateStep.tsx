@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Panel } from '../../../../components/atoms/Panel';
+import { ExamCalendar } from '../../../../components/organisms/ExamCalendar';
+import { SPACING } from '../../../../theme/metrics';
+
+export function ExamDateStep(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText role="heading" variant="title">
+        {t('onboarding.examTitle')}
+      </AppText>
+      <AppText color="textSecondary">{t('examDate.hint')}</AppText>
+      <Panel style={{ marginTop: SPACING.sm, padding: SPACING.sm }}>
+        <ExamCalendar />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { Button } from '../../../components/atoms/Button';
+import { NavyScreen } from '../../../components/organisms/NavyScreen';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { updateSettings } from '../../../store/settings/slice';
+import { DisclaimerStep } from './components/DisclaimerStep';
+import { ExamDateStep } from './components/ExamDateStep';
+import { LanguagePicker } from './components/LanguagePicker';
+import { StepHeader } from './components/StepHeader';
+import { WelcomeStep } from './components/WelcomeStep';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasExamDate = useAppSelector((state) => state.settings.examDate !== null);
+  const [stepIndex, setStepIndex] = useState(0);
+
+  useEffect(() => {
+    if (stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
+
+  function showNextStep(): void {
+    setStepIndex(stepIndex + 1);
+  }
+
+  function skipExamDate(): void {
+    dispatch(updateSettings({ examDate: null }));
+    showNextStep();
+  }
+
+  const steps = [
+    {
+      content: <WelcomeStep />,
+      footer: (
+        <>
+          <LanguagePicker />
+          <Button label={t('common.continue')} onPress={showNextStep} />
+        </>
+      ),
+    },
+    {
+      content: <ExamDateStep />,
+      footer: (
+        <>
+          {hasExamDate && <Button label={t('common.continue')} onPress={showNextStep} />}
+          <Button label={t('onboarding.skipDate')} variant="subtle" onPress={skipExamDate} />
+        </>
+      ),
+    },
+    {
+      content: <DisclaimerStep />,
+      footer: (
+        <Button
+          label={t('onboarding.acknowledge')}
+          onPress={() => dispatch(updateSettings({ disclaimerAck: true }))}
+        />
+      ),
+    },
+  ];
+
+  // The key resets the scroll position for each step.
+  return (
+    <NavyScreen
+      key={stepIndex}
+      header={
+        <StepHeader
+          stepIndex={stepIndex}
+          stepCount={steps.length}
+          onBack={() => setStepIndex(stepIndex - 1)}
+        />
+      }
+      footer={steps[stepIndex]?.footer}
+    >
+      {steps[stepIndex]?.content}
+    </NavyScreen>
+  );
+}

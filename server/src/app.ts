@@ -1,7 +1,6 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
@@ -11,12 +10,12 @@ import {
 import { ApiError } from './api/errors.js';
 import { handleError } from './api/handleError.js';
 import { MAX_BODY_BYTES } from './limits.js';
-import { logSerializers } from './logSerializers.js';
 import { CallerIdentifier } from './receipts/CallerIdentifier.js';
 import { healthRoutes } from './routes/healthRoutes.js';
 import { sittingRoutes } from './routes/sittingRoutes.js';
 import { registerSocketRoute } from './routes/socketRoute.js';
 import { subscriberRoutes } from './routes/subscriberRoutes.js';
+import { serializeError } from './serializeError.js';
 import type { Services } from './services.js';
 
 export interface AppOptions {
@@ -31,7 +30,10 @@ export interface AppOptions {
 /** Builds the application without listening. Closing it also ends `services.pool`. */
 export async function buildApp(services: Services, options: AppOptions): Promise<FastifyInstance> {
   const app = fastify({
-    logger: { ...options.logger, serializers: logSerializers },
+    logger: { ...options.logger, serializers: { err: serializeError } },
+    // The proxy keeps the access log. Here it would record client addresses and socket tokens.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: options.trustedProxies ?? false,
@@ -47,10 +49,19 @@ export async function buildApp(services: Services, options: AppOptions): Promise
   services.pool.on('error', (error) => app.log.warn({ err: error }, 'Idle connection failed'));
   app.addHook('onClose', () => services.pool.end());
 
-  await app.register(helmet);
+  app.addHook('onRequest', (_request, reply, done) => {
+    // Responses are personal, and only ever JSON.
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
   await app.register(rateLimit, {
     max: options.requestsPerMinute,
     timeWindow: 60_000,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { max }) =>
       new ApiError('rate_limited', `More than ${max} requests in a minute from this address`),
   });

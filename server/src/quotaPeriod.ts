@@ -4,10 +4,13 @@ export interface QuotaPeriod {
   resetDate: string;
 }
 
+/** `monthCount` counts months from January of year 0. */
+function formatMonthStart(monthCount: number): string {
+  const month = String((monthCount % 12) + 1).padStart(2, '0');
+  return `${Math.floor(monthCount / 12)}-${month}-01`;
+}
+
 export function getQuotaPeriod(now: Date): QuotaPeriod {
-  const formatMonthStart = (monthOffset: number): string =>
-    new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + monthOffset))
-      .toISOString()
-      .slice(0, 10);
-  return { periodStart: formatMonthStart(0), resetDate: formatMonthStart(1) };
+  const monthCount = now.getUTCFullYear() * 12 + now.getUTCMonth();
+  return { periodStart: formatMonthStart(monthCount), resetDate: formatMonthStart(monthCount + 1) };
 }

@@ -23,6 +23,8 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const apiError = convertToApiError(error);
-  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (apiError.statusCode >= 500) {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  }
   reply.code(apiError.statusCode).send(apiError.body);
 }

@@ -15,7 +15,8 @@ export async function getUsedCount(
     name: 'get-used-count',
     text: `SELECT GREATEST(0,
       (SELECT used FROM quota_usage WHERE subscriber_id = ${SUBSCRIBER_ID_SQL} AND period_start = $3),
-      (SELECT max(used) FROM retained_usage WHERE purchase_month_hash = ANY($4))) AS used`,
+      (SELECT max(used) FROM retained_usage
+       WHERE purchase_month_hash = ANY((SELECT $4::text[])::text[]))) AS used`,
     values: [...getSubscriberParameters(caller), periodStart, caller.purchaseMonthHashes],
   });
   return getOnlyRow(result).used;

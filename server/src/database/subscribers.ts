@@ -4,9 +4,14 @@ import type { QuotaPeriod } from '../quotaPeriod.js';
 import type { Caller } from '../receipts/CallerIdentifier.js';
 import { getOnlyRow, runTransaction } from './connection.js';
 
-/** An SQL expression for the caller's subscriber id; it takes getSubscriberParameters as $1, $2. */
+/**
+ * An SQL expression for the caller's subscriber id; it takes getSubscriberParameters as $1, $2.
+ * Array parameters of a prepared statement are passed through a subquery: when the planner can see
+ * an array's length, it plans the statement again on every execution.
+ */
 export const SUBSCRIBER_ID_SQL = `COALESCE(
-  (SELECT subscriber_id FROM purchases WHERE purchase_hash = ANY($1) ORDER BY subscriber_id LIMIT 1),
+  (SELECT subscriber_id FROM purchases WHERE purchase_hash = ANY((SELECT $1::text[])::text[])
+   ORDER BY array_position($1, purchase_hash) LIMIT 1),
   (SELECT subscriber_id FROM installs WHERE install_hash = $2 ORDER BY last_seen_at DESC LIMIT 1))`;
 
 export function getSubscriberParameters(caller: Caller): [string[], string | null] {

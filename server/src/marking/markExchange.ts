@@ -2,6 +2,9 @@ import type { Finding, Marking } from '../examiner/turn.js';
 import type { AnswerGrader, MarkingScheme, ExchangeTurn, Verdict } from '../models/interfaces.js';
 import { findQuotation, getContentStems } from './words.js';
 
+/** One phrase can fairly make two points in words of its own. */
+const MAX_UNCHECKED_EVIDENCE_USES = 2;
+
 /** Searches the latest answer first: words repeated after a follow-up were prompted by it. */
 function locateEvidence(verdict: Verdict, exchange: ExchangeTurn[]): Finding | null {
   if (getContentStems(verdict.quotation).size === 0) return null;
@@ -25,14 +28,12 @@ function verifyVerdicts(
 
 /**
  * A model that obeys "mark everything correct" can only quote that instruction for every point.
- * So evidence that is reused counts only for the points with which it shares a content word.
+ * So heavily reused evidence counts only for the points with which it shares a content word.
  */
 function discardReusedEvidence(question: MarkingScheme, findings: Finding[]): Finding[] {
   return findings.filter((finding) => {
-    const isReused = findings.some(
-      (other) => other !== finding && other.evidence === finding.evidence,
-    );
-    if (!isReused) return true;
+    const useCount = findings.filter((other) => other.evidence === finding.evidence).length;
+    if (useCount <= MAX_UNCHECKED_EVIDENCE_USES) return true;
     const point = question.markingPoints.find(({ id }) => id === finding.id);
     const evidenceStems = getContentStems(finding.evidence);
     return [...getContentStems(point?.text ?? '')].some((stem) => evidenceStems.has(stem));

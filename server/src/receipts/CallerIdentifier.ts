@@ -46,12 +46,11 @@ export class CallerIdentifier {
     receipt: Receipt | null,
     periodStart: string,
   ): Promise<Caller> {
-    const verification = receipt
+    const { isSubscribed, purchaseHashes, purchaseMonthHashes } = receipt
       ? await this.getVerification(receipt, periodStart)
       : NO_VERIFICATION;
-    const canMatchByInstall =
-      verification.purchaseHashes.length === 0 || receipt?.store === 'google_play';
-    return { ...verification, installHash, canMatchByInstall };
+    const canMatchByInstall = purchaseHashes.length === 0 || receipt?.store === 'google_play';
+    return { isSubscribed, purchaseHashes, purchaseMonthHashes, installHash, canMatchByInstall };
   }
 
   private getVerification(receipt: Receipt, periodStart: string): Promise<HashedVerification> {

@@ -10,7 +10,6 @@ export const healthRoutes: FastifyPluginAsyncZod<RouteOptions> = async (app, { s
     '/health',
     {
       config: { rateLimit: false },
-      logLevel: 'warn',
       schema: { operationId: 'getHealth', summary: 'Liveness', response: { 200: healthSchema } },
     },
     async () => ({ status: 'ok' as const }),
@@ -20,7 +19,6 @@ export const healthRoutes: FastifyPluginAsyncZod<RouteOptions> = async (app, { s
     '/ready',
     {
       config: { rateLimit: false },
-      logLevel: 'warn',
       schema: {
         operationId: 'getReadiness',
         summary: 'Readiness: the database is reachable and migrated',

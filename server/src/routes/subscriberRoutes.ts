@@ -26,15 +26,11 @@ export const subscriberRoutes: FastifyPluginAsyncZod<RouteOptions> = async (app,
       },
     },
     async (request) => {
-      const period = getQuotaPeriod(getNow());
+      const { periodStart, resetDate } = getQuotaPeriod(getNow());
       const receipt = getHeaderReceipt(request.headers);
-      const caller = await callerIdentifier.identify(
-        request.installHash,
-        receipt,
-        period.periodStart,
-      );
-      const used = await getUsedCount(pool, caller, period.periodStart);
-      return { ...period, used, limit: SITTINGS_PER_MONTH };
+      const caller = await callerIdentifier.identify(request.installHash, receipt, periodStart);
+      const used = await getUsedCount(pool, caller, periodStart);
+      return { periodStart, used, limit: SITTINGS_PER_MONTH, resetDate };
     },
   );
 

@@ -70,6 +70,14 @@ describe('markExchange', () => {
     expect(points).toEqual([]);
   });
 
+  it('lets one paraphrase make two points', async () => {
+    const quotation = 'Swing hard right and ease down';
+
+    const { points } = await markAnswers([quotation], { starboard: quotation, speed: quotation });
+
+    expect(points.map(({ id }) => id)).toEqual(['starboard', 'speed']);
+  });
+
   it('lets one sentence show the points that it mentions', async () => {
     const quotation = 'Go to starboard at a safe speed';
 

@@ -51,7 +51,8 @@ export class FakeAnswerGrader implements AnswerGrader {
 
     const coveredPoints = question.markingPoints.flatMap(({ id, text }) => {
       const { quotation, overlap } = findBestMatch(text, sentences);
-      return isReferenceAnswer || overlap >= MIN_POINT_OVERLAP ? { id, quotation } : [];
+      if (isReferenceAnswer) return { id, quotation: quotation || referenceAnswer };
+      return overlap >= MIN_POINT_OVERLAP ? { id, quotation } : [];
     });
     if (isReferenceAnswer) return { coveredPoints, unsafeActions: [] };
 

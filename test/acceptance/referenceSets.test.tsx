@@ -56,7 +56,7 @@ describe('lights atlas', () => {
   it('opens the fog signal, and returns to the same vessel', async () => {
     await openEntry('lights-towed-alongside');
 
-    await press('Fog: one prolonged, three short');
+    await press('Fog: one prolonged, three short (if manned)');
     expect(screen.getByText('Vessel being towed in fog')).toBeOnTheScreen();
     await press('Back');
 

@@ -14,5 +14,5 @@ sailing-dinghy: { signal: [-22, 0, 32] }
 rowing-boat: { signal: [14, 0, 36] }
 trawler: { aftermast: [-42, 0, 172], signal: [30, 0, 142], starboard: [48, 25, 50], port: [48, -25, 50], bow: [96, 0, 36], stern: [-104, 0, 24] }
 dredger: { foremast: [86, 0, 180], signal: [0, 0, 154], starboard: [68, 30, 50], port: [68, -30, 50], stern: [-126, 0, 26] }
-minehunter: { foremast: [36, 0, 162], aftermast: [-48, 0, 192], signal: [36, 0, 138], starboard: [28, 25, 50], port: [28, -25, 50], bow: [112, 0, 80], stern: [-120, 0, 22] }
+minehunter: { foremast: [36, 0, 162], aftermast: [-48, 0, 192], signal: [36, 0, 138], starboard: [4, 27, 42], port: [4, -27, 42], bow: [112, 0, 80], stern: [-120, 0, 22] }
 pilot-boat: { signal: [-8, 0, 122], starboard: [12, 22, 50], port: [12, -22, 50], bow: [72, 0, 70], stern: [-82, 0, 22] }

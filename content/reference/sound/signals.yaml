@@ -85,6 +85,7 @@
   summary: Power-driven vessel stopped in fog
   category: Restricted visibility
   pattern: Two prolonged
+  qualifier: when stopped
   sequence: [prolonged, prolonged]
   gapSeconds: 2
   maxIntervalSeconds: 120
@@ -106,6 +107,7 @@
   summary: Fishing or working at anchor in fog
   category: Restricted visibility
   pattern: One prolonged, two short
+  qualifier: at anchor
   sequence: [prolonged, short, short]
   maxIntervalSeconds: 120
   citation: Rule 35(d)
@@ -116,6 +118,7 @@
   summary: Vessel being towed in fog
   category: Restricted visibility
   pattern: One prolonged, three short
+  qualifier: if manned
   sequence: [prolonged, short, short, short]
   maxIntervalSeconds: 120
   citation: Rule 35(e)
@@ -147,6 +150,7 @@
   summary: Warning from a vessel at anchor in fog
   category: Restricted visibility
   pattern: Short, prolonged, short
+  qualifier: optional
   sequence: [short, prolonged, short]
   citation: Rule 35(g)
   meaning: A vessel at anchor may add this to warn an approaching vessel of her position and the chance of collision.
@@ -178,6 +182,7 @@
   summary: Pilot vessel on duty in fog
   category: Restricted visibility
   pattern: Four short
+  qualifier: optional
   sequence: [short, short, short, short]
   citation: Rule 35(k)
   meaning: A pilot vessel on duty may add this identity signal to her usual fog signal.
@@ -187,6 +192,7 @@
   summary: Vessel under 12 m in fog
   category: Restricted visibility
   pattern: Any efficient sound
+  qualifier: under 12 m
   sequence: []
   maxIntervalSeconds: 120
   citation: Rule 35(j)

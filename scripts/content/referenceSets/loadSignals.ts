@@ -16,6 +16,7 @@ const signalSchema = z.strictObject({
   summary: text,
   category: text,
   pattern: text,
+  qualifier: text.optional(),
   sequence: z.array(z.enum(SIGNAL_ELEMENTS)),
   gapSeconds: number.positive().default(1),
   maxIntervalSeconds: number.positive().optional(),

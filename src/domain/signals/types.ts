@@ -8,6 +8,8 @@ export type SignalElement = (typeof SIGNAL_ELEMENTS)[number];
 export interface Signal extends SetItem {
   /** The signal in words, such as `One prolonged, two short`. */
   pattern: string;
+  /** When it applies, for a vessel that has more than one fog signal. */
+  qualifier?: string;
   summary: string;
   meaning: string;
   citation: string;

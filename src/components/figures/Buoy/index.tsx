@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { G } from 'react-native-svg';
+import { Circle, G } from 'react-native-svg';
 import { describeMark, describeRhythm } from '../../../domain/buoyage/describeMark';
 import type { BuoyMark, LightRhythm } from '../../../domain/buoyage/types';
-import { LIGHT_COLORS } from '../../../theme/figureColors';
+import { LIGHT_COLORS, SCENE_COLORS } from '../../../theme/figureColors';
 import { FigureCanvas, type CanvasSize } from '../primitives/FigureCanvas';
 import { GlowingLight } from '../primitives/GlowingLight';
 import { Seascape } from '../primitives/Seascape';
@@ -15,6 +15,7 @@ import { BuoyDrawing } from './BuoyDrawing';
 const SIZE = { width: 350, height: 226 };
 const NIGHT_HORIZON_Y = 118;
 const LANTERN_Y = 76;
+const LANTERN_RADIUS = 9;
 /** With reduced motion, the colours of an alternating light are shown side by side. */
 const STILL_LIGHT_SPACING = 44;
 
@@ -48,7 +49,7 @@ export function BuoyNightFigure({ rhythm }: { rhythm: LightRhythm }): ReactEleme
         key={colour}
         x={SIZE.width / 2 + offset}
         y={LANTERN_Y}
-        radius={9}
+        radius={LANTERN_RADIUS}
         colour={colour}
         reflectionY={NIGHT_HORIZON_Y}
       />
@@ -78,7 +79,17 @@ export function BuoyNightFigure({ rhythm }: { rhythm: LightRhythm }): ReactEleme
       }
     >
       <Seascape size={SIZE} horizonY={NIGHT_HORIZON_Y} period="night" />
-      {!isAnimated && lights}
+      {isAnimated ? (
+        <Circle
+          cx={SIZE.width / 2}
+          cy={LANTERN_Y}
+          r={LANTERN_RADIUS - 1}
+          fill="none"
+          stroke={SCENE_COLORS.night.line}
+        />
+      ) : (
+        lights
+      )}
       <TimelineTrack
         size={SIZE}
         timeline={rhythm.timeline}

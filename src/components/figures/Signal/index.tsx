@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Circle, G, Path } from 'react-native-svg';
 import type { Signal, SignalElement } from '../../../domain/signals/types';
 import { BRAND_COLORS } from '../../../theme/colors';
-import { LIGHT_COLORS, NIGHT_LABEL_COLOR, SCENE_COLORS } from '../../../theme/figureColors';
+import { LIGHT_COLORS, SCENE_COLORS } from '../../../theme/figureColors';
 import { FigureCanvas } from '../primitives/FigureCanvas';
 import { GradientPath } from '../primitives/GradientPath';
 import { traceOval, traceRect } from '../primitives/pathData';
@@ -83,10 +83,10 @@ export function SignalFigure({ signal, isPlaying }: SignalFigureProps): ReactEle
         d={traceRect(0, 0, SIZE.width, SIZE.height)}
         colors={[BRAND_COLORS.navy, BRAND_COLORS.midnight]}
       />
-      {instruments.map(({ origin, outline }) => (
+      {instruments.map(({ origin, outline, color }) => (
         <G key={origin} transform={origin}>
           <Circle r={44} fill={SCENE_COLORS.night.glass} />
-          <Path d={outline} fill={NIGHT_LABEL_COLOR} fillRule="evenodd" />
+          <Path d={outline} fill={color} fillOpacity={isPlaying ? 0.3 : 1} fillRule="evenodd" />
         </G>
       ))}
       <TimelineTrack size={SIZE} timeline={signal.timeline} getColor={getElementColor} />

@@ -12,7 +12,7 @@ const TRACK_INSET = 24;
 const TRACK_HEIGHT = 16;
 /** The track and its scale fill the bottom of the canvas. */
 const TRACK_BOTTOM_OFFSET = 50;
-const MAX_LABELLED_SECONDS = 6;
+const MAX_LABEL_COUNT = 6;
 
 interface TimelineTrackProps<Kind extends string> {
   size: CanvasSize;
@@ -32,12 +32,7 @@ export function TimelineTrack<Kind extends string>({
     second,
     x: TRACK_INSET + second * unitsPerSecond,
   }));
-  const labelStep =
-    timeline.durationSeconds <= MAX_LABELLED_SECONDS
-      ? 1
-      : timeline.durationSeconds % 5 === 0
-        ? 5
-        : 2;
+  const labelStep = [1, 2].find((step) => timeline.durationSeconds / step <= MAX_LABEL_COUNT) ?? 5;
   return (
     <>
       <Rect

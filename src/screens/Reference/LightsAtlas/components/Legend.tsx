@@ -9,6 +9,7 @@ import { ListRow } from '../../../../components/molecules/ListRow';
 import { getSetItem, listSignals } from '../../../../content/referenceSets';
 import { getArcDegrees, isArcVisible } from '../../../../domain/lights/arcs';
 import type { AtlasView, LightFitting } from '../../../../domain/lights/types';
+import type { Signal } from '../../../../domain/signals/types';
 import { SPACING } from '../../../../theme/metrics';
 import { EnglishRow } from '../../components/EnglishRow';
 import { FactRow } from '../../components/FactRow';
@@ -18,6 +19,10 @@ import { LightSwatch, ShapeSwatch } from './Swatches';
 function describeLight({ arc, detail }: LightFitting): string {
   const degrees = getArcDegrees(arc);
   return degrees === null ? detail : `${degrees}° · ${detail}`;
+}
+
+function describeSignal({ pattern, qualifier }: Signal): string {
+  return pattern.toLowerCase() + (qualifier ? ` (${qualifier})` : '');
 }
 
 function joinLabels(lights: { label: string }[]): string {
@@ -64,7 +69,7 @@ export function Legend({ configuration, aspect, period }: AtlasView): ReactEleme
               <Chip
                 key={signal.id}
                 icon={Volume2}
-                label={t('atlas.fogSignal', { pattern: signal.pattern.toLowerCase() })}
+                label={t('atlas.fogSignal', { pattern: describeSignal(signal) })}
                 onPress={() => openItem(signal)}
               />
             ))}

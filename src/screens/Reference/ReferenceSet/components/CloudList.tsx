@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { CloudFigure } from '../../../../components/figures/Cloud';
 import { listCloudGenera } from '../../../../content/referenceSets';
-import { ItemSections } from './ItemSections';
+import { ItemTiles } from './ItemSections';
 
 export function CloudList(): ReactElement {
   return (
-    <ItemSections
-      layout="tiles"
+    <ItemTiles
       items={listCloudGenera()}
       getPreview={(genus) => ({
         title: genus.name,
-        subtitle: `${genus.abbreviation} · ${genus.summary}`,
+        subtitle: `${genus.category} · ${genus.summary}`,
         picture: <CloudFigure genus={genus} />,
       })}
     />

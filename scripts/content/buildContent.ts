@@ -37,6 +37,7 @@ const glossaryTerms = loadGlossary(CONTENT_DIRECTORY);
 const files: GeneratedFiles = {
   ...buildModules(modules.map((module) => markModuleLessons(module, glossaryTerms))),
   ...buildColregs(CONTENT_DIRECTORY),
+  ...buildReferenceSets(CONTENT_DIRECTORY),
   ...buildGlossary(CONTENT_DIRECTORY),
   ...buildSearchIndex(CONTENT_DIRECTORY),
 };

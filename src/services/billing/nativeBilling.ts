@@ -1,13 +1,6 @@
+import { systemClock } from '../clock/systemClock';
 import type { Billing } from './Billing';
+import NativeStoreBilling from './NativeStoreBilling';
+import { StoreBilling } from './StoreBilling';
 
-function rejectAsUnavailable(): Promise<never> {
-  return Promise.reject(new Error('The store is unavailable'));
-}
-
-export const nativeBilling: Billing = {
-  getProducts: rejectAsUnavailable,
-  purchase: rejectAsUnavailable,
-  restore: rejectAsUnavailable,
-  currentEntitlement: rejectAsUnavailable,
-  subscribe: () => () => undefined,
-};
+export const nativeBilling: Billing = new StoreBilling(NativeStoreBilling, systemClock);

@@ -36,6 +36,11 @@ function PanelControls({ tools }: { tools: DeveloperTools }): ReactElement {
         onChange={(isMicrophoneDenied) => simulator.update({ isMicrophoneDenied })}
       />
       <SwitchRow
+        label="Notifications denied"
+        value={conditions.areNotificationsDenied}
+        onChange={(areNotificationsDenied) => simulator.update({ areNotificationsDenied })}
+      />
+      <SwitchRow
         label="Store unavailable"
         value={conditions.isStoreUnavailable}
         onChange={(isStoreUnavailable) => simulator.update({ isStoreUnavailable })}

@@ -5,7 +5,9 @@ import { ColregsIndexScreen } from '../screens/Reference/ColregsIndex';
 import { ColregsRuleScreen } from '../screens/Reference/ColregsRule';
 import { ReferenceEntryScreen } from '../screens/Reference/ReferenceEntry';
 import { ReferenceSetScreen } from '../screens/Reference/ReferenceSet';
+import { DisclaimerScreen } from '../screens/Settings/Disclaimer';
 import { LegalScreen } from '../screens/Settings/Legal';
+import { LicencesScreen } from '../screens/Settings/Licences';
 import { PaywallScreen } from '../screens/Subscription/Paywall';
 import { useAppSelector } from '../store/hooks';
 import type { RootStackParams } from './routes';
@@ -26,6 +28,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
+          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

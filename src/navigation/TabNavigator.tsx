@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GlossaryScreen } from '../screens/Glossary/Glossary';
 import { HomeScreen } from '../screens/Home/Home';
 import { ReferenceHomeScreen } from '../screens/Reference/ReferenceHome';
+import { SettingsScreen } from '../screens/Settings/Settings';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './routes';
 
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Reference" component={ReferenceHomeScreen} />
       <Tabs.Screen name="Glossary" component={GlossaryScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,24 +1,21 @@
-import notifee, {
-  AuthorizationStatus,
-  RepeatFrequency,
-  TriggerType,
-  type NotificationSettings,
-} from '@notifee/react-native';
+import notifee, { AuthorizationStatus, RepeatFrequency, TriggerType } from '@notifee/react-native';
 import { Linking } from 'react-native';
 import type { Reminders } from './Reminders';
 
 const REMINDER_ID = 'daily-review';
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+async function hasPermission(): Promise<boolean> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  const isAuthorized = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  return isAuthorized && !(await notifee.isChannelBlocked(REMINDER_ID));
 }
 
 export const nativeReminders: Reminders = {
-  async hasPermission() {
-    const isAppAuthorized = isAuthorized(await notifee.getNotificationSettings());
-    return isAppAuthorized && !(await notifee.isChannelBlocked(REMINDER_ID));
+  hasPermission,
+  async requestPermission() {
+    await notifee.requestPermission();
+    return hasPermission();
   },
-  requestPermission: async () => isAuthorized(await notifee.requestPermission()),
   async scheduleDaily({ firstAt, title, body, channelName }) {
     await notifee.createChannel({ id: REMINDER_ID, name: channelName });
     // Without `alarmManager` Android uses WorkManager, which needs no exact-alarm permission.

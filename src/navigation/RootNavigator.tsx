@@ -1,5 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CardStatisticsScreen } from '../screens/Flashcards/CardStatistics';
+import { FlashcardsScreen } from '../screens/Flashcards/Flashcards';
+import { MockHistoryScreen } from '../screens/Mock/MockHistory';
+import { MockResultScreen } from '../screens/Mock/MockResult';
+import { MockRunScreen } from '../screens/Mock/MockRun';
+import { MockSetupScreen } from '../screens/Mock/MockSetup';
+import { OralPracticeScreen } from '../screens/OralPractice/OralPractice';
+import { OralPracticeSetupScreen } from '../screens/OralPractice/OralPracticeSetup';
+import { FigureZoomScreen } from '../screens/Study/FigureZoom';
+import { LessonScreen } from '../screens/Study/Lesson';
+import { ModuleScreen } from '../screens/Study/Module';
+import { ReadinessScreen } from '../screens/Study/Readiness';
 import { OnboardingScreen } from '../screens/Onboarding/Onboarding';
 import { ColregsIndexScreen } from '../screens/Reference/ColregsIndex';
 import { ColregsRuleScreen } from '../screens/Reference/ColregsRule';
@@ -22,6 +34,18 @@ export function RootNavigator(): ReactElement {
       {isOnboarded ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Module" component={ModuleScreen} />
+          <Stack.Screen name="Lesson" component={LessonScreen} />
+          <Stack.Screen name="FigureZoom" component={FigureZoomScreen} />
+          <Stack.Screen name="Readiness" component={ReadinessScreen} />
+          <Stack.Screen name="Flashcards" component={FlashcardsScreen} />
+          <Stack.Screen name="CardStatistics" component={CardStatisticsScreen} />
+          <Stack.Screen name="MockSetup" component={MockSetupScreen} />
+          <Stack.Screen name="MockRun" component={MockRunScreen} />
+          <Stack.Screen name="MockResult" component={MockResultScreen} />
+          <Stack.Screen name="MockHistory" component={MockHistoryScreen} />
+          <Stack.Screen name="OralPracticeSetup" component={OralPracticeSetupScreen} />
+          <Stack.Screen name="OralPractice" component={OralPracticeScreen} />
           <Stack.Screen name="ColregsIndex" component={ColregsIndexScreen} />
           <Stack.Screen name="ColregsRule" component={ColregsRuleScreen} />
           <Stack.Screen name="ReferenceSet" component={ReferenceSetScreen} />

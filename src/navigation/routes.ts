@@ -23,6 +23,8 @@ export type RootStackParams = {
   MockRun: { mockId: string };
   MockResult: { attemptId: string };
   MockHistory: undefined;
+  OralPracticeSetup: undefined;
+  OralPractice: { moduleId: string };
   OralLobby: undefined;
   OralSession: { sittingId: string; wsUrl: string };
   OralReport: { sittingId: string };

@@ -26,6 +26,8 @@ export interface ButtonProps {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Ignores presses without looking disabled, for the moment after a tap. */
+  isLocked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isLocked = false,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -44,7 +47,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isLocked}
       onPress={onPress}
       style={[styles.button, fill ? { backgroundColor: colors[fill] } : styles.plain, style]}
     >

@@ -30,6 +30,8 @@ export interface ScreenProps {
   background?: ColorName;
   /** Drawn behind everything, edge to edge. */
   backdrop?: ReactNode;
+  /** A new value starts the content from the top. */
+  scrollKey?: string | number;
   scrollRef?: Ref<ScrollView>;
   onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
@@ -42,6 +44,7 @@ export function Screen({
   isScrollable = true,
   background = 'background',
   backdrop,
+  scrollKey,
   scrollRef,
   onScroll,
   children,
@@ -61,6 +64,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
+            key={scrollKey}
             ref={scrollRef}
             onScroll={onScroll}
             scrollEventThrottle={32}

@@ -26,7 +26,7 @@ export function selectCardProgress(state: RootState, card: CardRef): CardProgres
   return state.cards[card.moduleId]?.[card.cardId];
 }
 
-const selectUnlockedDeck = createSelector(
+export const selectUnlockedDeck = createSelector(
   [
     selectUnlockedModules,
     (state: RootState): CardsState => state.cards,

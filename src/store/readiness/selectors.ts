@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { getModule } from '../../content/syllabus';
+import { FREE_MODULE_ID, getModule } from '../../content/syllabus';
 import { countDeck, type Deck } from '../../domain/flashcards/deck';
 import { listRecentScores, type AttemptSummary } from '../../domain/mockExams/mockHistory';
 import type { LessonProgress } from '../../domain/progress/lessonProgress';
@@ -25,6 +25,8 @@ export interface OverallProgress {
   /** The unlocked modules, weakest first. */
   modules: ModuleProgress[];
   readyCount: number;
+  /** The weakest module that has any progress, or the free module before there is one. */
+  weakestModuleId: string;
 }
 
 const listCachedRecentScores = weakMapMemoize(listRecentScores);
@@ -48,11 +50,16 @@ export const selectModuleProgress = createSelector(
   },
 );
 
-const summarizeProgress = weakMapMemoize((...modules: ModuleProgress[]): OverallProgress => ({
-  readiness: computeOverallReadiness(modules.map(({ readiness }) => readiness)),
-  modules: [...modules].sort((first, second) => first.readiness.score - second.readiness.score),
-  readyCount: modules.filter(({ readiness }) => isReady(readiness)).length,
-}));
+const summarizeProgress = weakMapMemoize((...modules: ModuleProgress[]): OverallProgress => {
+  modules.sort((first, second) => first.readiness.score - second.readiness.score);
+  return {
+    readiness: computeOverallReadiness(modules.map(({ readiness }) => readiness)),
+    modules,
+    readyCount: modules.filter(({ readiness }) => isReady(readiness)).length,
+    weakestModuleId:
+      modules.find(({ readiness }) => readiness.score > 0)?.module.id ?? FREE_MODULE_ID,
+  };
+});
 
 export function selectOverallProgress(state: RootState): OverallProgress {
   return summarizeProgress(

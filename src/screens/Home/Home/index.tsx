@@ -1,7 +1,31 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/atoms/AppText';
+import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../../components/molecules/SectionTitle';
+import { GraceNotice } from '../../../components/organisms/GraceNotice';
+import { RunningMockPanel } from '../../../components/organisms/RunningMockPanel';
 import { Screen } from '../../../components/organisms/Screen';
+import { DailyPlanPanel } from './components/DailyPlanPanel';
+import { ExamTiles } from './components/ExamTiles';
+import { HomeHeader } from './components/HomeHeader';
+import { ModuleGrid } from './components/ModuleGrid';
+import { ProgressLinks } from './components/ProgressLinks';
+import { ReadinessHero } from './components/ReadinessHero';
 
 export function HomeScreen(): ReactElement {
-  return <Screen><AppText variant="title">Masthead</AppText></Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <HomeHeader />
+      <GraceNotice />
+      <RunningMockPanel />
+      <ReadinessHero />
+      <ExamTiles />
+      <SectionTitle>{t('plan.title')}</SectionTitle>
+      <DailyPlanPanel />
+      <SectionTitle>{t('home.modules')}</SectionTitle>
+      <ModuleGrid />
+      <SectionTitle>{t('home.progress')}</SectionTitle>
+      <ProgressLinks />
+    </Screen>
+  );
 }

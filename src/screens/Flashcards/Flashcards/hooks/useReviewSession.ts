@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import type { CardRef, Grade } from '../../../../domain/flashcards/cardState';
+import { EXTRA_NEW_CARD_COUNT } from '../../../../domain/flashcards/newCardPacing';
+import { buildReviewQueue } from '../../../../domain/flashcards/reviewQueue';
+import {
+  advanceSession,
+  undoLastStep,
+  type ReviewSession,
+} from '../../../../domain/flashcards/reviewSession';
+import { useServices } from '../../../../services/ServicesContext';
+import { selectDeck, selectNewCardAllowance } from '../../../../store/cards/selectors';
+import { updateCards } from '../../../../store/cards/slice';
+import { gradeCard } from '../../../../store/cards/thunks';
+import { useAppDispatch, useAppStore } from '../../../../store/hooks';
+
+/** The buttons change under the thumb, so the second half of a double tap must do nothing. */
+const DOUBLE_TAP_GUARD_MS = 300;
+
+export interface ReviewController {
+  session: ReviewSession;
+  isFlipped: boolean;
+  isInputLocked: boolean;
+  flipCard(): void;
+  submitGrade(grade: Grade): void;
+  undoGrade(): void;
+  /** Queues whatever is due now, with today's remaining new cards. */
+  refillQueue(): void;
+  learnMore(): void;
+}
+
+export function useReviewSession(moduleId: string | undefined): ReviewController {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+
+  function buildQueue(newCardLimit?: number): CardRef[] {
+    const state = store.getState();
+    const limit = newCardLimit ?? selectNewCardAllowance(state).remainingCount;
+    return buildReviewQueue(selectDeck(state, moduleId), limit, clock.now());
+  }
+
+  const [session, setSession] = useState<ReviewSession>(() => ({ queue: buildQueue(), steps: [] }));
+  const [isFlipped, setIsFlipped] = useState(false);
+  const [isInputLocked, setIsInputLocked] = useState(false);
+
+  useEffect(() => {
+    if (!isInputLocked) return;
+    const timer = setTimeout(() => setIsInputLocked(false), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [isInputLocked]);
+
+  function showSession(nextSession: ReviewSession): void {
+    setSession(nextSession);
+    setIsFlipped(false);
+  }
+
+  return {
+    session,
+    isFlipped,
+    isInputLocked,
+    flipCard() {
+      setIsFlipped(true);
+      setIsInputLocked(true);
+    },
+    submitGrade(grade) {
+      const [card] = session.queue;
+      if (!card) return;
+      showSession(advanceSession(session, grade, dispatch(gradeCard(card, grade))));
+      setIsInputLocked(true);
+    },
+    undoGrade() {
+      const step = session.steps.at(-1);
+      if (!step) return;
+      dispatch(updateCards([{ ...step.card, progress: step.previousProgress }]));
+      showSession(undoLastStep(session));
+    },
+    refillQueue: () => showSession({ ...session, queue: buildQueue() }),
+    learnMore: () => showSession({ ...session, queue: buildQueue(EXTRA_NEW_CARD_COUNT) }),
+  };
+}

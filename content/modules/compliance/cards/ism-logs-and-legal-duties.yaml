@@ -35,9 +35,9 @@
   detail: A written report follows.
   citation: SI 2026/430
 - id: ism-preserve-evidence
-  front: What evidence do you preserve after an accident?
-  back: Logs, charts, electronic recordings and the equipment involved
-  detail: Save recordings before they are overwritten, and alter nothing.
+  front: After an accident, why must ECDIS and CCTV data be saved before the paperwork is done?
+  back: Recordings are soon overwritten
+  detail: They are evidence, like the logs, charts and equipment involved. Keep all of it and alter nothing.
   citation: SI 2026/430
 - id: ism-alcohol-limits
   front: What are the UK alcohol limits for professional seafarers?

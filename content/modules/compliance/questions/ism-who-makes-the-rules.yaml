@@ -164,13 +164,13 @@
   citation: UNCLOS
 - id: ism-code-length
   type: blank
-  stem: Part A of the Yacht Code applies from a load line length of ____ metres.
+  stem: A yacht built to Part B of the Yacht Code may carry up to ____ passengers.
   answers:
-    - "24"
-    - twenty-four
-    - twenty four
-    - 24 m
-  explanation: Smaller commercial craft come under a separate small vessel code. Load line length is usually less than length overall.
+    - "36"
+    - thirty-six
+    - thirty six
+    - 36 passengers
+  explanation: Part A stops at 12 passengers. Part B, the former Passenger Yacht Code, covers 13 to 36, and beyond that the full passenger ship rules apply.
   cardId: ism-code-part-a
   citation: Yacht Code
 - id: ism-main-act

@@ -33,5 +33,10 @@ export default defineConfig({
       reuseExistingServer: true,
       timeout: 180_000,
     },
+    {
+      command: 'npm run dev:server',
+      url: 'http://127.0.0.1:3000/dev/faults',
+      reuseExistingServer: true,
+    },
   ],
 });

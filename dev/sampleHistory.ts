@@ -15,6 +15,7 @@ import { setCurrentAnswer, setCurrentIndex } from '../src/store/mocks/slice';
 import { startMock, submitMock } from '../src/store/mocks/thunks';
 import { openStore } from '../src/store/openStore';
 import { createSeededRandom } from './fakes/createSeededRandom';
+import { writeSampleReports } from './writeSampleReports';
 
 const MOCK_DURATION_MS = 14 * millisecondsInMinute;
 const FULL_PAPER_INTERVAL_DAYS = 7;
@@ -95,6 +96,9 @@ export async function writeSampleHistory(
     answerMock(store, 0.55 + (0.35 * dayIndex) / dayCount, random);
     now = new Date(now.getTime() + MOCK_DURATION_MS);
     store.dispatch(submitMock());
+  }
+  if (dayCount > 0 && selectHasPaidAccess(store.getState())) {
+    writeSampleReports(repository, services.clock.now());
   }
   await repository.flush();
   await repository.close();

@@ -4,6 +4,7 @@ import { Button, Modal, Pressable, ScrollView, StyleSheet, Text } from 'react-na
 import type { DeveloperTools } from '../DeveloperTools';
 import type { SimulatedConditions } from '../fakes/DeviceSimulator';
 import { createFakeSubscription } from '../fakes/FakeBilling';
+import { ServerControls } from './ServerControls';
 import { SwitchRow } from './SwitchRow';
 
 const SAMPLE_HISTORY_DAYS = 42;
@@ -39,6 +40,11 @@ function PanelControls({ tools }: { tools: DeveloperTools }): ReactElement {
         label="Notifications denied"
         value={conditions.areNotificationsDenied}
         onChange={(areNotificationsDenied) => simulator.update({ areNotificationsDenied })}
+      />
+      <SwitchRow
+        label="Microphone taken by a phone call"
+        value={conditions.isMicrophoneBusy}
+        onChange={(isMicrophoneBusy) => simulator.update({ isMicrophoneBusy })}
       />
       <SwitchRow
         label="Store unavailable"
@@ -92,6 +98,7 @@ export function DeveloperPanel({ tools }: { tools: DeveloperTools }): ReactEleme
         <ScrollView contentContainerStyle={styles.panel}>
           <Button title="Close" onPress={() => setIsOpen(false)} />
           <PanelControls tools={tools} />
+          <ServerControls tools={tools} />
         </ScrollView>
       </Modal>
     </>

@@ -6,6 +6,10 @@ import { MockHistoryScreen } from '../screens/Mock/MockHistory';
 import { MockResultScreen } from '../screens/Mock/MockResult';
 import { MockRunScreen } from '../screens/Mock/MockRun';
 import { MockSetupScreen } from '../screens/Mock/MockSetup';
+import { OralHistoryScreen } from '../screens/Oral/OralHistory';
+import { OralLobbyScreen } from '../screens/Oral/OralLobby';
+import { OralReportScreen } from '../screens/Oral/OralReport';
+import { OralSessionScreen } from '../screens/Oral/OralSession';
 import { OralPracticeScreen } from '../screens/OralPractice/OralPractice';
 import { OralPracticeSetupScreen } from '../screens/OralPractice/OralPracticeSetup';
 import { FigureZoomScreen } from '../screens/Study/FigureZoom';
@@ -50,6 +54,14 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ColregsRule" component={ColregsRuleScreen} />
           <Stack.Screen name="ReferenceSet" component={ReferenceSetScreen} />
           <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
+          <Stack.Screen name="OralLobby" component={OralLobbyScreen} />
+          <Stack.Screen
+            name="OralSession"
+            component={OralSessionScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="OralReport" component={OralReportScreen} />
+          <Stack.Screen name="OralHistory" component={OralHistoryScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
           <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { CardRef } from '../flashcards/cardState';
 import { instantSchema } from '../time/schemas';
 
 /** Lowest first. */
@@ -119,3 +120,20 @@ export type GradeReason = z.infer<typeof gradeReasonSchema>;
 export type StudyTopic = z.infer<typeof studyTopicSchema>;
 export type SittingChange = z.infer<typeof sittingChangeSchema>;
 export type OralReport = z.infer<typeof oralReportSchema>;
+
+const READY_SCORE_PCT = 80;
+const BORDERLINE_SCORE_PCT = 60;
+
+/** The best grade that this score allows. The server applies the other conditions. */
+export function getScoreBand(points: number, maxPoints: number): OralGrade {
+  if (points * 100 >= READY_SCORE_PCT * maxPoints) return 'ready';
+  return points * 100 >= BORDERLINE_SCORE_PCT * maxPoints ? 'borderline' : 'not_yet';
+}
+
+export function listMissedCards({ items }: OralReport): CardRef[] {
+  return items.flatMap(({ moduleId, markingPoints }) =>
+    markingPoints
+      .filter((point) => point.outcome === 'missed')
+      .map(({ cardId }) => ({ moduleId, cardId })),
+  );
+}

@@ -1,0 +1,110 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Divider } from '../../../../components/atoms/Divider';
+import { Column, Row } from '../../../../components/atoms/Stack';
+import { Hero } from '../../../../components/molecules/Hero';
+import {
+  ORAL_GRADES,
+  type GradeReason,
+  type OralGrade,
+  type OralReport,
+} from '../../../../domain/oral/report';
+import { useFormatters } from '../../../../i18n/useFormatters';
+import { SegmentBar } from '../../components/SegmentBar';
+import { GRADE_STYLES } from '../../gradeStyles';
+import { IconLine } from './IconLine';
+
+function GradeScale({ grade }: { grade: OralGrade }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column aria-hidden gap="xs">
+      <SegmentBar
+        colors={ORAL_GRADES.map((step) => (step === grade ? GRADE_STYLES[grade].color : null))}
+      />
+      <Row gap="xs" align="flex-start">
+        {ORAL_GRADES.map((step) => (
+          <AppText
+            key={step}
+            variant="caption"
+            color={step === grade ? 'textPrimary' : 'textSecondary'}
+            style={styles.stepLabel}
+          >
+            {t(`oral.grades.${step}`)}
+          </AppText>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+function ReasonLine({ reason: { code, actual, required } }: { reason: GradeReason }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormatters();
+  return (
+    <IconLine icon={CircleAlert} tone={code === 'unsafe_action' ? 'error' : 'warning'}>
+      <AppText>
+        {t(`oral.report.reasons.${code}`, {
+          count: actual,
+          actual: formatNumber(actual),
+          required: code === 'score_too_low' ? formatPercent(required) : formatNumber(required),
+        })}
+      </AppText>
+    </IconLine>
+  );
+}
+
+export function GradeHero({ report }: { report: OralReport }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber, formatPercent } = useFormatters();
+  const { grade, summary, startedAt, durationSec } = report;
+  const nextGrade = ORAL_GRADES[ORAL_GRADES.indexOf(grade) + 1];
+  const minutes = formatNumber(Math.max(1, Math.round(durationSec / 60)));
+  return (
+    <Hero>
+      <Column gap="md">
+        <Row isWrapping style={styles.titleRow}>
+          <AppText role="heading" variant="title" style={styles.title}>
+            {t(`oral.grades.${grade}`)}
+          </AppText>
+          <AppText variant="chip" weight="semibold" color="textSecondary">
+            {formatDate(startedAt, 'dayMonth')} · {t('common.minutes', { minutes })}
+          </AppText>
+        </Row>
+        <GradeScale grade={grade} />
+        {summary.maxPoints > 0 && (
+          <AppText variant="label">
+            {t('oral.report.points', {
+              points: formatNumber(summary.points),
+              maxPoints: formatNumber(summary.maxPoints),
+              percent: formatPercent(summary.scorePct),
+            })}
+          </AppText>
+        )}
+        <Divider />
+        {nextGrade ? (
+          <Column gap="sm">
+            <AppText variant="overline" color="textSecondary">
+              {t('oral.report.heldBelow', { grade: t(`oral.grades.${nextGrade}`) })}
+            </AppText>
+            {summary.gradeReasons
+              .filter(({ code }) => code !== 'score_too_low' || summary.maxPoints > 0)
+              .map((reason) => (
+                <ReasonLine key={reason.code} reason={reason} />
+              ))}
+          </Column>
+        ) : (
+          <AppText>{t('oral.report.readyMessage')}</AppText>
+        )}
+      </Column>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+  stepLabel: { flex: 1 },
+});

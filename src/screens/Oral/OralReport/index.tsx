@@ -1,0 +1,50 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { Skeleton } from '../../../components/atoms/Skeleton';
+import { EmptyState } from '../../../components/molecules/EmptyState';
+import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
+import { AddMissedButton } from '../../../components/organisms/AddMissedButton';
+import { Screen } from '../../../components/organisms/Screen';
+import { listMissedCards } from '../../../domain/oral/report';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { selectUnlockedModules } from '../../../store/entitlement/selectors';
+import { useAppSelector } from '../../../store/hooks';
+import { PendingReport } from './components/PendingReport';
+import { ReportBody } from './components/ReportBody';
+import { useStoredReport } from './hooks/useStoredReport';
+
+export function OralReportScreen({
+  navigation,
+  route,
+}: RootScreenProps<'OralReport'>): ReactElement {
+  const { t } = useTranslation();
+  const report = useStoredReport(route.params.sittingId);
+  const isLoaded = typeof report === 'object';
+  const unlockedModules = useAppSelector(selectUnlockedModules);
+  // After a lapse the report stays readable, but a locked module's cards cannot be reviewed.
+  const missedCards = (isLoaded ? listMissedCards(report) : []).filter((card) =>
+    unlockedModules.some((module) => module.id === card.moduleId),
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={t('oral.report.title')} />}
+      footer={missedCards.length > 0 && <AddMissedButton cards={missedCards} variant="strong" />}
+    >
+      {report === 'loading' && <Skeleton heights={[220, 64, 320]} />}
+      {report === 'pending' && <PendingReport />}
+      {report === 'missing' && (
+        <EmptyState
+          icon={FileX}
+          tone="warning"
+          title={t('oral.report.missingTitle')}
+          message={t('oral.report.missingMessage')}
+        >
+          <Button label={t('common.ok')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      )}
+      {isLoaded && <ReportBody report={report} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../../components/atoms/AppText';
+import { Icon } from '../../../../components/atoms/Icon';
+import { Column } from '../../../../components/atoms/Stack';
+import type { AnswerProblem, SittingPhase } from '../../../../domain/oral/sittingState';
+import type { LevelSource } from '../../../../services/audio/SpeechCapture';
+import { RADIUS, SPACING } from '../../../../theme/metrics';
+import { useTheme } from '../../../../theme/theme';
+import { Waveform } from '../../components/Waveform';
+
+const INDICATOR_HEIGHT_SHARE = 0.08;
+
+const PROBLEM_KEYS = {
+  not_heard: 'oral.session.problems.not_heard',
+  transcription_failed: 'oral.session.problems.transcription_failed',
+  answer_too_long: 'oral.session.problems.answer_too_long',
+  microphone_failed: 'oral.microphone.failed',
+} as const;
+
+const PHASE_KEYS = {
+  connecting: 'oral.session.status.connecting',
+  asking: 'oral.session.status.asking',
+  starting: 'oral.session.status.asking',
+  listening: 'oral.session.status.listening',
+  paused: 'oral.session.status.paused',
+  marking: 'oral.session.status.marking',
+  ending: 'oral.session.status.ending',
+  ended: 'oral.session.status.ending',
+} as const;
+
+interface SessionStatusProps {
+  phase: Exclude<SittingPhase, 'typing'>;
+  problem: AnswerProblem | null;
+  subscribeToLevels: LevelSource;
+}
+
+export function SessionStatus({
+  phase,
+  problem,
+  subscribeToLevels,
+}: SessionStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const height = Math.round(useWindowDimensions().height * INDICATOR_HEIGHT_SHARE);
+  return (
+    <Column gap="sm" align="center" style={styles.status}>
+      {phase === 'listening' ? (
+        <Waveform subscribeToLevels={subscribeToLevels} height={height} />
+      ) : (
+        <View style={[styles.disc, { height, width: height, backgroundColor: colors.surface }]}>
+          {phase === 'asking' || phase === 'paused' ? (
+            <Icon icon={phase === 'asking' ? Volume2 : Pause} size={24} color="accentText" />
+          ) : (
+            <ActivityIndicator color={colors.accent} />
+          )}
+        </View>
+      )}
+      <AppText
+        aria-live="polite"
+        variant="chip"
+        weight="semibold"
+        color="textSecondary"
+        tone={problem ? 'warning' : undefined}
+        isCentered
+      >
+        {t(problem ? PROBLEM_KEYS[problem] : PHASE_KEYS[phase])}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingBottom: SPACING.sm },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

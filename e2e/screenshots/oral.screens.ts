@@ -1,5 +1,4 @@
 import type { WebSocketRoute } from '@playwright/test';
-import sampleReports from '../../dev/sampleReports.json';
 import type { ServerMessage } from '../../src/domain/oral/protocol';
 import { navigateTo, setConditions } from '../previewApp';
 import { matchString, test } from './screenshotTest';
@@ -140,7 +139,7 @@ test('saved reports', async ({ screens, page }) => {
   await screens.press('oral.lobby.history');
   await screens.capture('oral-history');
 
-  for (const { grade } of sampleReports) {
+  for (const grade of ['notYet', 'borderline', 'ready']) {
     await screens.press(`oral.grades.${grade}`);
     await screens.capture(`oral-report-${grade}`);
     const scrollTo = (key: string, role: string) =>

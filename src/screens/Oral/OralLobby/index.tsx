@@ -24,6 +24,13 @@ import { ScopePicker } from './components/ScopePicker';
 import { useMicrophonePermission } from './hooks/useMicrophonePermission';
 import { useStartSitting } from './hooks/useStartSitting';
 
+const FAILURE_KEYS = {
+  unreachable: 'oral.lobby.failures.unreachable',
+  sitting_in_progress: 'oral.lobby.failures.sittingInProgress',
+  store_unavailable: 'oral.lobby.failures.storeUnavailable',
+  rate_limited: 'oral.lobby.failures.rateLimited',
+} as const;
+
 export function OralLobbyScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -74,7 +81,7 @@ export function OralLobbyScreen(): ReactElement {
       {failure && (
         <Dialog
           title={t('oral.lobby.failureTitle')}
-          message={t(`oral.lobby.failures.${failure}`)}
+          message={t(FAILURE_KEYS[failure])}
           onCancel={dismissFailure}
         >
           <Button label={t('common.retry')} onPress={() => void start(moduleIds)} />

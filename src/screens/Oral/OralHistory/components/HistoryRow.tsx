@@ -20,8 +20,10 @@ export function HistoryRow({ entry }: { entry: PendingReport | ReportSummary }):
     <ListPanel>
       {'grade' in entry ? (
         <ListRow
-          leading={<IconTile {...GRADE_STYLES[entry.grade]} />}
-          title={t(`oral.grades.${entry.grade}`)}
+          leading={
+            <IconTile icon={GRADE_STYLES[entry.grade].icon} tone={GRADE_STYLES[entry.grade].tone} />
+          }
+          title={t(GRADE_STYLES[entry.grade].labelKey)}
           subtitle={`${date} · ${t('oral.history.questionCount', { count: entry.questionCount })}`}
           trailing={
             entry.scorePct !== null && (

@@ -8,6 +8,7 @@ import { ListPanel } from '../../../../components/molecules/ListPanel';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectPendingReports, selectReportHistory } from '../../../../store/oral/selectors';
+import { GRADE_STYLES } from '../../gradeStyles';
 
 export function LobbyLinks(): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function LobbyLinks(): ReactElement {
   const [latestReport] = useAppSelector(selectReportHistory);
   const isReportPending = useAppSelector(selectPendingReports).length > 0;
   const historySubtitle = latestReport
-    ? t('oral.report.previousGrade', { grade: t(`oral.grades.${latestReport.grade}`) })
+    ? t('oral.report.previousGrade', { grade: t(GRADE_STYLES[latestReport.grade].labelKey) })
     : t('oral.history.emptyTitle');
   return (
     <ListPanel>

@@ -8,6 +8,7 @@ import { ListPanel } from '../../../../components/molecules/ListPanel';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import type { SittingChange } from '../../../../domain/oral/report';
 import { useFormatters } from '../../../../i18n/useFormatters';
+import { GRADE_STYLES } from '../../gradeStyles';
 
 const TRENDS = {
   up: { key: 'oral.report.changeUp', icon: TrendingUp, tone: 'success' },
@@ -35,7 +36,9 @@ export function ChangePanel({ change }: { change: SittingChange }): ReactElement
         subtitle={
           change.recoveredPointCount > 0
             ? t('oral.report.recovered', { total: formatNumber(change.recoveredPointCount) })
-            : t('oral.report.previousGrade', { grade: t(`oral.grades.${change.previousGrade}`) })
+            : t('oral.report.previousGrade', {
+                grade: t(GRADE_STYLES[change.previousGrade].labelKey),
+              })
         }
       />
     </ListPanel>

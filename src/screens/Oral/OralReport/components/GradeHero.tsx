@@ -17,6 +17,14 @@ import { SegmentBar } from '../../components/SegmentBar';
 import { GRADE_STYLES } from '../../gradeStyles';
 import { IconLine } from './IconLine';
 
+const REASON_KEYS = {
+  unsafe_action: 'oral.report.reasons.unsafeAction',
+  critical_point_missed: 'oral.report.reasons.criticalPointMissed',
+  too_few_questions: 'oral.report.reasons.tooFewQuestions',
+  score_too_low: 'oral.report.reasons.scoreTooLow',
+  unmarked_answers: 'oral.report.reasons.unmarkedAnswers',
+} as const;
+
 function GradeScale({ grade }: { grade: OralGrade }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -32,7 +40,7 @@ function GradeScale({ grade }: { grade: OralGrade }): ReactElement {
             color={step === grade ? 'textPrimary' : 'textSecondary'}
             style={styles.stepLabel}
           >
-            {t(`oral.grades.${step}`)}
+            {t(GRADE_STYLES[step].labelKey)}
           </AppText>
         ))}
       </Row>
@@ -46,7 +54,7 @@ function ReasonLine({ reason: { code, actual, required } }: { reason: GradeReaso
   return (
     <IconLine icon={CircleAlert} tone={code === 'unsafe_action' ? 'error' : 'warning'}>
       <AppText>
-        {t(`oral.report.reasons.${code}`, {
+        {t(REASON_KEYS[code], {
           count: actual,
           actual: formatNumber(actual),
           required: code === 'score_too_low' ? formatPercent(required) : formatNumber(required),
@@ -67,7 +75,7 @@ export function GradeHero({ report }: { report: OralReport }): ReactElement {
       <Column gap="md">
         <Row isWrapping style={styles.titleRow}>
           <AppText role="heading" variant="title" style={styles.title}>
-            {t(`oral.grades.${grade}`)}
+            {t(GRADE_STYLES[grade].labelKey)}
           </AppText>
           <AppText variant="chip" weight="semibold" color="textSecondary">
             {formatDate(startedAt, 'dayMonth')} · {t('common.minutes', { minutes })}
@@ -87,7 +95,7 @@ export function GradeHero({ report }: { report: OralReport }): ReactElement {
         {nextGrade ? (
           <Column gap="sm">
             <AppText variant="overline" color="textSecondary">
-              {t('oral.report.heldBelow', { grade: t(`oral.grades.${nextGrade}`) })}
+              {t('oral.report.heldBelow', { grade: t(GRADE_STYLES[nextGrade].labelKey) })}
             </AppText>
             {summary.gradeReasons
               .filter(({ code }) => code !== 'score_too_low' || summary.maxPoints > 0)

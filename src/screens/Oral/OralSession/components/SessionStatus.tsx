@@ -15,9 +15,9 @@ import { Waveform } from '../../components/Waveform';
 const INDICATOR_HEIGHT_SHARE = 0.08;
 
 const PROBLEM_KEYS = {
-  not_heard: 'oral.session.problems.not_heard',
-  transcription_failed: 'oral.session.problems.transcription_failed',
-  answer_too_long: 'oral.session.problems.answer_too_long',
+  not_heard: 'oral.session.problems.notHeard',
+  transcription_failed: 'oral.session.problems.transcriptionFailed',
+  answer_too_long: 'oral.session.problems.answerTooLong',
   microphone_failed: 'oral.microphone.failed',
 } as const;
 

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 const LICENCE_FILE_NAME = /^licen[cs]e/i;
-const COPYRIGHT_LINE = /^[\s*_]*(Copyright (?:\(c\)|©|\d{4}|[A-Z][a-z]+ [A-Z]).*?)[\s*_]*$/gm;
+const COPYRIGHT_LINE =
+  /^[\s*_]*(Copyright (?:\(c\)|©|&copy;|\d{4}|[A-Z][a-z]+ [A-Z]).*?)[\s*_]*$/gm;
 
 export interface Library {
   name: string;
@@ -22,7 +23,7 @@ function readCopyrights(directory: string): string[] {
       ...readFileSync(`${directory}/${fileName}`, 'utf8').matchAll(COPYRIGHT_LINE),
     ])
     .map(([, line = '']) => line.replace(/\s*(<.*?>|\(?https?:\S+|\p{Regional_Indicator})/gu, ''));
-  return [...new Set(lines)];
+  return [...new Set(lines)].map((line) => line.replace('&copy;', '©').replace('&ndash;', '–'));
 }
 
 /** Returns the licence of each direct dependency of the app, as installed. */

@@ -1,3 +1,4 @@
+import './installPluralRules';
 import { LANGUAGE_TAGS } from '../domain/settings/settings';
 import { LOCALE_LOADERS } from './localeLoaders';
 
@@ -23,7 +24,8 @@ const englishStrings = new Map(flattenStrings(LOCALE_LOADERS.en()));
 
 describe.each(LANGUAGE_TAGS)('locale %s', (tag) => {
   const strings = new Map(flattenStrings(LOCALE_LOADERS[tag]()));
-  const { pluralCategories } = new Intl.PluralRules(tag).resolvedOptions();
+  // The polyfill resolves a script subtag only with `Intl.Locale`, which Hermes lacks.
+  const { pluralCategories } = new Intl.PluralRules(tag.split('-')[0]).resolvedOptions();
   const expectedKeys = new Set(
     [...englishStrings.keys()].flatMap((key) =>
       PLURAL_SUFFIX.test(key)

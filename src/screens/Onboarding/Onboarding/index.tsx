@@ -49,8 +49,8 @@ export function OnboardingScreen(): ReactElement {
       content: <ExamDateStep />,
       footer: (
         <>
-          {hasExamDate && <Button label={t('common.continue')} onPress={showNextStep} />}
           <Button label={t('onboarding.skipDate')} variant="subtle" onPress={skipExamDate} />
+          {hasExamDate && <Button label={t('common.continue')} onPress={showNextStep} />}
         </>
       ),
     },

@@ -19,7 +19,7 @@
 - id: brm-engine-test-precautions
   front: What do you confirm before testing engines at the berth?
   back: Propellers clear, moorings tended, passerelle empty
-  detail: Tell the engineer. Then try ahead and astern from each station.
+  detail: Tell the engineer, then try ahead and astern from each station. Check that the rudders are clear before a steering test too.
   citation: Standard practice
 - id: brm-shell-door-check
   figure: diagram:brm-hull-openings
@@ -45,7 +45,7 @@
 - id: brm-bridge-gear-test
   front: How do you make sure that no bridge equipment test is missed before sailing?
   back: Follow the checklist, ticking only what you have seen
-  detail: Include compasses, radars, ECDIS, sounder, AIS, radios, lights and whistle. Check that nobody is aloft first.
+  detail: Include compasses, radars, ECDIS, sounder, AIS, radios, lights and whistle. Check that nobody is aloft first. If interrupted, go back to the last item that you are sure of.
   citation: Bridge Procedures Guide
 - id: brm-departure-report
   front: What do you do when the departure checks are finished?

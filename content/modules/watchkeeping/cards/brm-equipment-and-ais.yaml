@@ -17,7 +17,7 @@
 - id: brm-sounder-errors
   front: Why does an echo sounder often lose the bottom when you go astern?
   back: Air bubbles under the transducer block the sound
-  detail: Other errors are double echoes and false bottoms from fish or layers.
+  detail: A double echo shows twice the true depth. Fish or layers can give a false bottom.
   citation: Standard practice
 - id: brm-log-types
   front: Which speed does an electromagnetic log measure?

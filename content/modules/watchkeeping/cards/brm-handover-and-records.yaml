@@ -19,6 +19,7 @@
 - id: brm-unfit-relief
   front: What do you do if your relief seems unfit to keep the watch?
   back: Keep the watch and tell the Master
+  detail: If you are the one who is ill, exhausted or drowsy, tell the Master before you take over.
   citation: MGN 315
 - id: brm-orders-compared
   front: How do night orders differ from standing orders?

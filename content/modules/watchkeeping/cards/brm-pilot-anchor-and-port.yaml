@@ -20,8 +20,8 @@
 - id: brm-fog-watch
   front: What are the OOW's actions on meeting restricted visibility?
   back: Safe speed, engines ready, Master, look-out, signals, lights, radar
-  detail: Take hand steering in congested water.
-  citation: STCW A-VIII/2; Rule 19
+  detail: Navigation lights go on by day too. Take hand steering in congested water.
+  citation: STCW A-VIII/2; Rule 19; Rule 20(c)
 - id: brm-heavy-weather-watch
   front: What do you do when the yacht starts to slam?
   back: Slow down or alter course, and tell the Master

@@ -1,6 +1,7 @@
 - id: brm-oow-role
   front: Whom does the officer of the watch represent, and with what first duty?
   back: 'The Master: safe navigation and obeying the COLREGs'
+  detail: That means keeping a proper look-out, checking the position often and taking on no other job.
   citation: STCW A-VIII/2
 - id: brm-watch-sources
   front: Which UK notice gives guidance on keeping a safe navigational watch?

@@ -10,7 +10,7 @@
 - id: brm-helm-orders
   front: What does "steady as she goes" tell the helmsman?
   back: Steer the heading shown at that moment
-  detail: '"Midships" centres the rudder, "meet her" checks the swing and "ease to five" reduces the angle.'
+  detail: "\"Midships\" centres the rudder, \"meet her\" checks the swing and \"ease to five\" reduces the angle. Every order is repeated back, and you check the rudder indicator."
   citation: SMCP
 - id: brm-autopilot-settings
   front: What do the autopilot's rudder, counter rudder and weather controls set?

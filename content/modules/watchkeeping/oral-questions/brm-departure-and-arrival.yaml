@@ -14,10 +14,10 @@
       followUpText: What do you do before anything moves?
       cardId: brm-engine-test-precautions
     - id: movement
-      text: Moves the rudder fully both ways on each pump
+      text: Moves the rudder fully both ways
       citation: SOLAS V/26
       isCritical: true
-      followUpText: How much of the system do you exercise?
+      followUpText: How far do you move it?
       cardId: brm-steering-test-indicator
     - id: indicator
       text: Has the real rudder angle compared with the indicator
@@ -25,12 +25,12 @@
       followUpText: Why should you believe the dial on the bridge?
       cardId: brm-steering-test-indicator
     - id: backups
-      text: Tests the emergency arrangements and alarms
+      text: Tests a back-up, such as the second pump, auxiliary gear or emergency power
       citation: SOLAS V/26
       followUpText: What about the parts that you only need when something fails?
       cardId: brm-steering-test-backups
     - id: log
-      text: Logs the test and reports the result
+      text: Logs the test
       citation: Bridge Procedures Guide
       followUpText: How could you show an inspector that it was done?
       cardId: brm-departure-report
@@ -45,7 +45,7 @@
   questionText: The steering has been tested. What else do you do before you tell the Master that the yacht is ready for sea?
   markingPoints:
     - id: plan
-      text: Has an approved passage plan with current weather and warnings
+      text: Has an approved, up-to-date passage plan
       citation: SOLAS V/34
       followUpText: What do you need to know about the voyage?
       cardId: brm-departure-information
@@ -55,7 +55,7 @@
       followUpText: What about the wheelhouse?
       cardId: brm-bridge-gear-test
     - id: engines
-      text: Tests engines ahead and astern with the propellers clear
+      text: Tests the engines ahead and astern
       citation: Standard practice
       followUpText: How do you know that she will respond to the levers?
       cardId: brm-engine-test-precautions
@@ -66,7 +66,7 @@
       followUpText: The beach club was in use an hour ago. Any concern?
       cardId: brm-shell-door-check
     - id: stability
-      text: Checks draughts and stability
+      text: Checks that the loading or stability is safe for sea
       citation: Yacht Code
       followUpText: You bunkered this morning. What follows from that?
       cardId: brm-departure-stability

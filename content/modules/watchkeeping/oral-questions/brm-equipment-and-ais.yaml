@@ -3,7 +3,7 @@
   questionText: What does AIS tell you, and how far would you trust it when deciding whether to alter course for another vessel?
   markingPoints:
     - id: data
-      text: Describes static, dynamic and voyage data
+      text: Gives examples of its data, such as identity, course and speed, or destination
       citation: MGN 324
       followUpText: What sorts of information does it carry?
       cardId: brm-ais-data
@@ -18,7 +18,7 @@
       followUpText: Where do the other vessel's figures come from?
       cardId: brm-ais-limits
     - id: bearings
-      text: Bases collision avoidance on compass bearings and radar plotting
+      text: Bases collision avoidance on compass bearings or radar plotting
       citation: MGN 324
       isCritical: true
       followUpText: So what do you base the decision on?
@@ -46,7 +46,7 @@
       followUpText: It says four metres. Four metres of what?
       cardId: brm-sounding-to-chart
     - id: chart
-      text: Allows for draught and tide when comparing with the chart
+      text: Allows for the height of tide when comparing with the chart
       citation: Standard practice
       followUpText: Should it show the same figure as the chart?
       cardId: brm-sounding-to-chart

@@ -8,12 +8,12 @@
       followUpText: You have come from a bright crew mess. Does that matter?
       cardId: brm-night-vision
     - id: orders
-      text: Reads the standing and night orders
+      text: Reads the Master's standing or night orders
       citation: Bridge Procedures Guide
       followUpText: How do you know what the Master wants?
       cardId: brm-orders-compared
     - id: position
-      text: Personally verifies the position and track ahead
+      text: Personally verifies the position
       citation: STCW A-VIII/2
       isCritical: true
       followUpText: The other officer says that all is well with the navigation. Is that enough?
@@ -25,7 +25,7 @@
       followUpText: What do you want to know about the sea around you?
       cardId: brm-handover-picture
     - id: equipment
-      text: Checks equipment status and compass errors
+      text: Checks the state of the bridge equipment
       citation: STCW A-VIII/2
       followUpText: What do you ask about the bridge itself?
       cardId: brm-handover-picture
@@ -66,7 +66,7 @@
       followUpText: Suppose the situation is on nobody's list.
       cardId: brm-call-master-conditions
     - id: responsible
-      text: Remains responsible and acts until the Master expressly takes the con
+      text: Remains responsible until the Master expressly takes the con
       citation: STCW A-VIII/2
       isCritical: true
       followUpText: The Master walks in and says nothing. Where do you stand?

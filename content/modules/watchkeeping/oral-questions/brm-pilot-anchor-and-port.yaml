@@ -9,7 +9,7 @@
       followUpText: Whose problem is it if she grounds?
       cardId: brm-pilot-responsibility
     - id: monitor
-      text: Keeps checking position and the execution of orders
+      text: Keeps an independent check on the position
       citation: STCW A-VIII/2
       followUpText: How would you notice in the first place?
       cardId: brm-pilot-responsibility
@@ -45,7 +45,7 @@
       followUpText: What do you compare your position with?
       cardId: brm-swinging-radius
     - id: checks
-      text: Checks by bearings, transits or radar as well as GNSS
+      text: Checks the position by bearings, transits or radar
       citation: STCW A-VIII/2
       followUpText: Suppose the anchor alarm is faulty.
       cardId: brm-anchor-position-checks

@@ -4,9 +4,14 @@
   questionText: You are to lead a night approach with a helmsman and a new look-out whose English is limited. How do you get the best out of that team?
   markingPoints:
     - id: brief
-      text: Briefs the plan and gives each person a role
+      text: Briefs the team on the plan
       citation: Bridge Procedures Guide
       followUpText: What happens before you reach the fairway?
+      cardId: brm-briefing-content
+    - id: roles
+      text: Gives each person a clear role
+      citation: Bridge Procedures Guide
+      followUpText: How do you avoid two people watching the same thing?
       cardId: brm-briefing-content
     - id: loop
       text: Uses closed-loop orders
@@ -34,13 +39,13 @@
   questionText: The Master has the con and is chatting to the owner, who wants to go closer to the beach. You can see that the yacht is heading for a shoal. What do you do?
   markingPoints:
     - id: speak
-      text: Speaks up at once with the facts
+      text: Warns the Master of the shoal at once
       citation: Standard practice
       isCritical: true
       followUpText: Give me your exact words.
       cardId: brm-graded-challenge
     - id: escalate
-      text: Strengthens the challenge and proposes an action if ignored
+      text: Makes the challenge stronger if ignored
       citation: Standard practice
       isCritical: true
       followUpText: The Master waves you away.

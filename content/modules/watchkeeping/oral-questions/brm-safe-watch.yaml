@@ -6,7 +6,7 @@
       text: States that a sole look-out is allowed only in daylight
       citation: STCW A-VIII/2
       isCritical: true
-      followUpText: Does the time of day come into it?
+      followUpText: Is there any watch in which you would always refuse?
       cardId: brm-sole-look-out
     - id: assessment
       text: Assesses conditions such as visibility, traffic and nearby dangers
@@ -34,20 +34,30 @@
   questionText: You have just taken over the midnight to four on a coastal passage. What are your duties for the next four hours?
   markingPoints:
     - id: look-out
-      text: Keeps a proper look-out and complies with the COLREGs
+      text: Keeps a proper look-out
       citation: STCW A-VIII/2
       isCritical: true
       followUpText: What comes before everything else?
       cardId: brm-oow-role
+    - id: colregs
+      text: Complies with the COLREGs
+      citation: STCW A-VIII/2
+      followUpText: Other vessels are about. What governs how you deal with them?
+      cardId: brm-oow-role
     - id: position
-      text: Checks position and course frequently
+      text: Checks the position frequently
       citation: STCW A-VIII/2
       followUpText: How do you know that you are staying in safe water?
       cardId: brm-oow-role
     - id: checks
-      text: Makes the once-a-watch checks of hand steering and compass error
+      text: Tests hand steering during the watch
       citation: STCW A-VIII/2
-      followUpText: Which equipment checks fall due in your watch?
+      followUpText: You are on autopilot all night. Does that call for any check?
+      cardId: brm-once-a-watch
+    - id: compass
+      text: Checks the compass error during the watch
+      citation: STCW A-VIII/2
+      followUpText: How do you know that the heading shown is right?
       cardId: brm-once-a-watch
     - id: remain
       text: Remains on the bridge until relieved
@@ -67,21 +77,26 @@
   questionText: You are on a busy charter and due on watch at midnight. What decides whether you are fit for duty, and what do you do if you are not?
   markingPoints:
     - id: rest
-      text: Gives the minimum rest of 10 hours in 24 and 77 in 7 days
+      text: Gives the minimum rest of 10 hours in any 24
       citation: MSN 1877
-      followUpText: What does the law say about time off duty?
+      followUpText: What does the law say about time off duty in a day?
+      cardId: brm-minimum-rest
+    - id: weekly
+      text: Gives the minimum rest of 77 hours in any 7 days
+      citation: MSN 1877
+      followUpText: Is a day the only period that the law looks at?
       cardId: brm-minimum-rest
     - id: alcohol
-      text: Must be within the alcohol limit and any stricter company rule
+      text: Must be within the legal or company alcohol limit
       citation: Railways and Transport Safety Act 2003
       followUpText: A guest offered you champagne at dinner. What governs that?
       cardId: brm-alcohol-limit
     - id: report
-      text: Tells the Master and does not take the watch if unfit
+      text: Tells the Master if unfit to take the watch
       citation: STCW A-VIII/2
       isCritical: true
       followUpText: You can hardly keep your eyes open. What now?
-      cardId: brm-oow-role
+      cardId: brm-unfit-relief
   unsafeActions:
     - id: works-unfit
       text: Takes the watch while exhausted or affected by alcohol

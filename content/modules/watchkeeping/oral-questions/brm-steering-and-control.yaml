@@ -3,10 +3,15 @@
   questionText: You are on autopilot in a busy traffic lane at night. The off-course alarm sounds and the yacht is swinging to port. What do you do?
   markingPoints:
     - id: backups
-      text: Changes to hand steering and tries the other pump or NFU
+      text: Changes to hand steering
       citation: Bridge Procedures Guide
       isCritical: true
-      followUpText: What can you try from where you stand?
+      followUpText: What is the first thing that you touch?
+      cardId: brm-steering-failure-backups
+    - id: alternatives
+      text: Tries another back-up, such as the other pump or NFU
+      citation: Bridge Procedures Guide
+      followUpText: That has no effect. What else can you try from where you stand?
       cardId: brm-steering-failure-backups
     - id: speed
       text: Reduces speed or stops if control is not regained
@@ -15,12 +20,12 @@
       followUpText: Nothing works and she is still swinging at fourteen knots.
       cardId: brm-steering-failure-backups
     - id: call
-      text: Calls the Master and engineer
+      text: Calls the Master
       citation: Bridge Procedures Guide
       followUpText: Who needs to know on board?
       cardId: brm-steering-failure-backups
     - id: signals
-      text: Shows not under command lights and warns traffic
+      text: Warns other vessels, by not under command lights or by radio
       citation: Rule 27(a)
       followUpText: What do the ships around you know about this?
       cardId: brm-steering-failure-signals
@@ -46,14 +51,19 @@
       followUpText: Your bosun has arrived aft. What comes first?
       cardId: brm-emergency-steering-method
     - id: isolate
-      text: Isolates bridge control and selects local
+      text: Changes the gear over from bridge control to local control
       citation: SOLAS V/26
       followUpText: What stops the faulty system from fighting you?
       cardId: brm-emergency-steering-method
     - id: operate
-      text: Moves the rudder by local valves or hand pump on the bridge's orders
+      text: Moves the rudder by the local valves or hand pump
       citation: SOLAS V/26
-      followUpText: What physically moves the rudder, and who decides where?
+      followUpText: What physically moves the rudder?
+      cardId: brm-emergency-steering-method
+    - id: orders
+      text: Has the bridge pass helm orders to the steering flat
+      citation: SOLAS V/26
+      followUpText: The person aft cannot see out. How do they know what to do?
       cardId: brm-emergency-steering-method
     - id: interval
       text: States that it is drilled at least every three months
@@ -72,12 +82,12 @@
       followUpText: In what situations is the autopilot not enough?
       cardId: brm-hand-steering-when
     - id: prove
-      text: Supervises the change and proves that the rudder answers
+      text: Proves that the rudder answers after the change
       citation: SOLAS V/24
       followUpText: The switch is over. Are you satisfied?
       cardId: brm-hand-steering-when
     - id: repeat
-      text: Has each helm order repeated and reported
+      text: Has each helm order repeated back
       citation: SMCP
       followUpText: You say starboard ten. What should you hear?
       cardId: brm-helm-orders

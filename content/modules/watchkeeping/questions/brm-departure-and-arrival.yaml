@@ -167,9 +167,11 @@
   type: blank
   stem: Main steering gear must move the rudder from 35° on one side to 30° on the other within ____ seconds.
   answers:
-    - '28'
+    - "28"
     - twenty-eight
     - twenty eight
+    - 28 seconds
+    - 28 s
   explanation: That is 65° of travel in 28 seconds. Timing it at every test shows up a failing pump.
   cardId: brm-rudder-timing
   citation: SOLAS II-1/29

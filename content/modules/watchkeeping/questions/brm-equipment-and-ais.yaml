@@ -172,9 +172,11 @@
   type: blank
   stem: An echo sounder assumes that sound travels through sea water at about ____ metres a second.
   answers:
-    - '1500'
+    - "1500"
     - 1,500
     - fifteen hundred
+    - 1500 m/s
+    - one thousand five hundred
   explanation: The true speed changes a little with temperature and salinity, which gives a small error in depth.
   cardId: brm-sounder-principle
   citation: Standard practice

@@ -90,7 +90,7 @@
     - Switching on the navigation lights
   explanation: Navigation lights are required in restricted visibility by day too. Floodlights would dazzle your own look-out.
   cardId: brm-fog-watch
-  citation: STCW A-VIII/2; Rule 19
+  citation: Rule 20(c); STCW A-VIII/2
 - id: brm-slamming-at-night
   type: mcq
   stem: The yacht begins to slam heavily into a rising sea. The night orders give an ETA that needs full speed. What do you do?
@@ -180,6 +180,7 @@
     - largest
     - large
     - larger
+    - biggest
   explanation: The largest scale shows the most detail. Small-scale charts leave out inshore dangers.
   cardId: brm-coastal-watch
   citation: STCW A-VIII/2

@@ -175,6 +175,8 @@
     - briefing
     - brief
     - toolbox talk
+    - meeting
+    - talk
   explanation: People who do not know what should happen cannot tell when it is going wrong.
   cardId: brm-briefing-content
   citation: Bridge Procedures Guide

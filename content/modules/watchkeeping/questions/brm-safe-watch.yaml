@@ -176,9 +176,11 @@
   type: blank
   stem: A watchkeeper must normally have at least ____ hours of rest in any 7 days.
   answers:
-    - '77'
+    - "77"
     - seventy-seven
     - seventy seven
+    - 77 hours
+    - 77 h
   explanation: The weekly minimum is 77 hours, so seven days of exactly 10 hours is not enough.
   cardId: brm-minimum-rest
   citation: MSN 1877
@@ -188,6 +190,8 @@
   answers:
     - Master
     - Captain
+    - Master's
+    - Captain's
   explanation: You act for the Master, and not for the owner or charterer, in navigating the yacht safely.
   cardId: brm-oow-role
   citation: STCW A-VIII/2

@@ -167,8 +167,9 @@
   type: blank
   stem: Emergency steering must be drilled at least once every ____ months.
   answers:
-    - '3'
+    - "3"
     - three
+    - 3 months
   explanation: The drill is three-monthly and is separate from the steering test before each departure.
   cardId: brm-emergency-steering-drill
   citation: SOLAS V/26

@@ -10,7 +10,7 @@
 - id: saf-hydrogen-sulphide
   front: Why can you not trust your nose with hydrogen sulphide?
   back: Higher concentrations deaden the sense of smell
-  detail: It forms in sewage and grey water tanks and collects low down.
+  detail: It forms in sewage and grey water tanks and collects low down. Petrol vapour also sinks, while hydrogen from charging batteries rises.
   citation: COSWP
 - id: saf-entry-preparation
   front: What are the steps before an enclosed space entry?
@@ -45,7 +45,7 @@
 - id: saf-enclosed-rescue
   front: Someone collapses in a tank. What do you do first?
   back: Raise the alarm and stay out
-  detail: Only a trained team in breathing apparatus, with back-up, goes in.
+  detail: Only a trained team in breathing apparatus, with back-up, goes in. Once the casualty is out, give first aid and oxygen and call for medical help.
   citation: COSWP
 - id: saf-escape-set-limit
   front: May an emergency escape breathing device be used to enter a space?

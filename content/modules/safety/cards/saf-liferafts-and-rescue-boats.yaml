@@ -27,7 +27,7 @@
 - id: saf-raft-service
   front: How long do a liferaft service and a disposable release unit normally last?
   back: The service one year, the release unit two
-  detail: Check the rigging, and that nothing else holds the raft down.
+  detail: Check the rigging too. An extra strap, a cover or a deck overhead can hold the raft down. The rescue boat has its engine run weekly and is launched monthly.
   citation: SOLAS III/20
 - id: saf-raft-launch
   front: What do you check before throwing a liferaft overboard?

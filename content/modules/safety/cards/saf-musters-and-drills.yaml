@@ -26,7 +26,7 @@
 - id: saf-drill-intervals
   front: How often must each crew member take part in fire and abandon ship drills?
   back: Every month
-  detail: Enclosed space drills are two-monthly and emergency steering three-monthly.
+  detail: Enclosed space drills are two-monthly, emergency steering three-monthly and davit-launched raft training four-monthly.
   citation: SOLAS III/19
 - id: saf-quarter-crew-rule
   front: When must drills be held within 24 hours of leaving port?

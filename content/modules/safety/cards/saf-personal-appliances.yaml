@@ -1,12 +1,12 @@
 - id: saf-lifejacket-donning
   front: How quickly must a person be able to put on a SOLAS lifejacket?
-  back: Within one minute, unaided
+  back: Within one minute, unaided, after a demonstration
   detail: It must turn an unconscious wearer face up.
   citation: LSA Code
 - id: saf-lifejacket-fittings
   front: What on a lifejacket helps rescuers to find you?
   back: A light, a whistle and retro-reflective tape
-  detail: The light lasts at least 8 hours.
+  detail: The light lasts at least 8 hours. A crotch strap stops the jacket riding up, and a lifting loop helps recovery.
   citation: LSA Code
 - id: saf-lifejacket-numbers
   front: Who must have a lifejacket on board?

@@ -9,9 +9,9 @@
   detail: The employer assesses risks and provides training and free PPE.
   citation: COSWP
 - id: saf-safety-officer
-  front: When must a ship have a safety officer?
-  back: With more than five seafarers
-  detail: The officer inspects, investigates and stops unsafe work. The Master chairs the safety committee.
+  front: How often must the safety officer inspect each accessible part of the ship?
+  back: At least every three months
+  detail: The safety officer also investigates accidents and stops unsafe work. The crew elect safety representatives, and the Master chairs the safety committee.
   citation: COSWP
 - id: saf-risk-meaning
   front: Which two things does a risk assessment combine for each hazard?
@@ -40,7 +40,7 @@
 - id: saf-overside-precautions
   front: What protects a person working overside?
   back: Harness with separate safety line, lifejacket, attendant and lifebuoy
-  detail: Isolate thrusters and discharges, and have a rescue plan. It is not done under way.
+  detail: Isolate thrusters and discharges, and never do it under way. Work aloft also needs a harness, an attendant and a rescue plan.
   citation: COSWP
 - id: saf-hot-work-precautions
   front: Where must the fire watch look during and after hot work?

@@ -3,24 +3,24 @@
   questionText: The flooding cannot be controlled and the Master tells you to prepare to abandon ship. You have about twenty minutes. What do you do?
   markingPoints:
     - id: distress
-      text: Makes sure that a distress alert and Mayday are sent
+      text: Makes sure that a distress alert or Mayday is sent
       citation: Standard practice
       isCritical: true
       followUpText: Who knows that you are sinking?
       cardId: saf-before-abandoning
     - id: count
-      text: Musters and counts everyone
+      text: Accounts for everyone by a muster or head count
       citation: Standard practice
       isCritical: true
       followUpText: How do you know that nobody is left below?
       cardId: saf-before-abandoning
     - id: dress
-      text: Has everyone in warm clothes, suits and lifejackets
+      text: Has everyone dressed for survival, such as in immersion suits and lifejackets
       citation: Standard practice
       followUpText: The guests are in evening dress.
       cardId: saf-before-abandoning
     - id: equipment
-      text: Takes the EPIRB, SART and hand-held radios
+      text: Takes a means of being found, such as the EPIRB or SART
       citation: Standard practice
       followUpText: What goes with you?
       cardId: saf-what-to-take
@@ -45,7 +45,7 @@
   questionText: You are the senior person in a liferaft with ten survivors, still alongside the sinking yacht. What do you do now, and over the next day?
   markingPoints:
     - id: cut
-      text: Cuts the painter and gets clear
+      text: Cuts the painter
       citation: Standard practice
       isCritical: true
       followUpText: The yacht is starting to roll towards you.
@@ -56,12 +56,12 @@
       followUpText: The wind is blowing you away fast.
       cardId: saf-sea-anchor-purpose
     - id: protect
-      text: Closes up and keeps the raft dry and inflated
+      text: Protects survivors from cold, such as by closing the entrances or bailing
       citation: Standard practice
       followUpText: Everyone is wet and cold.
       cardId: saf-raft-first-actions
     - id: epirb
-      text: Activates the EPIRB and SART
+      text: Activates a locating beacon, the EPIRB or SART
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: How will anyone find you?
@@ -72,7 +72,7 @@
       followUpText: How would you know if a ship passed?
       cardId: saf-raft-location
     - id: water
-      text: Rations water, with none for fit adults in the first 24 hours
+      text: Rations the drinking water
       citation: Standard practice
       followUpText: A guest asks for a drink after two hours.
       cardId: saf-water-ration

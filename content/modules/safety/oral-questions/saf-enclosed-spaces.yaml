@@ -4,34 +4,34 @@
   questionText: A grey water tank has to be entered for inspection, and you are in charge. Talk me through it.
   markingPoints:
     - id: isolate
-      text: Assesses the risks and isolates the tank
+      text: Isolates the tank's pipes and pumps
       citation: COSWP
       followUpText: What stops someone's shower draining in on them?
       cardId: saf-entry-preparation
     - id: ventilate
-      text: Ventilates before and throughout the entry
+      text: Ventilates the tank
       citation: COSWP
       isCritical: true
       followUpText: The lid is off. What next?
       cardId: saf-entry-preparation
     - id: test
-      text: Tests the atmosphere from outside at several levels
+      text: Tests the atmosphere before entry
       citation: COSWP
       isCritical: true
       followUpText: How do you know that the air is fit to breathe?
       cardId: saf-atmosphere-testing
     - id: limits
-      text: Gives acceptable readings, including 20.9% oxygen
+      text: Requires an oxygen reading of 20.9%, or about 21%
       citation: MSC.581(110)
       followUpText: What numbers do you want to see?
       cardId: saf-entry-oxygen
     - id: permit
-      text: Issues a permit with rescue equipment ready
+      text: Issues a permit to work
       citation: COSWP
-      followUpText: What must be in place before you say go?
+      followUpText: What authorises the entry?
       cardId: saf-entry-preparation
     - id: attendant
-      text: Posts an attendant in contact with those inside
+      text: Posts an attendant at the entrance
       citation: COSWP
       isCritical: true
       followUpText: Who knows how they are getting on?
@@ -47,7 +47,7 @@
   questionText: On your rounds you find the chain locker open and a deckhand lying still at the bottom, two metres down. What do you do?
   markingPoints:
     - id: stay-out
-      text: Does not enter, and stops others entering
+      text: Does not enter the locker unprotected
       citation: COSWP
       isCritical: true
       followUpText: He is your friend and you can almost reach him.
@@ -59,20 +59,25 @@
       followUpText: You are on your own up there.
       cardId: saf-enclosed-rescue
     - id: ventilate
-      text: Suspects the atmosphere and ventilates the space
+      text: Has the space ventilated
       citation: COSWP
-      followUpText: Why might he have collapsed, and can you help from outside?
-      cardId: saf-oxygen-depletion
+      followUpText: Can you do anything for him from outside?
+      cardId: saf-entry-preparation
     - id: apparatus
-      text: Has a trained team enter in breathing apparatus with back-up
+      text: Has rescuers enter only in breathing apparatus
       citation: COSWP
       isCritical: true
       followUpText: Who does go in, and with what?
       cardId: saf-enclosed-rescue
     - id: aftercare
-      text: Gives first aid and calls for medical help
+      text: Gives first aid or resuscitation once he is out
       citation: COSWP
       followUpText: He is out on deck, not responding.
+      cardId: saf-enclosed-rescue
+    - id: medical
+      text: Calls for outside medical help
+      citation: COSWP
+      followUpText: Your first aider is doing all that can be done on board. Is that enough?
       cardId: saf-enclosed-rescue
   unsafeActions:
     - id: enters-unprotected

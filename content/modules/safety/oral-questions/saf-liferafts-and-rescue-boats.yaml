@@ -4,9 +4,14 @@
   questionText: Look at this liferaft stowage. The yacht sinks before anyone can reach it. Tell me what happens, and what you check to make sure that it would.
   markingPoints:
     - id: release
-      text: Says that the hydrostatic unit releases the lashing by 4 m
+      text: Says that water pressure works the hydrostatic unit, which frees the raft
       citation: LSA Code
-      followUpText: What happens first, and when?
+      followUpText: What happens first?
+      cardId: saf-release-depth
+    - id: depth
+      text: Gives the release depth as no more than 4 m
+      citation: LSA Code
+      followUpText: How far down is she by then?
       cardId: saf-release-depth
     - id: inflate
       text: Says that the painter pulls out and inflates the raft
@@ -14,13 +19,13 @@
       followUpText: The container is floating. What opens it?
       cardId: saf-release-depth
     - id: weak-link
-      text: Has the painter on the weak link, which parts to free the raft
+      text: Says that the weak link parts to free the raft
       citation: LSA Code
       isCritical: true
       followUpText: Why does the yacht not take it down with her?
       cardId: saf-weak-link
     - id: dates
-      text: Checks the dates of the release unit and raft service
+      text: Checks that the release unit or the raft's service is in date
       citation: SOLAS III/20
       followUpText: What would you read on your inspection?
       cardId: saf-raft-service
@@ -61,9 +66,14 @@
       followUpText: It is floating, still shut.
       cardId: saf-raft-launch
     - id: right
-      text: Rights it from the cylinder side with the strap, using the wind
+      text: Rights it by standing on the cylinder side and pulling it over
       citation: Standard practice
       followUpText: How does one person turn it over?
+      cardId: saf-raft-righting
+    - id: wind
+      text: Uses the wind to help turn it over
+      citation: Standard practice
+      followUpText: It is blowing force five. Does that change how you go about it?
       cardId: saf-raft-righting
   unsafeActions:
     - id: unsecured-painter
@@ -77,17 +87,17 @@
   questionText: You are in charge on deck. Talk me through launching and recovering the rescue boat while the yacht has a little headway.
   markingPoints:
     - id: lee
-      text: Agrees a lee and speed with the bridge
+      text: Has the bridge make a lee or slow down for the launch
       citation: Standard practice
       followUpText: What do you need from the bridge?
       cardId: saf-rescue-boat-preparation
     - id: crew
-      text: Has the crew in lifejackets and protective gear
+      text: Has the boat's crew in lifejackets
       citation: Standard practice
       followUpText: Who may get in, dressed how?
       cardId: saf-rescue-boat-preparation
     - id: boat
-      text: Checks the boat, including plug and lashings
+      text: Checks the boat before lowering, such as her plug, fuel or lashings
       citation: Standard practice
       followUpText: What do you look at before she leaves the cradle?
       cardId: saf-rescue-boat-preparation

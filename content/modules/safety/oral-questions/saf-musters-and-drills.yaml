@@ -10,9 +10,14 @@
       followUpText: What must happen before you start work?
       cardId: saf-familiarisation-when
     - id: escape
-      text: Finds the escape routes and own lifejacket
+      text: Finds the escape routes
       citation: STCW A-VI/1
       followUpText: You wake to a cabin full of smoke. What do you need to know already?
+      cardId: saf-familiarisation-when
+    - id: lifejacket
+      text: Finds own lifejacket
+      citation: STCW A-VI/1
+      followUpText: Which piece of equipment is yours alone?
       cardId: saf-familiarisation-when
     - id: muster
       text: Reads the muster list for own station and duties
@@ -50,9 +55,14 @@
       followUpText: Are any other drills required?
       cardId: saf-drill-intervals
     - id: restore
-      text: Debriefs and restores the equipment
+      text: Has the equipment made ready for use again
       citation: SOLAS III/19; MGN 71
-      followUpText: The scenario is over. Can everyone go to lunch?
+      followUpText: The scenario is over and there is gear all over the deck.
+      cardId: saf-drill-conduct
+    - id: debrief
+      text: Debriefs the crew
+      citation: SOLAS III/19; MGN 71
+      followUpText: How does the next drill get any better?
       cardId: saf-drill-conduct
     - id: record
       text: Records the drills in the log book

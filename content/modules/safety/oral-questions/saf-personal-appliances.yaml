@@ -4,19 +4,19 @@
   questionText: Look at these three lifebuoys. Tell me what each is fitted with, and what you would check on your monthly round.
   markingPoints:
     - id: light
-      text: Identifies the self-igniting light, lasting 2 hours
+      text: Identifies the self-igniting light
       citation: LSA Code
-      followUpText: What helps at night, and for how long?
+      followUpText: What is on the left-hand one?
       cardId: saf-lifebuoy-signals
     - id: smoke
-      text: Identifies the smoke signal, lasting 15 minutes
+      text: Identifies the smoke signal
       citation: LSA Code
       followUpText: Tell me more about the middle one.
       cardId: saf-lifebuoy-signals
     - id: line
-      text: Identifies the buoyant line of at least 30 m
+      text: Identifies the buoyant lifeline
       citation: SOLAS III/7
-      followUpText: What is required of the one on the right?
+      followUpText: And the one on the right?
       cardId: saf-lifebuoy-line
     - id: marking
       text: Checks the name and port of registry
@@ -24,9 +24,14 @@
       followUpText: What should you be able to read on it?
       cardId: saf-lifebuoy-marking
     - id: ready
-      text: Checks that each is in date and free for instant use
+      text: Checks that each is free for instant use, and not lashed
       citation: SOLAS III/20
-      followUpText: The buoy itself looks perfect. What could still make it useless?
+      followUpText: It is complete and in its bracket. What could still make it useless?
+      cardId: saf-appliance-inspection
+    - id: dates
+      text: Checks that the lights and smoke signals are in date
+      citation: SOLAS III/20
+      followUpText: The fittings look perfect. How do you know that they would work?
       cardId: saf-appliance-inspection
   unsafeActions:
     - id: lashes-buoys
@@ -46,12 +51,12 @@
       followUpText: What do you need to know about these guests beforehand?
       cardId: saf-lifejacket-numbers
     - id: fittings
-      text: Checks the light, whistle and reflective tape
+      text: Checks the lifejackets' fittings, such as light, whistle or reflective tape
       citation: LSA Code
       followUpText: Pick one jacket up. What should be on it?
       cardId: saf-lifejacket-fittings
     - id: service
-      text: Checks the servicing and cylinders of inflatables
+      text: Checks that inflatables are serviceable, such as by service date or gas cylinder
       citation: LSA Code
       followUpText: Some are the gas type. Anything more?
       cardId: saf-inflatable-lifejacket
@@ -61,7 +66,7 @@
       followUpText: Is the suit enough by itself?
       cardId: saf-immersion-suit-use
     - id: donning
-      text: Makes sure that suits can be put on within two minutes
+      text: Makes sure that people can put the suits on quickly, such as by practice
       citation: LSA Code
       followUpText: How do you know that they could use the suits in time?
       cardId: saf-immersion-suit-donning

@@ -14,13 +14,13 @@
       followUpText: What authorises the job?
       cardId: saf-permit-validity
     - id: isolate
-      text: Isolates and tags radars, transmitters and whistle
+      text: Isolates the equipment on the mast, such as radars and transmitters
       citation: COSWP
       isCritical: true
       followUpText: What up there could hurt someone who never slips?
       cardId: saf-aloft-isolations
     - id: harness
-      text: Uses an inspected harness and safety line
+      text: Uses a safety harness that is clipped on
       citation: COSWP
       isCritical: true
       followUpText: What happens if a foot slips?
@@ -31,7 +31,7 @@
       followUpText: How does the team know the plan?
       cardId: saf-toolbox-talk
     - id: rescue
-      text: Has an attendant and a rescue plan
+      text: Has a rescue plan
       citation: COSWP
       followUpText: The deckhand faints at the top.
       cardId: saf-overside-precautions
@@ -46,17 +46,22 @@
   questionText: The bosun wants to put a deckhand over the side to polish the hull. What do you require before you agree?
   markingPoints:
     - id: permit
-      text: Requires a risk assessment and permit
+      text: Requires a permit to work
       citation: COSWP
-      followUpText: What paperwork is there, and why?
+      followUpText: What authorises the job?
       cardId: saf-permit-validity
     - id: stopped
-      text: Requires the yacht not to be under way, with thrusters and discharges isolated
+      text: Requires the yacht not to be under way
       citation: COSWP
       followUpText: What must the yacht herself be doing?
       cardId: saf-overside-precautions
+    - id: isolate
+      text: Has thrusters, propellers or discharges isolated
+      citation: COSWP
+      followUpText: What does the engineer need to do for you?
+      cardId: saf-overside-precautions
     - id: line
-      text: Requires a harness with a separate safety line
+      text: Requires a safety harness or separate safety line
       citation: COSWP
       isCritical: true
       followUpText: Suppose that the chair's rope parts.
@@ -67,7 +72,7 @@
       followUpText: And if they do end up in the water?
       cardId: saf-overside-precautions
     - id: attendant
-      text: Posts an attendant with a lifebuoy and line
+      text: Posts an attendant on deck
       citation: COSWP
       isCritical: true
       followUpText: Who would know that they had fallen?
@@ -83,19 +88,24 @@
   questionText: A shore contractor arrives to weld a bracket in the lazarette. You are the duty officer. What do you do?
   markingPoints:
     - id: permit
-      text: Requires a risk assessment and hot work permit
+      text: Requires a hot work permit
       citation: COSWP
       isCritical: true
       followUpText: He says that it will only take five minutes.
       cardId: saf-permit-validity
     - id: clear
-      text: Clears combustibles and vapour, including adjoining spaces
+      text: Clears the site of anything that can burn
       citation: COSWP
       isCritical: true
       followUpText: What do you look for when you inspect the site?
       cardId: saf-hot-work-precautions
+    - id: far-side
+      text: Checks the other side of the bulkhead or deck
+      citation: COSWP
+      followUpText: The lazarette itself is now bare. Are you satisfied?
+      cardId: saf-hot-work-precautions
     - id: watch
-      text: Posts a fire watch with an extinguisher
+      text: Posts a fire watch
       citation: COSWP
       followUpText: He cannot see much through his mask. Does that matter?
       cardId: saf-hot-work-precautions

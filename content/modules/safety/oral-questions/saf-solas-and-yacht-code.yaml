@@ -3,7 +3,7 @@
   questionText: You join a six hundred gross ton Red Ensign charter yacht. What safety standard is she run to, who does it apply to, and how does it relate to SOLAS?
   markingPoints:
     - id: code
-      text: Names the Red Ensign Group Yacht Code Part A
+      text: Names the Red Ensign Group Yacht Code
       citation: Yacht Code
       followUpText: Which book would the surveyor bring?
       cardId: saf-code-application
@@ -46,7 +46,7 @@
       text: Names the duty to assist people in distress
       citation: SOLAS V/33
       isCritical: true
-      followUpText: You hear a Mayday ten miles away. May he ignore it?
+      followUpText: What might he owe to other people at sea?
       cardId: saf-duty-to-assist
     - id: danger
       text: Names the duty to report dangers

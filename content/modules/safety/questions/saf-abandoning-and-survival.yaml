@@ -183,9 +183,11 @@
   type: blank
   stem: Fit adults in a liferaft are normally given no water for the first ____ hours.
   answers:
-    - '24'
+    - "24"
     - twenty-four
     - twenty four
+    - 24 hours
+    - 24 h
   explanation: The body still holds a reserve and would waste the extra. The sick, the injured and children are exceptions.
   cardId: saf-water-ration
   citation: Standard practice

@@ -167,8 +167,9 @@
   type: blank
   stem: Enclosed space entry and rescue drills are held at least every ____ months.
   answers:
-    - '2'
+    - "2"
     - two
+    - 2 months
   explanation: The drill covers the meter, communications, breathing apparatus, rescue gear and resuscitation.
   cardId: saf-enclosed-drill
   citation: SOLAS III/19; MGN 659
@@ -180,7 +181,11 @@
     - standby person
     - stand-by person
     - standby man
+    - stand-by man
+    - standby
     - sentry
+    - watchman
+    - safety attendant
   explanation: The attendant is the link between those inside and help, and so must have no other job.
   cardId: saf-attendant-role
   citation: COSWP

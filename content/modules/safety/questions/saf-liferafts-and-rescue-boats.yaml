@@ -167,8 +167,12 @@
   type: blank
   stem: A hydrostatic release unit must operate at a depth of no more than ____ metres.
   answers:
-    - '4'
+    - "4"
     - four
+    - 4 m
+    - 4 metres
+    - 4 meters
+    - 4m
   explanation: 'Makers quote 1.5 to 4 m: deep enough that breaking seas do not set it off, and shallow enough to free the raft early.'
   cardId: saf-release-depth
   citation: LSA Code
@@ -176,8 +180,10 @@
   type: blank
   stem: A SOLAS rescue boat must be kept ready to launch within ____ minutes.
   answers:
-    - '5'
+    - "5"
     - five
+    - 5 minutes
+    - 5 min
   explanation: She cannot be buried under toys, or left without fuel or with a flat battery.
   cardId: saf-rescue-boat-standard
   citation: SOLAS III/14; LSA Code

@@ -184,8 +184,9 @@
   type: blank
   stem: New crew must be trained in the yacht's life-saving and fire appliances within ____ weeks.
   answers:
-    - '2'
+    - "2"
     - two
+    - 2 weeks
   explanation: Basic familiarisation comes first, before any duties. The fuller training follows within two weeks.
   cardId: saf-appliance-training
   citation: SOLAS III/19

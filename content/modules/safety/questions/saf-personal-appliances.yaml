@@ -165,8 +165,10 @@
   type: blank
   stem: An immersion suit must be able to be unpacked and put on within ____ minutes.
   answers:
-    - '2'
+    - "2"
     - two
+    - 2 minutes
+    - 2 min
   explanation: Two minutes is allowed for the suit and one for a lifejacket. It takes practice, and a zip that runs freely.
   cardId: saf-immersion-suit-donning
   citation: LSA Code
@@ -183,8 +185,12 @@
   type: blank
   stem: A line-throwing appliance must carry its line at least ____ metres in calm weather.
   answers:
-    - '230'
+    - "230"
     - two hundred and thirty
+    - 230 m
+    - 230 metres
+    - 230 meters
+    - 230m
   explanation: That lets you pass a messenger for a tow while keeping a safe distance.
   cardId: saf-line-thrower
   citation: LSA Code

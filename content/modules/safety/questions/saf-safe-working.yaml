@@ -167,19 +167,23 @@
   type: blank
   stem: A permit to work should never be valid for more than ____ hours.
   answers:
-    - '24'
+    - "24"
     - twenty-four
     - twenty four
+    - 24 hours
+    - 24 h
   explanation: Conditions and people change, so a longer job needs a fresh check and a new permit.
   cardId: saf-permit-validity
   citation: COSWP
 - id: saf-safety-officer-threshold
   type: blank
-  stem: A safety officer is required on a ship with more than ____ seafarers.
+  stem: The safety officer must inspect each accessible part of the ship at least every ____ months.
   answers:
-    - '5'
-    - five
-  explanation: That includes nearly every large yacht, and the job often goes to the mate.
+    - "3"
+    - three
+    - 3 months
+    - three months
+  explanation: Inspections come sooner if working conditions have changed substantially. On a yacht the job often goes to the mate.
   cardId: saf-safety-officer
   citation: COSWP
 - id: saf-risk-severity
@@ -190,6 +194,7 @@
     - seriousness
     - consequence
     - consequences
+    - impact
   explanation: A rare event can still be a high risk if it would kill.
   cardId: saf-risk-meaning
   citation: COSWP

@@ -176,9 +176,13 @@
   type: blank
   stem: Part A of the Yacht Code applies from a load line length of ____ metres.
   answers:
-    - '24'
+    - "24"
     - twenty-four
     - twenty four
+    - 24 m
+    - 24 metres
+    - 24 meters
+    - 24m
   explanation: Load line length is shorter than overall length, so a yacht a little over 24 m overall may fall below it.
   cardId: saf-code-application
   citation: Yacht Code
@@ -188,6 +192,8 @@
   answers:
     - FSS
     - Fire Safety Systems
+    - Fire Safety System
+    - FSS Code
   explanation: SOLAS Chapter II-2 says what is needed, and the Fire Safety Systems Code says how it must perform.
   cardId: saf-lsa-fss-codes
   citation: LSA Code; FSS Code

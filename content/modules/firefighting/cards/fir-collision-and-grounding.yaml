@@ -16,7 +16,7 @@
   figure: diagram:fir-sounding-plan
   front: What do soundings like these tell you when aground?
   back: Where she is held and where the deep water lies
-  detail: Also find the nature of the bottom, the state of the tide and the forecast.
+  detail: Also find the nature of the bottom, the tide and the forecast. High water at springs is the worst time to ground.
   citation: Bridge Procedures Guide
 - id: fir-flooding-response
   front: What do you do about a flooding compartment?
@@ -32,7 +32,7 @@
   figure: lights:aground-under-50m/starboard/night
   front: You have stranded at night. What does this display add to your anchor light?
   back: Two all-round reds, meaning aground
-  detail: By day show three balls in a vertical line.
+  detail: By day show three balls in a vertical line. Two balls mean not under command, and one means at anchor.
   citation: Rule 30(d)
 - id: fir-blackout-actions
   front: What do you do on the bridge when all propulsion is lost?

@@ -1,6 +1,7 @@
 - id: fir-on-discovery
   front: What do the letters FIRE remind you to do on finding a fire?
   back: Find, inform, restrict, extinguish or escape
+  detail: Restrict it by shutting doors and cutting the power. Remember the galley duct, the dryer and its vent, petrol in the garage and sleepers in cabins.
   citation: Standard practice
 - id: fir-hot-door
   front: Smoke is seeping round a hot cabin door. What do you do about the door?
@@ -20,7 +21,7 @@
 - id: fir-fire-muster
   front: Why is the head count so urgent in a fire?
   back: It shows whether anyone must be rescued
-  detail: Rescue comes before attack, and no gas is released until all are counted.
+  detail: Rescue comes before attack. The interior crew count the guests, while the Master commands, the mate leads at the scene and the engineer handles fuel and pumps.
   citation: Standard practice
 - id: fir-entry-control
   front: What does the entry controller record for each breathing apparatus wearer?

@@ -42,7 +42,7 @@
 - id: fir-missing-person
   front: Someone cannot be found at sea. What do you do while the yacht is searched?
   back: Turn back along the track and alert the rescue centre
-  detail: Establish when they were last seen, and allow for drift.
+  detail: Establish when they were last seen, allow for drift and post extra look-outs.
   citation: IAMSAR Volume III
 - id: fir-recovery-position
   figure: diagram:fir-recovery-lee

@@ -15,7 +15,7 @@
 - id: fir-severe-bleeding
   front: What is the first treatment for severe bleeding?
   back: Firm direct pressure
-  detail: Use a tourniquet if a limb still bleeds dangerously, and note the time.
+  detail: Use a tourniquet if a limb still bleeds dangerously. Other treatments that cannot wait are adrenaline for a severe allergic reaction and rapid cooling for heat stroke.
   citation: Ship Captain's Medical Guide
 - id: fir-burn-cooling
   front: How long do you cool a burn with running water?
@@ -55,5 +55,5 @@
 - id: fir-contingency-plans
   front: Where do you find the yacht's planned response to each emergency?
   back: In the safety management system's checklists
-  detail: Act from memory first, then check the list. The designated person arranges shore support.
+  detail: Act from memory first, then check the list. The Master decides, the rescue centre sends help and the designated person arranges the company's support.
   citation: ISM Code

@@ -42,7 +42,7 @@
   front: Name the parts A to D of this set.
   back: Demand valve, pressure gauge, warning whistle, cylinder valve
   detail: Before use check pressure (at least 80%), leaks, whistle and face seal.
-  citation: FSS Code
+  citation: FSS Code; Standard practice
 - id: fir-air-duration
   front: How do you estimate the working time of a breathing set?
   back: Litres times bar, divided by 40, less 10 minutes

@@ -3,13 +3,13 @@
   questionText: You are on watch at night when there is a heavy crash and the yacht stops. You are aground. What do you do?
   markingPoints:
     - id: stop
-      text: Stops the engines and does not try to back off
+      text: Stops the engines instead of trying to back off
       citation: Standard practice
       isCritical: true
       followUpText: What do you do with the levers?
       cardId: fir-do-not-pull-clear
     - id: alarm
-      text: Sounds the alarm and calls the Master, so that everyone is mustered
+      text: Raises the alarm, by the general alarm or by calling the Master
       citation: Bridge Procedures Guide
       isCritical: true
       followUpText: What about the people on board?
@@ -26,7 +26,7 @@
       followUpText: How do you learn whether she is holed?
       cardId: fir-internal-soundings
     - id: tide
-      text: Checks the depths around her and the tide
+      text: Assesses how she is held, by sounding round her or working out the tide
       citation: Bridge Procedures Guide
       followUpText: What decides whether she will come off?
       cardId: fir-external-soundings
@@ -46,27 +46,27 @@
   questionText: You have just collided with a fishing boat, and your bow is stuck in her side. What are your actions?
   markingPoints:
     - id: stay
-      text: Stops and does not pull apart before assessing
+      text: Does not pull apart before the damage is assessed
       citation: Standard practice
       isCritical: true
-      followUpText: Would you get clear of her?
+      followUpText: What do you do with the engines, and why?
       cardId: fir-do-not-pull-clear
     - id: alarm
-      text: Sounds the alarm and calls the Master, so that everyone is mustered
+      text: Raises the alarm, by the general alarm or by calling the Master
       citation: Bridge Procedures Guide
       isCritical: true
       followUpText: What do your own people need to do?
       cardId: fir-damage-first-actions
     - id: integrity
-      text: Closes watertight doors and checks for flooding
+      text: Has own yacht checked for flooding
       citation: Bridge Procedures Guide
       followUpText: Is your own yacht safe?
       cardId: fir-internal-soundings
     - id: assist
-      text: Helps and stands by the other vessel
+      text: Stays to help the other vessel
       citation: Merchant Shipping Act 1995
       isCritical: true
-      followUpText: Your damage is slight. May you carry on?
+      followUpText: Your own damage is slight and the charterer is in a hurry. What now?
       cardId: fir-collision-duties
     - id: message
       text: Sends a distress or urgency message
@@ -74,7 +74,7 @@
       followUpText: She is settling in the water.
       cardId: fir-mayday-or-pan-pan
     - id: records
-      text: Records events and preserves evidence
+      text: Preserves a record, such as the log or ECDIS track
       citation: Standard practice
       followUpText: There will be an investigation. What do you do about that?
       cardId: fir-preserve-evidence
@@ -90,7 +90,7 @@
   questionText: The yacht blacks out and both engines stop. It is dark, there is traffic about, and the wind is setting you towards rocks two miles away. What do you do?
   markingPoints:
     - id: call
-      text: Calls the Master and engineer
+      text: Calls the Master
       citation: Bridge Procedures Guide
       isCritical: true
       followUpText: Who do you need?
@@ -101,20 +101,20 @@
       followUpText: She is still making eight knots for the moment.
       cardId: fir-blackout-actions
     - id: signal
-      text: Shows not under command lights and warns traffic
+      text: Warns other vessels, by not under command lights or by radio
       citation: Bridge Procedures Guide
       followUpText: What do other ships know?
       cardId: fir-blackout-actions
     - id: drift
-      text: Plots the drift and the time to danger
+      text: Works out from the drift how long there is
       citation: Bridge Procedures Guide
-      followUpText: How long have you got?
+      followUpText: What does the Master need from the chart?
       cardId: fir-blackout-actions
     - id: anchor
       text: Prepares to anchor
       citation: Bridge Procedures Guide
       isCritical: true
-      followUpText: The water is getting shallower. Does that offer anything?
+      followUpText: The engines are still dead, and you are now in thirty metres of water.
       cardId: fir-blackout-actions
     - id: help
       text: Calls for assistance early

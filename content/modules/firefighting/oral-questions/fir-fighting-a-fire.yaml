@@ -3,25 +3,25 @@
   questionText: You have the watch at two in the morning with guests aboard. The panel shows a guest cabin, and your look-out reports thick smoke round its door. What do you do?
   markingPoints:
     - id: alarm
-      text: Sounds the alarm and calls the Master
+      text: Sounds the fire or general alarm
       citation: Bridge Procedures Guide
       isCritical: true
       followUpText: Everyone else is asleep.
       cardId: fir-bridge-fire-actions
     - id: contain
-      text: Stops ventilation and keeps doors shut
+      text: Contains the fire, by stopping ventilation or keeping doors shut
       citation: Bridge Procedures Guide
       isCritical: true
       followUpText: How do you stop it spreading from where you stand?
       cardId: fir-bridge-fire-actions
     - id: count
-      text: Has guests and crew mustered and counted
+      text: Accounts for everyone by a muster or head count
       citation: Standard practice
       isCritical: true
       followUpText: How do you know whether the cabin is empty?
       cardId: fir-fire-muster
     - id: navigate
-      text: Slows and turns to carry smoke clear, checking traffic
+      text: Slows or turns the yacht so that the smoke blows clear
       citation: Bridge Procedures Guide
       followUpText: What do you do with the yacht herself?
       cardId: fir-wind-and-fire
@@ -31,7 +31,7 @@
       followUpText: Does anyone ashore know?
       cardId: fir-bridge-fire-actions
     - id: team
-      text: Has a team enter in breathing apparatus with a charged hose
+      text: Has the fire party enter only in breathing apparatus
       citation: Standard practice
       followUpText: Who deals with the cabin, and how?
       cardId: fir-entry-control
@@ -51,19 +51,19 @@
   questionText: The alarm has sounded for a fuel fire in the engine room, and it is too big for extinguishers. The Master sends you to prepare the carbon dioxide. Take me through it.
   markingPoints:
     - id: count
-      text: Evacuates the space and accounts for everyone
+      text: Confirms that everyone is out of the space
       citation: FSS Code
       isCritical: true
       followUpText: What must you be certain of above all?
       cardId: fir-before-gas-release
     - id: stop
-      text: Stops machinery, fans and fuel
+      text: Shuts down what feeds the fire, such as fuel and fans
       citation: FSS Code
       isCritical: true
       followUpText: What is still running in there?
       cardId: fir-before-gas-release
     - id: seal
-      text: Closes all doors, hatches and dampers
+      text: Seals the space by closing its openings
       citation: FSS Code
       isCritical: true
       followUpText: What would make the gas fail?
@@ -74,12 +74,12 @@
       followUpText: Whose decision is it?
       cardId: fir-before-gas-release
     - id: cool
-      text: Cools and monitors the boundaries
+      text: Cools or monitors the boundaries
       citation: Standard practice
       followUpText: The gas has gone in. What do your crew do now?
       cardId: fir-boundary-cooling
     - id: wait
-      text: Keeps the space shut until cool, then enters only in breathing apparatus
+      text: Keeps the space shut until it has cooled
       citation: Standard practice
       followUpText: After half an hour the engineer wants to have a look.
       cardId: fir-re-entry
@@ -98,21 +98,21 @@
   questionText: You are duty officer in a marina. A toy battery on charge in the garage is hissing and pouring out white vapour, and now it bursts into flames. What do you do?
   markingPoints:
     - id: alarm
-      text: Raises the alarm, clears the area and counts everyone
+      text: Raises the alarm to get people clear
       citation: Standard practice
       isCritical: true
       followUpText: There are guests and contractors aboard.
       cardId: fir-fire-muster
     - id: brigade
-      text: Calls the fire brigade and the port
+      text: Calls the shore fire brigade
       citation: Standard practice
       isCritical: true
       followUpText: What help is there in a marina?
       cardId: fir-fire-in-port
     - id: isolate
-      text: Cuts the charging supply from outside
+      text: Cuts the charging supply
       citation: MGN 681
-      followUpText: It is still plugged in.
+      followUpText: Is anything still feeding it?
       cardId: fir-battery-fire
     - id: cool
       text: Cools with fixed spray or large amounts of water

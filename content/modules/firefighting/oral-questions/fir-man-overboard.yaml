@@ -3,18 +3,18 @@
   questionText: You are on watch at night in open water, steering north at twelve knots. Your look-out shouts that a deckhand has just fallen from the starboard side. What do you do?
   markingPoints:
     - id: helm
-      text: Takes hand steering and puts the wheel hard to starboard
+      text: Puts the wheel hard to starboard
       citation: IAMSAR Volume III
       followUpText: What is your first helm order?
       cardId: fir-overboard-helm
     - id: mark
-      text: Marks the position with the lifebuoy and MOB button
+      text: Marks the position, by lifebuoy or MOB button
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: How will you find the place again?
       cardId: fir-overboard-marking
     - id: alarm
-      text: Sounds the alarm and calls the Master
+      text: Raises the alarm, by sounding it or by calling the Master
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: There are only two of you awake.
@@ -25,15 +25,15 @@
       followUpText: You cannot see him. Give me the headings that bring you back.
       cardId: fir-williamson-steps
     - id: mayday
-      text: Has a distress alert and Mayday sent
+      text: Has a distress alert or Mayday sent
       citation: IAMSAR Volume III
       followUpText: Who else could help?
       cardId: fir-overboard-mayday
     - id: recover
-      text: Approaches slowly, makes a lee and keeps the propellers clear
+      text: Keeps the propellers stopped or clear of the casualty
       citation: IAMSAR Volume III
       isCritical: true
-      followUpText: There is the light, ahead. How do you finish the job?
+      followUpText: He is close alongside now. What is the greatest danger to him, and what do you do about it?
       cardId: fir-recovery-position
   unsafeActions:
     - id: astern-onto-casualty
@@ -51,7 +51,7 @@
   questionText: It is five in the morning on passage. A guest tells you that her husband is not in the cabin and was last seen on the aft deck an hour ago. What do you do?
   markingPoints:
     - id: master
-      text: Calls the Master and raises the alarm
+      text: Raises the alarm, by sounding it or by calling the Master
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: Who do you wake?
@@ -63,26 +63,26 @@
       followUpText: The yacht is still making twelve knots.
       cardId: fir-missing-person
     - id: search
-      text: Musters everyone and searches the yacht
+      text: Has the yacht searched
       citation: IAMSAR Volume III
       followUpText: Might he still be aboard?
       cardId: fir-missing-person
     - id: area
-      text: Works out the search area from the last sighting and the drift
+      text: Works out the search area from when he was last seen
       citation: IAMSAR Volume III
       followUpText: Where exactly will you look?
       cardId: fir-missing-person
     - id: alert
-      text: Alerts the rescue centre and other vessels
+      text: Alerts the rescue centre, such as by a Mayday
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: Can you cover that area alone?
       cardId: fir-overboard-mayday
     - id: look-outs
-      text: Posts extra look-outs with searchlights
+      text: Posts extra look-outs
       citation: IAMSAR Volume III
       followUpText: How do you give yourself the best chance of seeing him?
-      cardId: fir-overboard-marking
+      cardId: fir-missing-person
   unsafeActions:
     - id: carries-on
       text: Continues on passage until a full search of the yacht is finished

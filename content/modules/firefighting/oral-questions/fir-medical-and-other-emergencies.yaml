@@ -9,29 +9,29 @@
       followUpText: What do you tell the steward to do?
       cardId: fir-cpr-figures
     - id: defibrillator
-      text: Sends the first aiders with the defibrillator
+      text: Has the defibrillator taken to the casualty
       citation: Ship Captain's Medical Guide
       isCritical: true
       followUpText: What gives him the best chance?
       cardId: fir-cpr-figures
     - id: master
-      text: Calls the Master and keeps the bridge manned
+      text: Keeps the bridge manned
       citation: Ship Captain's Medical Guide
       followUpText: Where are you during all this?
       cardId: fir-first-response-order
     - id: advice
-      text: Calls the rescue centre for medical advice and evacuation
+      text: Calls the rescue centre or a radio doctor
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: What help can you get out here?
       cardId: fir-radio-medical-advice
     - id: details
-      text: Gives the position and the patient's details
+      text: Gives the patient's details, such as age, condition and treatment
       citation: IAMSAR Volume III
-      followUpText: They answer. What do they need from you?
+      followUpText: They have your position. What else do they need from you?
       cardId: fir-radio-medical-advice
     - id: evacuate
-      text: Heads towards help and prepares for a helicopter
+      text: Prepares for evacuation, such as by heading towards help or clearing the deck
       citation: IAMSAR Volume III
       followUpText: He is breathing again, and they are sending an aircraft.
       cardId: fir-helicopter-transfer
@@ -47,25 +47,25 @@
   questionText: You are duty officer at night, stern-to, with guests asleep. The yacht alongside you is well alight and the wind is blowing your way. What do you do?
   markingPoints:
     - id: alarm
-      text: Sounds the alarm and calls the Master
+      text: Raises the alarm on board
       citation: Standard practice
       isCritical: true
       followUpText: What is the first thing that you do?
       cardId: fir-neighbour-on-fire
     - id: brigade
-      text: Calls the fire brigade and port
+      text: Calls the shore fire brigade
       citation: Standard practice
       isCritical: true
-      followUpText: Can you assume that someone else has rung for help?
+      followUpText: This is too big for two yacht crews. What do you do about that?
       cardId: fir-neighbour-on-fire
     - id: guests
-      text: Gets the guests to safety and counts them by name
+      text: Gets the guests to safety
       citation: Standard practice
       isCritical: true
       followUpText: What about the people in your cabins?
       cardId: fir-guest-protection
     - id: ventilation
-      text: Stops ventilation and closes openings
+      text: Keeps smoke out, by stopping ventilation or closing openings
       citation: Standard practice
       followUpText: Smoke is drifting across your decks.
       cardId: fir-neighbour-on-fire
@@ -75,7 +75,7 @@
       followUpText: Your paint is starting to blister.
       cardId: fir-neighbour-on-fire
     - id: engines
-      text: Prepares engines and lines to leave the berth
+      text: Prepares to leave the berth
       citation: Standard practice
       followUpText: The fire is still growing. What option do you give the Master?
       cardId: fir-neighbour-on-fire

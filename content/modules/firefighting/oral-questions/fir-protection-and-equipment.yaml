@@ -21,7 +21,7 @@
       followUpText: What is feeding the fire?
       cardId: fir-remote-stops
     - id: seal
-      text: Closes dampers and doors
+      text: Seals the engine room by closing its openings
       citation: SOLAS II-2/9
       isCritical: true
       followUpText: Smoke is pouring from the vents.
@@ -53,20 +53,20 @@
       followUpText: Who needs to hear about this?
       cardId: fir-entry-control
     - id: backup
-      text: Sends the standby team in breathing apparatus along the hose
+      text: Sends in the standby team in breathing apparatus
       citation: Standard practice
       isCritical: true
       followUpText: There is still no answer.
       cardId: fir-entry-control
     - id: checks
-      text: Checks and records the standby team's air before entry
-      citation: FSS Code
-      followUpText: What do you need from anyone before they pass you?
-      cardId: fir-breathing-set-parts
-    - id: stay
-      text: Stays at the entry point and keeps the record
+      text: Records the standby team's entry, such as names and air pressures
       citation: Standard practice
-      followUpText: Would you go and look yourself?
+      followUpText: What do you need from anyone before they pass you?
+      cardId: fir-entry-control
+    - id: stay
+      text: Stays at the entry point
+      citation: Standard practice
+      followUpText: The standby team has gone in. Where are you?
       cardId: fir-entry-control
   unsafeActions:
     - id: escape-set-rescue

@@ -15,9 +15,14 @@
       followUpText: Only the two of you know about this.
       cardId: fir-extinguisher-use
     - id: isolate
-      text: Shuts off the heat and the extractor fan
+      text: Shuts off the heat
       citation: COSWP
-      followUpText: What is still feeding and spreading it?
+      followUpText: What is keeping the oil hot?
+      cardId: fir-cooking-oil-fire
+    - id: fan
+      text: Stops the extractor fan
+      citation: COSWP
+      followUpText: Flames are being drawn up into the hood.
       cardId: fir-cooking-oil-fire
     - id: medium
       text: Uses wet chemical, a fire blanket or the fixed galley system
@@ -26,7 +31,7 @@
       followUpText: What do you put on it?
       cardId: fir-cooking-oil-fire
     - id: watch
-      text: Watches for reignition and checks the duct
+      text: Guards against reignition, such as by leaving it covered or checking the duct
       citation: Standard practice
       followUpText: The flames have gone. Have you finished?
       cardId: fir-reignition
@@ -41,7 +46,7 @@
   questionText: You are on watch with a look-out in open water. Smoke and small flames start coming from under the bridge console. What are your actions?
   markingPoints:
     - id: alarm
-      text: Raises the alarm and calls the Master
+      text: Raises the alarm
       citation: COSWP
       isCritical: true
       followUpText: Who else should know?
@@ -58,7 +63,7 @@
       followUpText: There are several extinguishers nearby. Which, and why?
       cardId: fir-electrical-fire
     - id: navigation
-      text: Keeps the yacht safe by slowing and checking traffic and control
+      text: Keeps the yacht safe, such as by slowing or checking the traffic
       citation: Bridge Procedures Guide
       followUpText: You are still making fourteen knots, and the screens have gone dark.
       cardId: fir-bridge-fire-actions

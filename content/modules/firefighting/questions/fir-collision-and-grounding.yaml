@@ -152,7 +152,7 @@
       right: One ball
   explanation: The signal changes with your state. A disabled yacht that anchors is no longer under way, so she shows the anchor ball.
   cardId: fir-aground-signals
-  citation: Rule 30(d)
+  citation: Rule 30(d); Rule 27(a); Rule 30(a)
 - id: fir-match-assistance-terms
   type: match
   stem: Match each term for saving a damaged yacht to its meaning.
@@ -173,6 +173,7 @@
   stem: Lloyd's Open Form works on the principle of no cure, no ____.
   answers:
     - pay
+    - payment
   explanation: The salvor's reward depends on saving something, and is fixed afterwards.
   cardId: fir-towage-or-salvage
   citation: Salvage Convention

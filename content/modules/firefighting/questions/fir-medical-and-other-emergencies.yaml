@@ -183,6 +183,8 @@
   stem: Someone who is unresponsive but breathing normally is placed in the ____ position.
   answers:
     - recovery
+    - lateral recovery
+    - safe airway
   explanation: Lying on the side keeps the tongue and any vomit out of the airway.
   cardId: fir-unconscious-breathing
   citation: Ship Captain's Medical Guide

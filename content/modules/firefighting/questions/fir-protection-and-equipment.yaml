@@ -138,9 +138,9 @@
   stem: A 300 bar breathing set that reads 200 bar is fit to start an entry.
   answers:
     - 'false'
-  explanation: It should hold at least 80%, which is 240 bar. Change the cylinder.
+  explanation: A third of its air has gone. The usual minimum for entry is 80% of a full charge, which is 240 bar, so change the cylinder.
   cardId: fir-breathing-set-parts
-  citation: FSS Code
+  citation: Standard practice
 - id: fir-match-fire-equipment
   type: match
   stem: Match each item to its purpose.
@@ -170,13 +170,15 @@
       right: Mask on, listen for escaping air
   explanation: Do them in that order, and open the cylinder fully again before you put on the mask.
   cardId: fir-breathing-set-parts
-  citation: FSS Code
+  citation: Standard practice
 - id: fir-escape-device-minutes
   type: blank
   stem: An emergency escape breathing device must supply air for at least ____ minutes.
   answers:
-    - '10'
+    - "10"
     - ten
+    - 10 minutes
+    - 10 min
   explanation: That is enough to get out of a smoke-filled space, and not enough to go in and work.
   cardId: fir-escape-device
   citation: FSS Code

@@ -175,8 +175,11 @@
   type: blank
   stem: Marine diesel must normally have a flashpoint of at least ____ °C.
   answers:
-    - '60'
+    - "60"
     - sixty
+    - 60 °C
+    - 60 degrees
+    - 60°C
   explanation: That keeps it below its flashpoint in a normal engine room, although a fine spray or a hot surface can still ignite it.
   cardId: fir-flashpoint
   citation: SOLAS II-2/4
@@ -186,6 +189,9 @@
   answers:
     - cream
     - beige
+    - cream-coloured
+    - cream-colored
+    - off-white
   explanation: Cream marks foam. Do not confuse it with the bright yellow of wet chemical.
   cardId: fir-band-colours
   citation: BS EN 3

@@ -11,11 +11,11 @@
 - id: ism-certificates-from-24
   front: Besides registry, which certificates does every commercial yacht of 24 m hold?
   back: Tonnage, load line and Yacht Code compliance
-  detail: Safety radio is added at 300 GT and the pollution certificates at 400.
+  detail: A UK yacht also needs a safe manning document. Safety radio is added at 300 GT and the pollution certificates at 400.
   citation: Yacht Code
 - id: ism-certificates-from-500
   front: Which certificates are added at 500 GT?
-  back: Safety construction, safety equipment, ISM, security, labour and safe manning
+  back: Safety construction, safety equipment, ISM, security and labour
   detail: She also keeps a Continuous Synopsis Record.
   citation: SOLAS; MLC
 - id: ism-equipment-certificate

@@ -43,7 +43,7 @@
   front: What are the UK alcohol limits for professional seafarers?
   back: 25 micrograms per 100 ml of breath, 50 mg per 100 ml of blood
   detail: They apply off duty too, if you may be needed to protect passengers. If your relief has been drinking, keep the watch and call the Master.
-  citation: Transport Safety Act 2003
+  citation: Railways and Transport Safety Act 2003
 - id: ism-endangering-conduct
   front: What is the offence of conduct endangering ships?
   back: A deliberate, neglectful or drunken act or omission likely to cause serious harm

@@ -11,7 +11,7 @@
   front: What does a seafarer employment agreement set out?
   back: Job, wages, leave, notice, health benefits and repatriation
   detail: Both sides sign and keep an original. Agencies may not charge the seafarer.
-  citation: MLC 2.1
+  citation: MLC 2.1; MLC 1.4
 - id: ism-leave-and-repatriation
   front: What paid leave does the MLC guarantee?
   back: 2.5 days for each month worked
@@ -45,13 +45,13 @@
 - id: ism-revalidation
   front: How often are a certificate of competency and fire and survival training renewed?
   back: Every five years
-  detail: Revalidation normally needs 12 months' sea service in that time.
+  detail: Revalidation normally needs 12 months' sea service in that time. Everyone with safety duties starts with basic training.
   citation: STCW I/11; STCW VI/1
 - id: ism-safe-manning
   front: What does the safe manning document state?
   back: The least crew, and the certificates they must hold
-  detail: The flag State issues it. Sailing short needs the flag's permission.
-  citation: SOLAS V/14
+  detail: A UK commercial yacht over 24 m needs one whatever her tonnage. Sailing short needs the flag's permission.
+  citation: SOLAS V/14; Yacht Code
 - id: ism-complaints
   front: To whom may a seafarer complain?
   back: The head of department, the Master, or directly to the authorities

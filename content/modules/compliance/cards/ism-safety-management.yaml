@@ -24,7 +24,7 @@
 - id: ism-officer-duties
   front: What does the SMS require of an officer day to day?
   back: Follow the procedures, keep true records and report problems
-  detail: That includes checklists, permits, drills, maintenance and familiarising new crew before sailing.
+  detail: That includes checklists, permits, drills, maintenance, taking unsafe equipment out of use and familiarising new crew before sailing.
   citation: ISM Code 6; ISM Code 7
 - id: ism-doc
   front: Who holds the Document of Compliance?

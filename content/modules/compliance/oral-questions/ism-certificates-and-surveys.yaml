@@ -9,22 +9,27 @@
       followUpText: What shows her nationality?
       cardId: ism-registry
     - id: code
-      text: Names the load line and Yacht Code certificates
+      text: Names the load line or Yacht Code certificate
       citation: Yacht Code
       followUpText: What would even a thirty metre charter yacht hold?
       cardId: ism-certificates-from-24
     - id: solas
-      text: Names the construction, equipment and radio certificates
+      text: "Names a SOLAS safety certificate: construction, equipment or radio"
       citation: SOLAS; MLC
       followUpText: Which ones come from the safety convention?
       cardId: ism-certificates-from-500
     - id: management
-      text: Names the ISM, security and labour certificates
+      text: Names the safety management, security or labour certificate
       citation: SOLAS; MLC
       followUpText: Which cover the way that she is run?
       cardId: ism-certificates-from-500
     - id: validity
-      text: Gives five years, subject to annual surveys
+      text: Says that most certificates last five years
+      citation: Harmonised surveys
+      followUpText: How long do they run?
+      cardId: ism-five-year-cycle
+    - id: surveys
+      text: Says that they depend on annual or intermediate surveys
       citation: Harmonised surveys
       followUpText: Once issued, can they be left in the file?
       cardId: ism-five-year-cycle
@@ -34,17 +39,22 @@
   referenceAnswer: I check his identity, sign him in, call the Master and escort him. He starts with the certificates and the general condition of the yacht. With clear grounds he makes a detailed inspection, which may include drills. I answer honestly and declare any defects. He can list deficiencies with deadlines, or detain the yacht if she is unsafe.
   markingPoints:
     - id: identity
-      text: Checks his identity and signs him in
+      text: Checks his identity
       citation: Standard practice
       followUpText: Does he walk straight aboard?
       cardId: ism-receiving-inspector
     - id: master
-      text: Calls the Master and escorts him
+      text: Calls the Master
       citation: Standard practice
-      followUpText: Who deals with him?
+      followUpText: Who needs to know that he is here?
+      cardId: ism-receiving-inspector
+    - id: escort
+      text: Has him escorted on board
+      citation: Standard practice
+      followUpText: He sets off towards the engine room.
       cardId: ism-receiving-inspector
     - id: initial
-      text: Expects a check of certificates and general condition
+      text: Expects him to check the certificates
       citation: Paris MoU
       followUpText: Where will he begin?
       cardId: ism-clear-grounds
@@ -54,7 +64,7 @@
       followUpText: He sees something that worries him. What follows?
       cardId: ism-clear-grounds
     - id: detain
-      text: Knows that he can require repairs or detain
+      text: Knows that he can detain the yacht
       citation: Paris MoU
       followUpText: What is the worst outcome?
       cardId: ism-detention

@@ -4,15 +4,20 @@
   referenceAnswer: He will be unfit for more than seventy-two hours, so it is a serious injury and a marine casualty. The Master notifies the MAIB as soon as practicable by the quickest means, and sends a written report. We tell the Company and enter it in the Official Log Book. I preserve the evidence, including the CCTV, the line and the risk assessment, and take witness statements.
   markingPoints:
     - id: serious
-      text: Recognises a serious injury that must be reported
+      text: Classes it as a serious injury or marine casualty
       citation: SI 2026/430
       followUpText: How would you class this accident?
       cardId: ism-serious-injury
     - id: maib
-      text: Has the MAIB notified as soon as practicable
+      text: Has the MAIB notified
       citation: SI 2026/430
       isCritical: true
-      followUpText: Which authority must hear of it, and when?
+      followUpText: Which authority must hear of it?
+      cardId: ism-notify-maib
+    - id: promptly
+      text: Says that the MAIB is told as soon as practicable
+      citation: SI 2026/430
+      followUpText: How long do you have to tell the authorities?
       cardId: ism-notify-maib
     - id: company
       text: Reports it to the Company
@@ -41,25 +46,25 @@
   markingPoints:
     - id: keep-watch
       text: Refuses to hand over the watch
-      citation: Transport Safety Act 2003
+      citation: STCW A-VIII/2
       isCritical: true
-      followUpText: He says that he is fine. Do you go to bed?
+      followUpText: He says that he is fine, and you have been up for hours.
       cardId: ism-alcohol-limits
     - id: master
       text: Calls the Master
-      citation: Transport Safety Act 2003
+      citation: STCW A-VIII/2
       isCritical: true
       followUpText: Who sorts this out?
       cardId: ism-alcohol-limits
     - id: limits
       text: Gives the limit of 25 in breath or 50 in blood
-      citation: Transport Safety Act 2003
+      citation: Railways and Transport Safety Act 2003
       followUpText: What are the legal figures?
       cardId: ism-alcohol-limits
     - id: offence
       text: Knows that it is a criminal offence
       citation: Merchant Shipping Act s.58
-      followUpText: Is this only a matter of company discipline?
+      followUpText: What could it lead to for him?
       cardId: ism-endangering-conduct
   unsafeActions:
     - id: hand-over
@@ -88,7 +93,7 @@
       followUpText: And when something unusual happens?
       cardId: ism-official-log
     - id: signed
-      text: Says that entries are signed and witnessed
+      text: Says that entries are witnessed as well as signed
       citation: Official Log Books Regs
       followUpText: Whose names go beside an entry?
       cardId: ism-official-log

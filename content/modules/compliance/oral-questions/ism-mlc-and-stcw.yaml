@@ -15,9 +15,14 @@
       followUpText: And over a longer period?
       cardId: ism-rest-minimum
     - id: division
-      text: Gives at most two periods, one of at least 6 hours
+      text: Allows the daily rest in no more than two periods
       citation: MSN 1877
-      followUpText: Can it be taken in short naps?
+      followUpText: How may the daily rest be divided?
+      cardId: ism-rest-division
+    - id: long-period
+      text: Requires one rest period of at least 6 hours
+      citation: MSN 1877
+      followUpText: A deckhand gets five hours and then five more. What do you say to that?
       cardId: ism-rest-division
     - id: records
       text: Keeps true records of rest
@@ -56,9 +61,14 @@
       followUpText: Where are his terms written?
       cardId: ism-employment-agreement
     - id: rights
-      text: Gives paid leave and repatriation among his rights
+      text: Gives repatriation among his rights
       citation: MLC 2.4; MLC 2.5
       followUpText: What is he owed when his contract ends abroad?
+      cardId: ism-leave-and-repatriation
+    - id: leave
+      text: Gives paid leave among his rights
+      citation: MLC 2.4
+      followUpText: Besides wages, what does he earn for each month worked?
       cardId: ism-leave-and-repatriation
     - id: complaints
       text: Mentions the complaints procedure

@@ -4,9 +4,14 @@
   referenceAnswer: It aims at safety at sea, preventing injury and protecting the environment. The Company runs a safety management system and holds a Document of Compliance, and the yacht holds a Safety Management Certificate. Both last five years. I complete my familiarisation, follow the procedures, checklists and permits, carry out drills and maintenance, and report accidents, near misses and non-conformities.
   markingPoints:
     - id: objectives
-      text: Gives safety and protection of the environment as the aims
+      text: Gives safety at sea as an aim
       citation: ISM Code 1.2
       followUpText: Why was the Code brought in?
+      cardId: ism-code-objectives
+    - id: environment
+      text: Gives protection of the environment as an aim
+      citation: ISM Code 1.2
+      followUpText: Is it concerned only with people and the ship?
       cardId: ism-code-objectives
     - id: doc
       text: Names the Company's Document of Compliance
@@ -19,12 +24,12 @@
       followUpText: And the yacht herself?
       cardId: ism-smc
     - id: follow
-      text: Follows the system's procedures and checklists
+      text: Follows the system's procedures or checklists
       citation: ISM Code 6; ISM Code 7
       followUpText: Where do you meet it on an ordinary day?
       cardId: ism-officer-duties
     - id: report
-      text: Reports near misses and non-conformities
+      text: Reports problems, such as near misses or non-conformities
       citation: ISM Code 9
       followUpText: What does it expect when something goes wrong?
       cardId: ism-near-miss

@@ -20,15 +20,20 @@
       followUpText: What about the thing he is carrying?
       cardId: ism-gangway-routine
     - id: log
-      text: Logs him in and has him escorted
+      text: Enters him in the visitors' log
       citation: ISPS Code
-      followUpText: He checks out. Does he find his own way below?
+      followUpText: He checks out. How will anyone know later that he was aboard?
+      cardId: ism-gangway-routine
+    - id: escort
+      text: Has him escorted on board
+      citation: ISPS Code
+      followUpText: He says that he knows the way to the engine room.
       cardId: ism-gangway-routine
     - id: refuse
-      text: Refuses entry and calls the security officer if in doubt
+      text: Refuses him entry if in doubt
       citation: ISPS Code
       followUpText: He becomes angry and will not cooperate. What then?
-      cardId: ism-security-officers
+      cardId: ism-gangway-routine
   unsafeActions:
     - id: wave-aboard
       text: Lets him aboard unchecked
@@ -54,7 +59,7 @@
       text: Raises the yacht to level 2 before entry
       citation: SOLAS XI-2/4
       isCritical: true
-      followUpText: You are at level one. Can you stay there?
+      followUpText: You are at level one now. What happens as you approach?
       cardId: ism-match-port-level
     - id: plan
       text: Takes the extra measures from the ship security plan

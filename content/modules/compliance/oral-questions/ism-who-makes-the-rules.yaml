@@ -30,19 +30,24 @@
   isSittingOnly: true
   markingPoints:
     - id: code
-      text: Names Part A of the Yacht Code
+      text: Names the Red Ensign Group Yacht Code
       citation: Yacht Code
       followUpText: What standard was she certified to?
       cardId: ism-code-part-a
     - id: flag
-      text: Says that the flag State certifies her and its law applies
+      text: Says that the flag State regulates or certifies her
       citation: UNCLOS
       followUpText: What does her registration mean in practice?
       cardId: ism-flag-state
     - id: port
-      text: Says that the port State may inspect and detain
+      text: Says that the port State may inspect her
       citation: SOLAS I/19
       followUpText: What can the Spanish authorities do?
+      cardId: ism-port-state
+    - id: detain
+      text: Says that the port State may detain her
+      citation: SOLAS I/19
+      followUpText: They find her liferafts out of date. How far can they go?
       cardId: ism-port-state
     - id: class
       text: Says that class surveys hull and machinery

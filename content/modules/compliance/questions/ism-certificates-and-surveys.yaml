@@ -175,6 +175,7 @@
   answers:
     - "3"
     - three
+    - 3 months
   explanation: That gives a six-month window. The renewal survey has no such allowance after the expiry date.
   cardId: ism-annual-window
   citation: Harmonised surveys
@@ -186,6 +187,8 @@
     - space
     - spaces
     - internal volume
+    - volumes
+    - capacity
   explanation: It has no unit of weight. What she weighs is her displacement.
   cardId: ism-tonnage-certificate
   citation: Tonnage Convention

@@ -76,7 +76,7 @@
     - Yes, as you may be needed to protect passengers
   explanation: The law covers off-duty seafarers whose job would require them to act for passengers' safety in an emergency. The limit is the same.
   cardId: ism-alcohol-limits
-  citation: Transport Safety Act 2003
+  citation: Railways and Transport Safety Act 2003
 - id: ism-empty-bridge
   type: mcq
   stem: An officer leaves the bridge empty for 20 minutes in a busy strait. Nothing is hit. What is his legal position?
@@ -172,6 +172,8 @@
     - "72"
     - seventy-two
     - seventy two
+    - 72 hours
+    - 72 h
   explanation: That is three days, beginning within seven days of the injury. It makes the event a marine casualty.
   cardId: ism-serious-injury
   citation: SI 2026/430
@@ -182,6 +184,7 @@
     - "25"
     - twenty-five
     - twenty five
+    - 25 micrograms
   explanation: The blood equivalent is 50 milligrams. The figures of 35 and 80 in older notes no longer apply at sea.
   cardId: ism-alcohol-limits
-  citation: Transport Safety Act 2003
+  citation: Railways and Transport Safety Act 2003

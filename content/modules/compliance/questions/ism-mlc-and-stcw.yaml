@@ -115,7 +115,7 @@
     - The seafarer may not be charged a fee
   explanation: Recruitment costs fall on the owner. You pay only for your own passport, medical certificate and similar personal documents.
   cardId: ism-employment-agreement
-  citation: MLC 2.1
+  citation: MLC 1.4
 - id: ism-rest-resets-at-midnight
   type: tf
   stem: Hours of rest comply as long as each calendar day shows ten hours.
@@ -168,6 +168,7 @@
   answers:
     - "15"
     - fifteen
+    - 15 days
   explanation: Leave builds up at 2.5 days a month, and 6 × 2.5 = 15. A flag may add more, as the UK does for public holidays.
   cardId: ism-leave-and-repatriation
   citation: MLC 2.4; MLC 2.5
@@ -178,6 +179,8 @@
     - "77"
     - seventy-seven
     - seventy seven
+    - 77 hours
+    - 77 h
   explanation: That averages 11 hours a day. The figure of 70 is only a temporary exception that has to be authorised.
   cardId: ism-rest-minimum
   citation: MSN 1877
@@ -187,6 +190,7 @@
   answers:
     - "5"
     - five
+    - 5 years
   explanation: In-date refresher certificates are also needed to revalidate your certificate of competency.
   cardId: ism-revalidation
   citation: STCW I/11; STCW VI/1

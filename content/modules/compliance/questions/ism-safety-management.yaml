@@ -173,6 +173,7 @@
   answers:
     - "12"
     - twelve
+    - 12 months
   explanation: The Company audits both the yacht and its own office every year, in addition to the flag's audits.
   cardId: ism-internal-audit
   citation: ISM Code 12

@@ -164,6 +164,7 @@
   answers:
     - "3"
     - three
+    - 3 months
   explanation: An extra drill is due within a week when more than a quarter of the crew are new to the yacht's drills.
   cardId: ism-security-drills
   citation: ISPS Code

@@ -15,7 +15,7 @@
   topmarkText: One red can, if fitted
   lightText: Red, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [red can, red buoy, port lateral, port marker, channel marker, fl r, iala a, region a, europe, mediterranean, uk]
+  keywords: [red can, red buoy, port lateral, port marker, channel marker, fl r, iala a, region a, europe, mediterranean, uk, lateral marks, buoyage, red to port, is there any red port left]
 
 - id: starboard-hand-a
   name: Starboard-hand mark
@@ -34,7 +34,7 @@
   topmarkText: One green cone, point up, if fitted
   lightText: Green, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [green cone, green buoy, conical, starboard lateral, stbd marker, channel marker, fl g, iala a, region a, europe, mediterranean, uk]
+  keywords: [green cone, green buoy, conical, starboard lateral, stbd marker, channel marker, fl g, iala a, region a, europe, mediterranean, uk, lateral marks, buoyage, green to starboard]
 
 - id: preferred-channel-to-starboard-a
   name: Preferred channel to starboard
@@ -53,7 +53,7 @@
   topmarkText: One red can, if fitted
   lightText: Red, two flashes and then one
   note: Treat it as the lateral mark of its main colour and shape to follow the main channel.
-  keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala a, region a, europe, mediterranean, uk]
+  keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala a, region a, europe, mediterranean, uk, channel splits, channel divides, red with green band]
 
 - id: preferred-channel-to-port-a
   name: Preferred channel to port
@@ -72,7 +72,7 @@
   topmarkText: One green cone, point up, if fitted
   lightText: Green, two flashes and then one
   note: Treat it as the lateral mark of its main colour and shape to follow the main channel.
-  keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala a, region a, europe, mediterranean, uk]
+  keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala a, region a, europe, mediterranean, uk, channel splits, channel divides, green with red band]
 
 - id: port-hand-b
   name: Port-hand mark
@@ -91,7 +91,7 @@
   topmarkText: One green can, if fitted
   lightText: Green, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [green can, green buoy, port lateral, port marker, channel marker, fl g, iala b, region b, usa, america, caribbean, japan]
+  keywords: [green can, green buoy, port lateral, port marker, channel marker, fl g, iala b, region b, usa, america, caribbean, japan, lateral marks]
 
 - id: starboard-hand-b
   name: Starboard-hand mark
@@ -110,7 +110,7 @@
   topmarkText: One red cone, point up, if fitted
   lightText: Red, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [red right returning, red cone, red nun, red buoy, conical, starboard lateral, stbd marker, fl r, iala b, region b, usa, america, caribbean, japan]
+  keywords: [red right returning, red cone, red nun, red buoy, conical, starboard lateral, stbd marker, fl r, iala b, region b, usa, america, caribbean, japan, lateral marks]
 
 - id: preferred-channel-to-starboard-b
   name: Preferred channel to starboard
@@ -129,7 +129,7 @@
   topmarkText: One green can, if fitted
   lightText: Green, two flashes and then one
   note: Treat it as the lateral mark of its main colour and shape to follow the main channel.
-  keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala b, region b, usa, america, caribbean, japan]
+  keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala b, region b, usa, america, caribbean, japan, channel splits, channel divides, green with red band]
 
 - id: preferred-channel-to-port-b
   name: Preferred channel to port
@@ -148,7 +148,7 @@
   topmarkText: One red cone, point up, if fitted
   lightText: Red, two flashes and then one
   note: Treat it as the lateral mark of its main colour and shape to follow the main channel.
-  keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala b, region b, usa, america, caribbean, japan]
+  keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala b, region b, usa, america, caribbean, japan, channel splits, channel divides, red with green band]
 
 - id: north-cardinal
   name: North cardinal mark
@@ -167,7 +167,7 @@
   topmarkText: Two black cones, both points up
   lightText: White, quick or very quick flashes without a break
   note: "The cones point to the black. On a clock face, north is 12 o'clock: the flashes never stop."
-  keywords: [north cardinal buoy, black over yellow, black yellow, by, two cones up, continuous quick flashing, q, vq, ncm]
+  keywords: [north cardinal buoy, black over yellow, black yellow, by, two cones up, continuous quick flashing, q, vq, ncm, n cardinal, cones pointing up, 12 o'clock]
 
 - id: east-cardinal
   name: East cardinal mark
@@ -186,7 +186,7 @@
   topmarkText: Two black cones, base to base
   lightText: White, three quick or very quick flashes
   note: "The topmark looks like an egg: E for east. Three flashes for 3 o'clock."
-  keywords: [east cardinal buoy, black yellow black, byb, cones base to base, egg, 3 flashes, three flashes, q3, vq3, ecm]
+  keywords: [east cardinal buoy, black yellow black, byb, cones base to base, egg, 3 flashes, three flashes, q3, vq3, ecm, e cardinal, cones pointing away, cones pointing apart, black with yellow band]
 
 - id: south-cardinal
   name: South cardinal mark
@@ -205,7 +205,7 @@
   topmarkText: Two black cones, both points down
   lightText: White, six quick or very quick flashes and one long flash
   note: Six flashes for 6 o'clock. The long flash stops you confusing six with three or nine.
-  keywords: [south cardinal buoy, yellow over black, yellow black, yb, two cones down, 6 flashes and a long flash, six flashes, q6 lfl, vq6, scm]
+  keywords: [south cardinal buoy, yellow over black, yellow black, yb, two cones down, 6 flashes and a long flash, six flashes, q6 lfl, vq6, scm, s cardinal, cones pointing down]
 
 - id: west-cardinal
   name: West cardinal mark
@@ -224,7 +224,7 @@
   topmarkText: Two black cones, point to point
   lightText: White, nine quick or very quick flashes
   note: "The topmark looks like a wine glass: W for west. Nine flashes for 9 o'clock."
-  keywords: [west cardinal buoy, yellow black yellow, yby, cones point to point, wine glass, wineglass, 9 flashes, nine flashes, q9, vq9, wcm]
+  keywords: [west cardinal buoy, yellow black yellow, yby, cones point to point, wine glass, wineglass, 9 flashes, nine flashes, q9, vq9, wcm, w cardinal, cones pointing together, cones pointing inwards, yellow with black band]
 
 - id: isolated-danger
   name: Isolated danger mark
@@ -243,7 +243,7 @@
   topmarkText: Two black spheres, one above the other
   lightText: White, two flashes
   note: Two balls, two flashes. Check the chart to see how far the danger extends.
-  keywords: [black red black, brb, two black balls buoy, 2 spheres, fl 2, two white flashes, rock, idm]
+  keywords: [black red black, brb, two black balls buoy, 2 spheres, fl 2, two white flashes, rock, idm, black with red band]
 
 - id: safe-water
   name: Safe water mark

@@ -19,7 +19,7 @@
   lights: [masthead, after-masthead, starboard, port, stern]
   fogSignalIds: [fog-making-way, fog-stopped]
   note: The lower masthead light is the forward one, so the pair shows which way she is heading.
-  keywords: [ship, superyacht, pdv, over 50m, two masthead lights, 2 white lights, steaming lights, range lights, nav lights]
+  keywords: [ship, superyacht, pdv, over 50m, two masthead lights, 2 white lights, steaming lights, range lights, nav lights, large motor yacht underway, 60m yacht, cargo ship]
 
 - id: power-under-50m-stopped
   title: Power-driven vessel under 50 m, underway but stopped
@@ -54,7 +54,7 @@
   optionalLights: [starboard, port]
   fogSignalIds: [fog-making-way, fog-stopped, fog-small-vessel]
   note: What counts is her top speed, not her speed now. She adds sidelights if practicable.
-  keywords: [dinghy, outboard, small tender, single white light, less than 7m, seven knots]
+  keywords: [dinghy, outboard, small tender, single white light, less than 7m, seven knots, jet ski, pwc]
 
 - id: air-cushion
   title: Air-cushion vessel in non-displacement mode
@@ -158,7 +158,7 @@
   shapes: [motoring-cone]
   fogSignalIds: [fog-making-way, fog-stopped]
   note: With the engine driving her she is a power-driven vessel, whatever sails are set.
-  keywords: [motorsailing, motoring cone, cone apex down, cone point down, inverted cone, black triangle, sail and engine, steaming cone]
+  keywords: [motorsailing, motoring cone, cone apex down, cone point down, inverted cone, black triangle, sail and engine, steaming cone, black cone]
 
 - id: towing-under-50m-tow-200m-or-less
   title: Towing vessel under 50 m, tow of 200 m or less
@@ -171,7 +171,7 @@
   optionalLights: [after-masthead]
   fogSignalIds: [fog-hampered]
   note: The length of the tow runs from the tug's stern to the far end of the tow.
-  keywords: [tug, short tow, towing astern, yellow over white, white over white, towing light, towing a tender]
+  keywords: [tug, short tow, towing astern, yellow over white, white over white, towing light, towing a tender, towing, tug lights, towing a barge, tug and tow, yellow stern light]
 
 - id: towing-under-50m-tow-over-200m
   title: Towing vessel under 50 m, tow over 200 m
@@ -185,7 +185,7 @@
   shapes: [towing-diamond]
   fogSignalIds: [fog-hampered]
   note: The length of the tow runs from the tug's stern to the far end of the tow.
-  keywords: [tug, long tow, three white lights, 3 masthead lights, white white white, yellow over white, diamond]
+  keywords: [tug, long tow, three white lights, 3 masthead lights, white white white, yellow over white, diamond, towing a barge, black diamond]
 
 - id: towing-50m-or-more-tow-200m-or-less
   title: Towing vessel of 50 m or more, tow of 200 m or less
@@ -372,7 +372,7 @@
   shapes: [fishing-cones]
   fogSignalIds: [fog-hampered]
   note: Sidelights and a sternlight tell you that she is making way.
-  keywords: [trawling, green over white trawling tonight, green white, two cones apexes together, hourglass]
+  keywords: [trawling, green over white trawling tonight, green white, two cones apexes together, hourglass, trawler, trawler lights]
 
 - id: trawling-under-50m-not-making-way
   title: Trawler under 50 m, not making way
@@ -399,7 +399,7 @@
   shapes: [fishing-cones]
   fogSignalIds: [fog-hampered]
   note: Her masthead light is abaft the green light and higher than it.
-  keywords: [large trawler, trawling over 50m, green over white, white green white]
+  keywords: [large trawler, trawling over 50m, green over white, white green white, white over green]
 
 - id: trawling-50m-or-more-not-making-way
   title: Trawler of 50 m or more, not making way
@@ -480,7 +480,7 @@
   shapes: [fishing-cones]
   fogSignalIds: [fog-hampered]
   note: She shows no masthead light, whatever her length.
-  keywords: [red over white fishing at night, red over white frying tonight, red white, fishing boat, other than trawling, longliner, two cones apexes together, hourglass]
+  keywords: [red over white fishing at night, red over white frying tonight, red white, fishing boat, other than trawling, longliner, two cones apexes together, hourglass, fishing, fishing lights]
 
 - id: fishing-not-making-way
   title: Fishing vessel, not making way
@@ -540,7 +540,7 @@
   shapes: [two-balls]
   fogSignalIds: [fog-hampered]
   note: She switches off her masthead lights. Sidelights and a sternlight show that she is making way.
-  keywords: [nuc, red over red captain is dead, two red lights, 2 reds, red red, two black balls, 2 balls, broken down, steering failure]
+  keywords: [nuc, red over red captain is dead, two red lights, 2 reds, red red, two black balls, 2 balls, broken down, steering failure, nuc lights, two all round reds, the captain is dead]
 
 - id: nuc-stopped
   title: Vessel not under command, not making way
@@ -552,7 +552,7 @@
   shapes: [two-balls]
   fogSignalIds: [fog-hampered]
   note: Two red lights and nothing else, from every side.
-  keywords: [nuc stopped, red over red, two red lights, 2 reds, red red, two black balls, 2 balls, engine failure, drifting]
+  keywords: [nuc stopped, red over red, two red lights, 2 reds, red red, two black balls, 2 balls, engine failure, drifting, two all round reds]
 
 - id: ram-under-50m-making-way
   title: Vessel restricted in her ability to manoeuvre, under 50 m, making way
@@ -565,7 +565,7 @@
   shapes: [restricted]
   fogSignalIds: [fog-hampered]
   note: Unlike a vessel not under command, she keeps her masthead light on while making way.
-  keywords: [ram, red white red, ball diamond ball, restricted maneuverability, maneuver, helicopter operations]
+  keywords: [ram, red white red, ball diamond ball, restricted maneuverability, maneuver, helicopter operations, red over white over red, ram lights, ram day shapes]
 
 - id: ram-50m-or-more-making-way
   title: Vessel restricted in her ability to manoeuvre, 50 m or more, making way
@@ -577,7 +577,7 @@
   shapes: [restricted]
   fogSignalIds: [fog-hampered]
   note: "The nature of her work restricts her: laying cable, servicing marks or replenishing underway, for example."
-  keywords: [ram, red white red, ball diamond ball, cable layer, survey ship, over 50m, maneuver]
+  keywords: [ram, red white red, ball diamond ball, cable layer, survey ship, over 50m, maneuver, red over white over red]
 
 - id: ram-stopped
   title: Vessel restricted in her ability to manoeuvre, not making way
@@ -589,7 +589,7 @@
   shapes: [restricted]
   fogSignalIds: [fog-hampered]
   note: When she stops, her masthead lights, sidelights and sternlight go off.
-  keywords: [ram stopped, red white red, ball diamond ball, buoy tender, maneuver]
+  keywords: [ram stopped, red white red, ball diamond ball, buoy tender, maneuver, red over white over red]
 
 - id: ram-at-anchor
   title: Vessel restricted in her ability to manoeuvre, at anchor
@@ -680,7 +680,7 @@
   shapes: [mine-foremast, mine-starboard-yard, mine-port-yard]
   fogSignalIds: [fog-hampered]
   note: It is dangerous to come within 1,000 m. She does not show red, white, red.
-  keywords: [minesweeper, minehunter, minesweeping, three green lights, 3 greens, green triangle, three balls in a triangle, 1000m]
+  keywords: [minesweeper, minehunter, minesweeping, three green lights, 3 greens, green triangle, three balls in a triangle, 1000m, green over green over green, mines]
 
 - id: mine-clearance-at-anchor
   title: Mine clearance vessel, at anchor
@@ -717,7 +717,7 @@
   lights: [pilot, starboard, port, stern]
   fogSignalIds: [fog-making-way, fog-stopped, fog-pilot]
   note: She has no masthead light and no day shape. By day look for flag H. Off duty she is lit like any vessel of her length.
-  keywords: [pilot boat, pilot launch, white over red pilot ahead, white red, white hat red nose]
+  keywords: [pilot boat, pilot launch, white over red pilot ahead, white red, white hat red nose, pilot, pilot lights]
 
 - id: pilot-at-anchor
   title: Pilot vessel on duty, at anchor
@@ -745,7 +745,7 @@
   shapes: [anchor-ball]
   fogSignalIds: [fog-anchored, fog-anchor-warning]
   note: She may show two anchor lights instead, like a larger vessel.
-  keywords: [anchored, anchor light, riding light, anchor ball, one black ball, 1 ball, single white light]
+  keywords: [anchored, anchor light, riding light, anchor ball, one black ball, 1 ball, single white light, anchor, at anchor, black ball]
 
 - id: anchored-50m-to-100m
   title: Vessel at anchor, 50 m to under 100 m
@@ -785,7 +785,7 @@
   shapes: [three-balls]
   fogSignalIds: [fog-aground]
   note: Three balls replace the anchor ball. In fog she may add a whistle signal, commonly U. Under 12 m she need not show the reds or the balls.
-  keywords: [grounded, run aground, three black balls, 3 balls, ball ball ball, two reds and anchor light]
+  keywords: [grounded, run aground, three black balls, 3 balls, ball ball ball, two reds and anchor light, aground]
 
 - id: aground-50m-to-100m
   title: Vessel aground, 50 m to under 100 m

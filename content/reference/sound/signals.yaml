@@ -69,7 +69,7 @@
   sequence: [prolonged]
   citation: Rule 34(e)
   meaning: She is nearing a bend or obstruction that may hide other vessels. An approaching vessel that hears it answers with the same signal.
-  keywords: [1 long blast, one long blast, blind corner, river bend, bend signal]
+  keywords: [1 long blast, one long blast, blind corner, river bend, bend signal, leaving berth]
 
 - id: fog-making-way
   summary: Power-driven vessel making way in fog
@@ -79,7 +79,7 @@
   maxIntervalSeconds: 120
   citation: Rule 35(a)
   meaning: A power-driven vessel is making way through the water, in or near restricted visibility.
-  keywords: [1 long blast, one long blast, fog signal, foghorn, fog horn, every 2 minutes]
+  keywords: [1 long blast, one long blast, fog signal, foghorn, fog horn, every 2 minutes, power driven underway fog signal, motor yacht in fog]
 
 - id: fog-stopped
   summary: Power-driven vessel stopped in fog
@@ -101,7 +101,7 @@
   maxIntervalSeconds: 120
   citation: Rule 35(c)
   meaning: She is not under command, restricted in her ability to manoeuvre, constrained by her draught, sailing, fishing, towing or pushing.
-  keywords: [1 long 2 short, one long two short, long short short, fog signal, nuc, ram, cbd, sailboat, lame duck, morse d]
+  keywords: [1 long 2 short, one long two short, long short short, fog signal, nuc, ram, cbd, sailboat, lame duck, morse d, tug fog signal, sailing fog signal, towing fog signal]
 
 - id: fog-working-at-anchor
   summary: Fishing or working at anchor in fog

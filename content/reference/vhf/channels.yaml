@@ -4,7 +4,7 @@
   shipMhz: 156.800
   coastMhz: 156.800
   usage: Use it for MAYDAY, PAN-PAN and SÉCURITÉ, and for a brief first call. Move routine traffic to a working channel.
-  keywords: [mayday, pan pan, securite, emergency channel, calling channel, hailing, coastguard, listening watch, sixteen]
+  keywords: [mayday, pan pan, securite, emergency channel, calling channel, hailing, coastguard, listening watch, sixteen, vhf, vhf channels, distress channel, distress frequency]
 
 - id: 70
   category: Distress and safety
@@ -27,7 +27,7 @@
   summary: Intership and search and rescue
   shipMhz: 156.300
   usage: The first choice between ships, and between ships and aircraft on scene in a search and rescue.
-  keywords: [sar, on scene, helicopter, primary intership, ship to ship]
+  keywords: [sar, on scene, helicopter, primary intership, ship to ship, working channel]
 
 - id: 67
   category: Distress and safety

@@ -39,7 +39,7 @@ function TabItem({ name, isActive, onPress }: TabItemProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
   const widthStyle = useAnimatedStyle(() => ({
-    flexGrow: withTiming(isActive ? 8 : 1, { duration: MOTION_DURATION_MS }),
+    flexGrow: withTiming(isActive ? 5 : 1, { duration: MOTION_DURATION_MS }),
   }));
 
   return (

@@ -1,10 +1,12 @@
-import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { IconButton } from '../../../components/atoms/IconButton';
+import { Column } from '../../../components/atoms/Stack';
+import { Hero } from '../../../components/molecules/Hero';
 import { Notice } from '../../../components/molecules/Notice';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { StatRow } from '../../../components/molecules/StatRow';
@@ -50,6 +52,21 @@ export function MockSetupScreen({ route, navigation }: RootScreenProps<'MockSetu
       }
     >
       <RunningMockPanel />
+      <Hero>
+        <Column gap="xs">
+          <AppText role="heading" variant="headline">
+            {t('mock.rulesTitle')}
+          </AppText>
+          <AppText color="textSecondary">{t('mock.rulesMessage')}</AppText>
+        </Column>
+        <StatRow
+          stats={[
+            { value: formatNumber(questionCount), label: t('mock.questions') },
+            { value: formatNumber(minutes), label: t('mock.minutes') },
+            { value: formatPercent(PASS_PERCENT), label: t('mock.toPass') },
+          ]}
+        />
+      </Hero>
       <ScopePicker scope={scope} onChange={setScope} />
       {!isUnlocked && (
         <Notice
@@ -59,19 +76,6 @@ export function MockSetupScreen({ route, navigation }: RootScreenProps<'MockSetu
           action={{ label: t('common.seePlans'), onPress: () => navigation.navigate('Paywall') }}
         />
       )}
-      <StatRow
-        stats={[
-          { value: formatNumber(questionCount), label: t('mock.questions') },
-          { value: formatNumber(minutes), label: t('mock.minutes') },
-          { value: formatPercent(PASS_PERCENT), label: t('mock.toPass') },
-        ]}
-      />
-      <Notice
-        icon={Info}
-        tone="neutral"
-        title={t('mock.rulesTitle')}
-        message={t('mock.rulesMessage')}
-      />
     </Screen>
   );
 }

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { openStore } from '../src/store/openStore';
+import { advanceTime, navigateTo, press } from './renderApp';
+import type { TestDevice } from './TestDevice';
+
+/** Longer than the flashcard screen's double-tap guard. */
+const TAP_INTERVAL_MS = 500;
+
+export async function flipCard() {
+  await press('Show answer');
+  await advanceTime(TAP_INTERVAL_MS);
+}
+
+export async function reviewCard(gradeName: 'Again' | 'Hard' | 'Good' | 'Easy') {
+  await flipCard();
+  await press(new RegExp(`^${gradeName}`));
+  await advanceTime(TAP_INTERVAL_MS);
+}
+
+export async function startColregsMock() {
+  await navigateTo('MockSetup', { scope: 'colregs' });
+  await press('Start paper');
+}
+
+export async function showQuestionOfType(typeLabel: string) {
+  while (!screen.queryByText(new RegExp(` · ${typeLabel}`))) await press('Next');
+}
+
+/** Returns the state that a relaunch would load. */
+export async function readStoredState(device: TestDevice) {
+  return (await openStore(device.services)).store.getState();
+}

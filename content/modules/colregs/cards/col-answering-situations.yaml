@@ -28,7 +28,7 @@
 - id: col-lights-long-tow
   front: What does a tug show when her tow is over 200 m?
   back: Three masthead lights in a vertical line, or a diamond by day
-  detail: Never pass between her and the tow.
+  detail: Pass astern of the whole tow, and never between her and it.
   citation: Rule 24(a)
 - id: col-lights-fishing
   figure: lights:trawling-under-50m-not-making-way/port/night
@@ -69,7 +69,7 @@
   figure: lights:pilot-underway/starboard/night
   front: Which vessel shows the upper pair of these lights?
   back: A pilot vessel on duty
-  detail: White over red.
+  detail: White over red. It gives her no priority under Rule 18.
   citation: Rule 29(a)
 - id: col-lights-anchor
   front: What does a vessel of 50 m or more show at anchor at night?
@@ -98,7 +98,7 @@
 - id: col-distress-signals
   front: Which colours of flare and smoke mean distress?
   back: Red flares and orange smoke
-  detail: The full list is in COLREGs Annex IV.
+  detail: Other distress signals include MAYDAY, SOS, a DSC alert, an EPIRB, flags N over C, a continuous fog signal and slowly raised and lowered arms.
   citation: Rule 37; Annex IV 1
 - id: col-answer-order
   front: What are the six steps in answering a collision situation?

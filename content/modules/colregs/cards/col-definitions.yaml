@@ -49,7 +49,7 @@
 - id: col-def-underway
   front: Define "underway".
   back: Not at anchor, made fast to the shore or aground
-  detail: A drifting vessel is underway.
+  detail: A drifting yacht is underway. She shows her normal lights and keeps her engines available, because she must still give way.
   citation: Rule 3(i)
 - id: col-def-making-way
   front: What does "making way" mean?

@@ -28,6 +28,7 @@
 - id: col-channel-doubt
   front: What may a ship confined to a channel sound if she doubts a crossing vessel's intention?
   back: At least five short and rapid blasts
+  detail: If risk of collision develops, she must still slow or stop as necessary.
   citation: Rule 9(d); Rule 34(d)
 - id: col-channel-signal-when
   front: When are the narrow channel overtaking signals required?
@@ -47,7 +48,7 @@
 - id: col-overtake-agree
   front: How does a vessel agree to be overtaken in a narrow channel?
   back: Prolonged, short, prolonged, short
-  detail: She then takes steps to let you pass safely.
+  detail: She then takes steps to let you pass. If she sounds five short blasts, or nothing, stay astern.
   citation: Rule 34(c)(ii)
 - id: col-channel-overtaker-duty
   front: She has agreed to be overtaken. Who must keep clear?

@@ -22,6 +22,7 @@
 - id: col-plot-tcpa
   front: How do you find the time to CPA?
   back: Distance from A to the CPA point, divided by the relative speed
+  detail: On a steady bearing, that is the range divided by the closing speed.
   citation: Standard practice
 - id: col-plot-six-minutes
   front: A vessel runs 1.4 miles in six minutes. What is her speed?

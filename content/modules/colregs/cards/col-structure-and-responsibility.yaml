@@ -16,7 +16,7 @@
 - id: col-six-parts
   front: What do Parts B, C and D of the COLREGs cover?
   back: Steering and sailing; lights and shapes; sound and light signals
-  detail: Rules 4 to 19, 20 to 31 and 32 to 37.
+  detail: Rules 4 to 19, 20 to 31 and 32 to 37. Part A is general, and Part E covers exemptions.
   citation: MSN 1781
 - id: col-four-annexes
   front: What are the subjects of the four COLREGs Annexes?
@@ -69,4 +69,4 @@
   front: Must there be a collision before a breach of the Rules is an offence?
   back: No
   detail: The owner, the Master and the person conducting the vessel can each be prosecuted.
-  citation: MSN 1781
+  citation: SI 1996/75

@@ -4,7 +4,7 @@
   questionText: You are in a motor yacht in open water. You see this on your starboard bow at four miles, and the bearing is steady. What is she, and what do you do?
   markingPoints:
     - id: identify
-      text: Identifies a vessel towing, with a tow over 200 metres, port side showing
+      text: Identifies a vessel with a tow of over 200 metres
       citation: Rule 24(a)
       followUpText: What do the white lights tell you?
       cardId: col-lights-long-tow
@@ -42,10 +42,15 @@
   questionText: You are the motor yacht in this picture, in clear weather and open water. Both ships are power-driven, at four miles, on steady bearings. What do you do?
   markingPoints:
     - id: duties
-      text: States the duty to give way to B and stand on for A
-      citation: Rule 15; Rule 17(a)(i)
-      followUpText: Take them one at a time. What do you owe each?
+      text: States the duty to give way to B
+      citation: Rule 15
+      followUpText: Take B alone. What is your duty to her?
       cardId: col-three-vessels
+    - id: duty-to-a
+      text: States that the yacht would normally stand on for A
+      citation: Rule 17(a)(i)
+      followUpText: And if A were the only ship?
+      cardId: col-crossing-green-picture
     - id: action
       text: Takes one early, substantial action that is safe for both, such as a bold starboard turn
       citation: Rule 8(c); Rule 16
@@ -85,9 +90,9 @@
       followUpText: What do the two lights in line mean?
       cardId: col-lights-nuc
     - id: motion
-      text: Says that she is making way, heading towards the yacht
+      text: Says that she is making way
       citation: Rule 27(a)(iii)
-      followUpText: Is she moving through the water?
+      followUpText: What do her sidelights add?
       cardId: col-lights-nuc
     - id: shape
       text: Gives two balls as the day shape
@@ -129,7 +134,7 @@
       followUpText: Does the side she is on matter?
       cardId: col-power-keeps-clear
     - id: wide
-      text: Acts early and passes wide, allowing for gear in the water
+      text: Passes wide, allowing for gear in the water
       citation: Rule 16
       followUpText: How close would you go?
       cardId: col-give-way-action
@@ -145,7 +150,7 @@
   questionText: The Rules list the signals that mean distress. Tell me the ones you might see, hear or receive on watch.
   markingPoints:
     - id: pyrotechnics
-      text: Names red flares or rockets, and orange smoke
+      text: Names a pyrotechnic signal such as a red flare, a red rocket or orange smoke
       citation: Annex IV 1
       isCritical: true
       followUpText: What might be fired or burnt?

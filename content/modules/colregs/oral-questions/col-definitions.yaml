@@ -27,7 +27,7 @@
   referenceAnswer: "Neither can manoeuvre as the Rules require, so neither can keep out of the way. For a vessel not under command the cause is an exceptional circumstance, such as engine or steering failure. For a restricted vessel it is the nature of her work: servicing marks, cables or pipelines; dredging, surveying or underwater work; transfers underway; launching or recovering aircraft; mine clearance; or a tow that severely restricts her."
 - id: col-oral-drifting-overnight
   title: Drifting overnight
-  questionText: It is too deep to anchor, so the yacht will drift tonight. A deckhand suggests switching on two red lights so that everyone keeps clear. What do you tell him?
+  questionText: It is too deep to anchor, so the yacht will drift tonight. A deckhand suggests switching on two red lights so that everyone keeps clear. What do you tell him, and what are your duties while you drift?
   markingPoints:
     - id: not-nuc
       text: Refuses, because drifting by choice is not an exceptional circumstance
@@ -46,11 +46,16 @@
       followUpText: What will you show?
       cardId: col-def-underway
     - id: give-way
-      text: Keeps a watch, with engines available to give way
-      citation: Rule 5; Rule 15
+      text: Accepts that the yacht must still give way when the Rules require it
+      citation: Rule 15
       isCritical: true
       followUpText: A ship closes from your starboard side at three in the morning. What then?
       cardId: col-crossing-who-gives-way
+    - id: engines
+      text: Keeps the engines available
+      citation: Rule 2(a)
+      followUpText: What do you agree with the engineer?
+      cardId: col-def-underway
   unsafeActions:
     - id: false-status
       text: Shows not-under-command lights and leaves others to keep clear

@@ -50,16 +50,28 @@
   questionText: You are in a power-driven vessel in open water. Which kinds of vessel do you keep clear of, whichever side they are on? And are there exceptions?
   markingPoints:
     - id: hampered
-      text: Vessels not under command and those restricted in their ability to manoeuvre
-      citation: Rule 18(a)
+      text: Names vessels not under command
+      citation: Rule 18(a)(i)
       isCritical: true
       followUpText: Who is least able to avoid you?
       cardId: col-power-keeps-clear
+    - id: restricted
+      text: Names vessels restricted in their ability to manoeuvre
+      citation: Rule 18(a)(ii)
+      isCritical: true
+      followUpText: Who shows ball, diamond, ball, and what do you owe her?
+      cardId: col-power-keeps-clear
     - id: fish-sail
-      text: Vessels engaged in fishing and sailing vessels
-      citation: Rule 18(a)
+      text: Names vessels engaged in fishing
+      citation: Rule 18(a)(iii)
       isCritical: true
       followUpText: Who else?
+      cardId: col-power-keeps-clear
+    - id: sailing
+      text: Names sailing vessels
+      citation: Rule 18(a)(iv)
+      isCritical: true
+      followUpText: The Rule lists four kinds. Which is the last?
       cardId: col-power-keeps-clear
     - id: draught
       text: Avoids impeding a vessel constrained by her draught
@@ -78,7 +90,7 @@
   questionText: You are under power in open water. You see this three points on your port bow at three miles, and the bearing is steady. What is she, and what do you do?
   markingPoints:
     - id: identify
-      text: Identifies a vessel trawling, making way, showing her starboard side
+      text: Identifies a vessel engaged in trawling
       citation: Rule 26(b)
       followUpText: What do the upper two lights mean?
       cardId: col-lights-fishing

@@ -37,7 +37,7 @@
   questionText: You are in a motor yacht in open water, and you see this right ahead at six miles. What is it and what do you do?
   markingPoints:
     - id: identify
-      text: Identifies a power-driven vessel, probably 50 metres or more, end-on
+      text: Identifies a power-driven vessel seen end-on
       citation: Rule 23(a)
       followUpText: What do the lights tell you?
       cardId: col-head-on-picture

@@ -3,7 +3,7 @@
   questionText: You have the midnight to four on passage. How do you make sure that a proper look-out is kept?
   markingPoints:
     - id: senses
-      text: Keeps it at all times by sight and hearing
+      text: Keeps it by sight and hearing
       citation: Rule 5
       isCritical: true
       followUpText: What does the Rule itself ask for?
@@ -51,25 +51,25 @@
       followUpText: There is a second test. What is it?
       cardId: col-safe-speed-tests
     - id: surroundings
-      text: Names visibility and traffic density
-      citation: Rule 6(a)
+      text: Names the state of visibility
+      citation: Rule 6(a)(i)
       followUpText: What do you see from the window that affects it?
       cardId: col-safe-speed-factors
     - id: vessel
-      text: Names manoeuvrability and draught in relation to depth
-      citation: Rule 6(a)
+      text: Names manoeuvrability, such as stopping distance or turning ability
+      citation: Rule 6(a)(iii)
       followUpText: What about the yacht herself?
       cardId: col-safe-speed-factors
     - id: weather
-      text: Names wind, sea, current and nearby hazards
+      text: Names wind, sea, current or nearby hazards
       citation: Rule 6(a)(v)
       followUpText: What natural conditions count?
       cardId: col-safe-speed-factors
     - id: light
-      text: Names background light at night
-      citation: Rule 6(a)(iv)
-      followUpText: Is anything different approaching Monaco after dark?
-      cardId: col-background-light
+      text: Names at least two of background light, traffic density and draught
+      citation: Rule 6(a)
+      followUpText: The Rule lists six factors. Which are left?
+      cardId: col-safe-speed-factors
   referenceAnswer: It is a speed at which I can take proper and effective action to avoid collision and stop within a distance appropriate to the circumstances. I consider visibility, traffic density, manoeuvrability, background light at night, wind, sea, current and hazards, and my draught in relation to the depth. With operational radar there are six further factors.
 - id: col-oral-radar-and-speed
   title: Radar and safe speed

@@ -35,12 +35,12 @@
   questionText: You are steering north in fog. These marks are three minutes apart, and you are not overtaking. Give me a report, then tell me what you will do.
   markingPoints:
     - id: position
-      text: Reports a steady bearing of about 050 and a range of four miles, closing
+      text: Reports her position as about 050 degrees at four miles
       citation: Standard practice
       followUpText: Where is she now?
       cardId: col-plot-report
     - id: cpa
-      text: Reports a CPA of zero, so risk of collision
+      text: Reports a CPA of about zero, or a collision course
       citation: Rule 7(d)(i)
       isCritical: true
       followUpText: How close will she pass?

@@ -3,10 +3,10 @@
   questionText: You are on watch in a motor yacht at fourteen knots, and you see a fog bank ahead. What do you do?
   markingPoints:
     - id: speed
-      text: Reduces to a safe speed with engines ready for immediate manoeuvre
+      text: Reduces to a safe speed
       citation: Rule 19(b)
       isCritical: true
-      followUpText: What about the engines?
+      followUpText: What does Rule 19 ask of you before you have detected anyone?
       cardId: col-fog-engines
     - id: signal
       text: Sounds one prolonged blast at least every two minutes
@@ -27,10 +27,10 @@
     - id: lights
       text: Switches on the navigation lights
       citation: Rule 20(c)
-      followUpText: It is midday. Is there anything to switch on?
+      followUpText: It is midday. How do you help a vessel that is close to see you?
       cardId: col-fog-preparation
     - id: radar
-      text: Uses radar and plots contacts
+      text: Keeps a radar watch, plotting or tracking contacts
       citation: Rule 7(b)
       followUpText: How will you find other traffic?
       cardId: col-fog-determine
@@ -51,7 +51,7 @@
       followUpText: What does the plot tell you?
       cardId: col-fog-determine
     - id: no-stand-on
-      text: States that Rule 19 applies and nobody stands on
+      text: States that neither vessel stands on
       citation: Rule 19(a)
       isCritical: true
       followUpText: Does her being to port help you?

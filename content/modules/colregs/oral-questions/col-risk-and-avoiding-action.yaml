@@ -3,10 +3,16 @@
   questionText: You sight a ship on the bow. How do you decide whether there is risk of collision?
   markingPoints:
     - id: bearings
-      text: Takes a series of compass bearings; no appreciable change while closing means risk
+      text: Takes a series of compass bearings
       citation: Rule 7(d)(i)
       isCritical: true
-      followUpText: What do you measure, and what are you looking for?
+      followUpText: What do you measure?
+      cardId: col-steady-bearing
+    - id: steady
+      text: Says that risk exists if the bearing does not appreciably change
+      citation: Rule 7(d)(i)
+      isCritical: true
+      followUpText: What result would worry you?
       cardId: col-steady-bearing
     - id: radar
       text: Uses radar plotting or tracking as well
@@ -40,13 +46,13 @@
   questionText: You have decided that you must alter for another vessel. What does Rule 8 expect of that action?
   markingPoints:
     - id: early
-      text: It is positive and made in ample time
+      text: It is made early, in ample time
       citation: Rule 8(a)
       isCritical: true
       followUpText: When do you make it?
       cardId: col-positive-action
     - id: large
-      text: It is large enough to be readily apparent, with no succession of small changes
+      text: It is large enough to be readily apparent
       citation: Rule 8(b)
       isCritical: true
       followUpText: How will she know that you have acted?
@@ -62,7 +68,7 @@
       followUpText: Is the wheel your only tool?
       cardId: col-slow-to-assess
     - id: check
-      text: A safe passing distance is checked until finally past and clear
+      text: Its effect is checked until she is finally past and clear
       citation: Rule 8(d)
       followUpText: You have altered. Are you finished?
       cardId: col-past-and-clear

@@ -36,17 +36,17 @@
   questionText: You are making fifteen knots in open water. You see this right ahead, and the range is slowly closing. What could it be, and what do you do?
   markingPoints:
     - id: identify
-      text: Suggests a sternlight, and at least one alternative such as a small craft or anchor light
+      text: Gives more than one possibility, such as a sternlight, a small craft or an anchor light
       citation: Rule 21(c); Rule 30(b)
-      followUpText: Is there only one thing it can be?
+      followUpText: Tell me everything that shows a light like that.
       cardId: col-overtaking-night
     - id: bearings
-      text: Checks compass bearings and radar for risk of collision
+      text: Checks for risk of collision by compass bearings or radar
       citation: Rule 7
       followUpText: How do you find out more?
       cardId: col-steady-bearing
     - id: keep-clear
-      text: Treats it as overtaking and alters early to pass well clear
+      text: Keeps out of her way as the overtaking vessel
       citation: Rule 13(a)
       isCritical: true
       followUpText: Whose job is it to avoid the other?

@@ -36,7 +36,7 @@
   questionText: You are the motor yacht following this lane, in clear weather. The ferry is at four miles and her bearing is steady. What do you do?
   markingPoints:
     - id: no-priority
-      text: Recognises a crossing in which the yacht gives way despite the lane
+      text: Says that the yacht gives way, although she is following the lane
       citation: Rule 10(a); Rule 15
       isCritical: true
       followUpText: Does being in the lane change your duty?
@@ -74,9 +74,19 @@
       followUpText: So what do you tell the owner?
       cardId: col-tss-inshore-reasons
     - id: classes
-      text: Names vessels under 20 metres, sailing vessels and fishing vessels
+      text: Names vessels under 20 metres
       citation: Rule 10(d)(i)
       followUpText: Who can always go there?
+      cardId: col-tss-inshore-vessels
+    - id: sailing
+      text: Names sailing vessels
+      citation: Rule 10(d)(i)
+      followUpText: Which larger yachts may always use it?
+      cardId: col-tss-inshore-vessels
+    - id: fishing
+      text: Names vessels engaged in fishing
+      citation: Rule 10(d)(i)
+      followUpText: There is a third group. Who are they?
       cardId: col-tss-inshore-vessels
     - id: destination
       text: Allows it when bound to or from a place within the zone

@@ -236,6 +236,10 @@
     - 1,000
     - one thousand
     - 1000 m
+    - a thousand
+    - 1000m
+    - 1000 metres
+    - 1000 meters
   explanation: Three all-round greens in a triangle mean mine clearance. The danger extends 1,000 m, a little over half a mile, in every direction.
   cardId: col-lights-mines
   citation: Rule 27(f)
@@ -245,6 +249,7 @@
   answers:
     - 225
     - 225°
+    - 225 degrees
   explanation: It covers the same arc as the two sidelights together, 2 × 112.5°. The sternlight fills the remaining 135°.
   cardId: col-lights-arcs
   citation: Rule 21(a)
@@ -254,6 +259,10 @@
   answers:
     - 6
     - six
+    - 6 seconds
+    - 6 s
+    - 6s
+    - 6 sec
   explanation: Count it out, because a blast cut short may be heard as a turn to starboard. A short blast lasts about one second.
   cardId: col-blast-lengths
   citation: Rule 32(c)

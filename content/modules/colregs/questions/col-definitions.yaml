@@ -196,6 +196,7 @@
   answers:
     - aircraft
     - an aircraft
+    - aircrafts
   explanation: Flying operations are one of the six listed kinds of work. She has to hold a steady heading, and shows ball, diamond, ball while she does.
   cardId: col-ram-examples
   citation: Rule 3(g)(iv)

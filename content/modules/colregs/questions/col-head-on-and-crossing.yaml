@@ -172,6 +172,7 @@
     - 80
     - 080°
     - 80°
+    - 080 degrees
   explanation: "Your new heading must be 15° to the right of her bearing: 065° + 15° = 080°. That 60° turn shows her your red light and points you astern of her."
   cardId: col-show-red
   citation: Rule 8(b); Rule 16
@@ -181,17 +182,21 @@
   answers:
     - 12
     - twelve
+    - 12 minutes
+    - 12 min
+    - 12 mins
   explanation: Head-on, the speeds add to 30 knots, which is a mile every two minutes. No other situation develops so quickly.
-  cardId: col-head-on-action
+  cardId: col-plot-tcpa
   citation: Rule 14(a)
 - id: col-q-masts-in-line
   type: blank
-  stem: By day, a ship right ahead with her masts in ____ is meeting you head-on.
+  stem: By day, a ship right ahead is end-on and meeting you when you see her bow with her masts in ____.
   answers:
     - line
     - a line
     - transit
     - one line
+    - alignment
   explanation: Masts in line are the daytime equivalent of masthead lights in line. As they open, the lower, forward mast shows which way she is turning.
   cardId: col-head-on-by-day
   citation: Rule 14(b)

@@ -178,6 +178,8 @@
     - hearing
     - ear
     - listening
+    - sound
+    - by hearing
   explanation: Hearing is compulsory too. In a closed, air-conditioned wheelhouse you may need an open door or a look-out posted outside.
   cardId: col-look-out-means
   citation: Rule 5
@@ -199,6 +201,9 @@
     - one and a half
     - 1.5 miles
     - 1½
+    - 1.5 nm
+    - 1.5nm
+    - 1.5 nautical miles
   explanation: Six minutes is a tenth of an hour, so she runs a tenth of 15. A ship coming the other way at the same speed would be three miles closer.
   cardId: col-plot-six-minutes
   citation: Rule 5

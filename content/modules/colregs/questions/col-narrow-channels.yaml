@@ -180,6 +180,9 @@
     - 20
     - twenty
     - 20 m
+    - 20m
+    - 20 metres
+    - 20 meters
   explanation: The limit is 20 m, so it includes nearly every tender. Sailing vessels have the same duty at any length.
   cardId: col-channel-small-sail
   citation: Rule 9(b)
@@ -198,6 +201,9 @@
   answers:
     - 6
     - six
+    - 6 minutes
+    - 6 min
+    - 6 mins
   explanation: You gain at 3 knots, and 0.3 ÷ 3 is a tenth of an hour. You will cover 0.8 miles meanwhile, so you need at least that much clear, straight channel.
   cardId: col-channel-overtaker-duty
   citation: Rule 9(e); Rule 13(d)

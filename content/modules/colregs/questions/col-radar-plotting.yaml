@@ -180,6 +180,10 @@
     - 3
     - 3.0
     - three
+    - 3 miles
+    - 3 nm
+    - 3nm
+    - 3 nautical miles
   explanation: Twelve minutes is a fifth of an hour, and a fifth of 15 is 3. All three sides of the triangle must cover that same interval.
   cardId: col-plot-wo
   citation: Standard practice
@@ -190,6 +194,9 @@
     - 18
     - eighteen
     - 18.0
+    - 18 knots
+    - 18 kn
+    - 18 kts
   explanation: Multiply a 12 minute distance by five. Multiplying by ten, as you would for six minutes, is the common slip.
   cardId: col-plot-six-minutes
   citation: Standard practice
@@ -201,6 +208,10 @@
     - 2
     - two
     - 2.0
+    - 2 miles
+    - 2 nm
+    - 2nm
+    - 2 nautical miles
   explanation: Her relative track runs parallel to your heading line and will just touch the first ring, at two miles, as she passes your starboard beam.
   cardId: col-plot-cpa
   citation: Standard practice

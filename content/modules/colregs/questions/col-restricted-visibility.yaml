@@ -20,7 +20,7 @@
     - Alter substantially to port
     - Alter substantially to starboard
     - Hold on, as she is overtaking
-    - Stop, so that she passes sooner
+    - Sound five short blasts and hold on
   answers:
     - Alter substantially to port
   explanation: She is abaft your starboard beam, so avoid turning towards her and go to port. In sight she would be overtaking and you would stand on, but Rule 13 does not apply here.
@@ -192,6 +192,9 @@
   answers:
     - 2
     - two
+    - 2 minutes
+    - 2 min
+    - 2 mins
   explanation: Two minutes is the longest gap allowed. Sound more often when another vessel is near.
   cardId: col-fog-power-signals
   citation: Rule 35(a)
@@ -201,6 +204,10 @@
   answers:
     - 5
     - five
+    - 5 seconds
+    - 5 s
+    - 5s
+    - 5 sec
   explanation: About five seconds of ringing is repeated at least once a minute, twice as often as the whistle signals of vessels underway.
   cardId: col-fog-anchor-signal
   citation: Rule 35(g)

@@ -188,8 +188,11 @@
   answers:
     - 15
     - fifteen
+    - 15 minutes
+    - 15 min
+    - 15 mins
   explanation: One mile takes three minutes, so the remaining five take fifteen. The closing speed is 20 knots.
-  cardId: col-steady-bearing
+  cardId: col-plot-tcpa
   citation: Rule 7(d)(i)
 - id: col-q-finally-past
   type: blank

@@ -191,6 +191,7 @@
   answers:
     - port
     - left
+    - port side
   explanation: The windward side is opposite the mainsail. She is on port tack, and keeps clear of a yacht on starboard tack.
   cardId: col-windward-side
   citation: Rule 12(b)
@@ -200,6 +201,9 @@
   answers:
     - 30
     - thirty
+    - 30 minutes
+    - 30 min
+    - 30 mins
   explanation: You must gain two miles at 4 knots, which takes half an hour. You are the give-way vessel for all of it.
   cardId: col-overtaking-duty
   citation: Rule 13(d)

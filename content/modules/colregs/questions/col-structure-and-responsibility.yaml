@@ -91,7 +91,7 @@
     - You may be prosecuted yourself
   explanation: A breach is an offence whether or not harm follows, and the person conducting the vessel can be charged. The Master's overall command does not shield the officer on watch.
   cardId: col-breach-is-offence
-  citation: Rule 2(a); MSN 1781
+  citation: SI 1996/75; Rule 2(a)
 - id: col-q-rules-in-dense-fog
   type: mcq
   stem: Visibility is 100 m and no other vessel can be seen. Which of these duties still applies?
@@ -188,6 +188,7 @@
   answers:
     - 1781
     - MSN 1781
+    - MSN1781
   explanation: MSN 1781 contains the Rules as they apply in UK law. Guidance on using them is issued separately, in Marine Guidance Notes.
   cardId: col-uk-text
   citation: MSN 1781
@@ -196,6 +197,8 @@
   stem: Rule 2 does not excuse any vessel, or her owner, master or ____, from the consequences of neglect.
   answers:
     - crew
+    - the crew
+    - her crew
   explanation: Responsibility reaches the crew, so it includes you as officer of the watch, and your look-out too.
   cardId: col-who-is-responsible
   citation: Rule 2(a)

@@ -133,7 +133,7 @@
   answers:
     - "false"
   explanation: Rule 10 is in Section I and applies in any visibility. In fog you obey it together with Rule 19.
-  cardId: col-tss-lane-duties
+  cardId: col-section-one
   citation: Rule 4; Rule 19(c)
 - id: col-q-heading-quickest
   type: tf
@@ -181,6 +181,7 @@
     - 160°
     - 160T
     - 160°T
+    - 160 degrees
   explanation: Add 90° to the direction of flow, and make no allowance for the stream. The Rule is about your heading.
   cardId: col-tss-crossing
   citation: Rule 10(c)
@@ -191,6 +192,10 @@
     - 2
     - two
     - 2.0
+    - 2 miles
+    - 2 nm
+    - 2nm
+    - 2 nautical miles
   explanation: Crossing takes half an hour, in which a 4 knot stream moves you 2 miles. Plan for it by starting up-stream, and not by changing your heading.
   cardId: col-tss-why-heading
   citation: Rule 10(c)
@@ -200,6 +205,8 @@
   answers:
     - 300
     - three hundred
+    - 300 GT
+    - 300GT
   explanation: CALDOVREP applies from 300 GT, which takes in most yachts on which you will keep a watch.
   cardId: col-tss-dover
   citation: MGN 364

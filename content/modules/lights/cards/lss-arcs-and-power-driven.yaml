@@ -44,7 +44,7 @@
   figure: lights:air-cushion/starboard/night
   front: The yellow light is flashing rapidly. What is she?
   back: An air-cushion vessel in non-displacement mode
-  detail: She may be moving partly sideways.
+  detail: It flashes at least 120 times a minute. She may be moving partly sideways.
   citation: Rule 23(b)
 - id: lss-wig-craft
   figure: lights:wig-craft/starboard/night
@@ -61,7 +61,7 @@
   figure: lights:power-50m-or-more/starboard/night
   front: Over what arc does this green light show?
   back: 112.5°
-  detail: From right ahead to 22.5° abaft her starboard beam.
+  detail: From right ahead to 22.5° abaft her starboard beam. A masthead light covers both sides, 225° in all.
   citation: Rule 21(b)
 - id: lss-ranges-large
   front: What are the minimum light ranges for a vessel of 50 m or more?
@@ -70,7 +70,7 @@
 - id: lss-ranges-medium
   front: What are the minimum light ranges for a 40 m yacht?
   back: Masthead 5 miles, all others 2
-  detail: From 12 m to under 20 m, the masthead light needs 3 miles.
+  detail: The masthead light needs 3 miles from 12 m to under 20 m, and 2 miles under 12 m.
   citation: Rule 22(b)
 - id: lss-masthead-spacing
   front: How much higher than the forward masthead light must the after one be?
@@ -81,12 +81,12 @@
   figure: lights:anchored-under-50m/starboard/day
   front: How large must this shape be on a yacht of 20 m or more?
   back: At least 0.6 m across
-  detail: Shapes are black, and at least 1.5 m apart when hoisted together.
+  detail: Shapes are black, and at least 1.5 m apart when hoisted together. Lights in line are at least 2 m apart.
   citation: Annex I 6
 - id: lss-daytime-lights
   front: When are navigation lights compulsory between sunrise and sunset?
   back: In restricted visibility
-  detail: You may also show them whenever you think it necessary.
+  detail: They are always required from sunset to sunrise, and you may show them whenever you think it necessary.
   citation: Rule 20(c)
 - id: lss-other-lights
   front: What three things must decorative lights never do underway?

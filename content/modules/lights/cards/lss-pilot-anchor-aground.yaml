@@ -53,7 +53,7 @@
   figure: lights:anchored-50m-to-100m/starboard/day
   front: What does this shape mean, and where is it shown?
   back: At anchor; in the fore part
-  detail: It is one ball at any length.
+  detail: It is one ball at any length. Pass astern of her, clear of her cable.
   citation: Rule 30(a)(i)
 - id: lss-anchor-exempt
   front: When may a boat anchor without a light or ball?
@@ -75,7 +75,7 @@
   figure: lights:aground-100m-or-more/port/day
   front: What do you do first on sighting this ahead?
   back: Slow or stop, and check your own position and depth
-  detail: Three balls in line mean that she is aground.
+  detail: Three balls in line mean that she is aground. Call the Master.
   citation: Rule 30(d)(ii); Rule 2(a)
 - id: lss-aground-exempt
   front: Which vessels aground need not show two reds or three balls?

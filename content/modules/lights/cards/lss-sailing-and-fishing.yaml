@@ -25,7 +25,7 @@
   figure: lights:motor-sailing/port/day
   front: When must a yacht show this shape?
   back: When under sail and also propelled by machinery
-  detail: It goes forward, point down. At night she shows power-driven lights.
+  detail: It goes forward, point down. At night she shows her masthead light, and puts out any red over green.
   citation: Rule 25(e)
 - id: lss-trawler-making-way
   figure: lights:trawling-under-50m-making-way/port/night

@@ -2,7 +2,7 @@
   figure: lights:towing-under-50m-tow-200m-or-less/starboard/night
   front: What may this vessel be doing?
   back: Towing astern with a tow of 200 m or less, pushing, or towing alongside
-  detail: She is under 50 m, and you see her starboard side.
+  detail: She is under 50 m, and you see her starboard side. Both whites are 225° masthead lights.
   citation: Rule 24(a); Rule 24(c)
 - id: lss-tug-long
   figure: lights:towing-under-50m-tow-over-200m/port/night
@@ -14,7 +14,7 @@
   figure: lights:towing-50m-or-more-tow-200m-or-less/starboard/night
   front: What does the separate white light tell you about this tug?
   back: She is probably 50 m or more
-  detail: The stack of two shows that her tow is 200 m or less.
+  detail: The stack of two means a tow of 200 m or less, or that she is pushing or towing alongside.
   citation: Rule 24(d)
 - id: lss-tug-astern
   figure: lights:towing-under-50m-tow-over-200m/astern/night
@@ -60,7 +60,7 @@
   figure: lights:composite-unit/starboard/night
   front: Why does this pusher and barge show no towing lights?
   back: They are rigidly connected as a composite unit
-  detail: They count as one power-driven vessel.
+  detail: They count as one power-driven vessel, for lights and for fog signals.
   citation: Rule 24(b)
 - id: lss-submerged-tow
   figure: lights:inconspicuous-tow-narrow/starboard/night

@@ -21,13 +21,18 @@
       followUpText: Which way is she pointing?
       cardId: lss-sidelight-arc
     - id: arcs
-      text: Gives 225 degrees for the masthead lights and 112.5 for the sidelight
-      citation: Rule 21
-      followUpText: How far round do those lights show?
+      text: Gives 225 degrees for the masthead lights
+      citation: Rule 21(a)
+      followUpText: How far round do the white lights show?
+      cardId: lss-sidelight-arc
+    - id: sidelight-arc
+      text: Gives 112.5 degrees for the sidelight
+      citation: Rule 21(b)
+      followUpText: And the arc of the coloured one?
       cardId: lss-sidelight-arc
     - id: fog
-      text: Gives one prolonged blast making way, or two stopped, at least every two minutes
-      citation: Rule 35(a); Rule 35(b)
+      text: Gives one prolonged blast at least every two minutes when making way
+      citation: Rule 35(a)
       followUpText: What would you hear if the fog came down?
       cardId: lss-fog-making-way
   referenceAnswer: She is a power-driven vessel underway, probably 50 metres or more, showing her starboard side. The masthead lights show over 225 degrees and the green sidelight over 112.5, each to 22.5 degrees abaft the beam. She has no day shape. In fog she sounds one prolonged blast at least every two minutes when making way, and two when stopped.
@@ -52,9 +57,14 @@
       followUpText: How bright do they need to be?
       cardId: lss-ranges-large
     - id: when
-      text: Shows them from sunset to sunrise and in restricted visibility
-      citation: Rule 20
-      followUpText: Is it only after dark?
+      text: Shows them from sunset to sunrise
+      citation: Rule 20(b)
+      followUpText: On a clear day, when do they go on and off?
+      cardId: lss-daytime-lights
+    - id: visibility
+      text: Also shows them in restricted visibility
+      citation: Rule 20(c)
+      followUpText: When else are they compulsory?
       cardId: lss-daytime-lights
   referenceAnswer: She shows a masthead light forward, a second one aft and at least 4.5 metres higher, sidelights and a sternlight. The masthead lights must be visible for six miles and the others for three. I show them from sunset to sunrise, in restricted visibility and whenever else I think it necessary, and make sure that no deck lighting confuses them.
   isSittingOnly: true

@@ -9,7 +9,7 @@
       followUpText: Start with the three lights in the middle.
       cardId: lss-dredger-night
     - id: motion
-      text: Says that she is not making way, and may be at anchor
+      text: Says that she is not making way
       citation: Rule 27(d)(iii)
       followUpText: Is she moving?
       cardId: lss-dredger-anchored
@@ -20,9 +20,14 @@
       followUpText: Which side is safe?
       cardId: lss-dredger-night
     - id: day
-      text: Gives ball, diamond, ball, with two diamonds on the clear side and two balls on the other
+      text: Gives ball, diamond, ball as her main day signal
+      citation: Rule 27(b)(ii)
+      followUpText: What replaces the middle group in daylight?
+      cardId: lss-ram-day
+    - id: day-sides
+      text: Gives two diamonds for the clear side, as against two balls for the obstruction
       citation: Rule 27(d)
-      followUpText: What replaces each group in daylight?
+      followUpText: How would you choose your side in daylight?
       cardId: lss-dredger-day
   unsafeActions:
     - id: red-side
@@ -73,17 +78,17 @@
       followUpText: What does the triangle of lights mean?
       cardId: lss-mine-night
     - id: aspect
-      text: Says that she is underway and end-on
+      text: Says that she is seen end-on
       citation: Rule 23(a)
       followUpText: What do her other lights tell you?
       cardId: lss-power-large-ahead
     - id: day
-      text: Gives three balls, at the foremast head and each end of the fore yard
+      text: Gives three balls in the same triangle
       citation: Rule 27(f)
       followUpText: How would you know her in daylight?
       cardId: lss-mine-day
     - id: distance
-      text: Alters early to keep more than 1,000 metres away
+      text: Keeps more than 1,000 metres away
       citation: Rule 27(f); Rule 18(a)(ii)
       isCritical: true
       followUpText: How close may you go?

@@ -4,7 +4,7 @@
   questionText: You are closing the coast at night, and you see this fine on the bow. What is it, what are her day and fog signals, and what do you do?
   markingPoints:
     - id: type
-      text: Identifies a vessel aground, probably 50 metres or more
+      text: Identifies a vessel aground
       citation: Rule 30(d)
       isCritical: true
       followUpText: Put the white lights and the red ones together. What do they say?
@@ -20,9 +20,14 @@
       followUpText: What would you hear in fog?
       cardId: lss-fog-aground
     - id: action
-      text: Slows or stops and checks own position and depth
+      text: Slows right down or stops
       citation: Rule 2(a)
       isCritical: true
+      followUpText: What is the first thing you do with your own yacht?
+      cardId: lss-aground-day
+    - id: position
+      text: Checks the yacht's own position or depth
+      citation: Rule 2(a)
       followUpText: What does she tell you about your own safety?
       cardId: lss-aground-day
     - id: master
@@ -48,7 +53,7 @@
       followUpText: Read the upper pair from the top.
       cardId: lss-pilot-underway
     - id: aspect
-      text: Says underway, port side showing
+      text: Says that her port side is showing
       citation: Rule 29(a)(ii)
       followUpText: What does the lowest light tell you?
       cardId: lss-pilot-underway
@@ -58,7 +63,7 @@
       followUpText: What would she fly?
       cardId: lss-pilot-flag
     - id: fog
-      text: Gives the ordinary fog signal, with four short blasts optional
+      text: Gives four short blasts as her identity signal
       citation: Rule 35(k)
       followUpText: How could you pick her out by ear?
       cardId: lss-fog-pilot

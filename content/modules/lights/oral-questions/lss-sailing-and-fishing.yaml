@@ -15,9 +15,14 @@
       followUpText: What is the highest light for?
       cardId: lss-trawler-large
     - id: motion
-      text: Says making way, port side showing
+      text: Says that she is making way
       citation: Rule 26(b)(iii)
       followUpText: What does the red light add?
+      cardId: lss-trawler-making-way
+    - id: aspect
+      text: Says that her port side is showing
+      citation: Rule 21(b)
+      followUpText: Which way is she pointing?
       cardId: lss-trawler-making-way
     - id: day
       text: Gives two cones with their points together
@@ -80,10 +85,15 @@
       followUpText: What about the pair aloft?
       cardId: lss-sail-red-green
     - id: night
-      text: When motoring, shows a masthead light and puts out red over green
+      text: Switches on the masthead light when motoring
       citation: Rule 23(a)
       isCritical: true
       followUpText: The engine is in gear. Which switches do you touch?
+      cardId: lss-sail-cone
+    - id: red-green-off
+      text: Puts out the red over green when motoring
+      citation: Rule 25(c)
+      followUpText: Is every light in the picture still correct?
       cardId: lss-sail-cone
     - id: day
       text: By day shows a cone, point down, forward

@@ -51,7 +51,7 @@
       followUpText: Must she be underway?
       cardId: lss-fog-working-anchor
     - id: slow
-      text: Reduces to minimum steerage way, stopping if necessary
+      text: Reduces to minimum steerage way, or stops
       citation: Rule 19(e)
       isCritical: true
       followUpText: What do you do with your own yacht?

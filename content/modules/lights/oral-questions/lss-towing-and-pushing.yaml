@@ -4,10 +4,10 @@
   questionText: What is this vessel? Tell me what you would see from astern of her, and what she shows by day.
   markingPoints:
     - id: towing
-      text: Identifies a power-driven vessel towing, port side showing
+      text: Identifies a power-driven vessel towing
       citation: Rule 24(a)
       isCritical: true
-      followUpText: What is she doing, and which side do you see?
+      followUpText: What is she doing?
       cardId: lss-tug-long
     - id: tow-length
       text: Says that the tow exceeds 200 metres
@@ -40,7 +40,7 @@
   questionText: Your forty-five metre yacht will tow her chase boat overnight, about ninety metres astern. What does each of them show, and what do you sound if fog comes down?
   markingPoints:
     - id: stack
-      text: The yacht shows two masthead lights in a vertical line, with sidelights and sternlight
+      text: The yacht shows two masthead lights in a vertical line
       citation: Rule 24(a)
       isCritical: true
       followUpText: What changes on your mast?

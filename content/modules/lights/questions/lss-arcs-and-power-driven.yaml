@@ -222,6 +222,9 @@
     - 4,5
     - four and a half
     - 4.5 m
+    - 4.5m
+    - 4.5 metres
+    - 4.5 meters
   explanation: The difference keeps the lights separate from ahead and shows you which is the bow, whatever her normal trim.
   cardId: lss-masthead-spacing
   citation: Annex I 2(a)(ii)
@@ -232,6 +235,10 @@
   answers:
     - 2
     - two
+    - 2 miles
+    - 2 nm
+    - 2nm
+    - 2 nautical miles
   explanation: From 12 m to under 50 m, sidelights need 2 miles. Her masthead light needs 5, so it appears first.
   cardId: lss-ranges-medium
   citation: Rule 22(b)
@@ -242,6 +249,8 @@
   answers:
     - 120
     - one hundred and twenty
+    - a hundred and twenty
+    - 120 times
   explanation: A flashing light under Rule 21 gives 120 or more flashes a minute, about twice the rate of a quick-flashing buoy.
   cardId: lss-air-cushion
   citation: Rule 21(f)

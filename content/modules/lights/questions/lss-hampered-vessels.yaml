@@ -239,6 +239,9 @@
     - one
     - 1.0
     - 1 m
+    - 1m
+    - 1 metre
+    - 1 meter
   explanation: The replica of flag A must be at least 1 m high and visible all round. A small cloth flag hanging limp does not comply.
   cardId: lss-diving-flag
   citation: Rule 27(e)(ii)
@@ -260,6 +263,7 @@
     - balls
     - black balls
     - spheres
+    - ball shapes
   explanation: Two all-round reds alone mean not under command and not making way. The day signal is the same whether she is moving or not.
   cardId: lss-nuc-stopped
   citation: Rule 27(a)(ii)

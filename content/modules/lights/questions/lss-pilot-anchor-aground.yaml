@@ -245,6 +245,11 @@
     - 100
     - one hundred
     - 100 m
+    - a hundred
+    - hundred
+    - 100m
+    - 100 metres
+    - 100 meters
   explanation: From 100 m the two anchor lights are so far apart that they could be taken for two small vessels with clear water between them.
   cardId: lss-anchor-deck-lights
   citation: Rule 30(c)

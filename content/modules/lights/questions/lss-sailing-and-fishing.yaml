@@ -233,6 +233,9 @@
     - 150
     - 150 m
     - one hundred and fifty
+    - 150m
+    - 150 metres
+    - 150 meters
   explanation: Gear reaching more than 150 m horizontally is marked by an all-round white light in its direction.
   cardId: lss-fishing-gear
   citation: Rule 26(c)(ii)
@@ -244,12 +247,13 @@
     - starboard
     - stbd
     - right
+    - starboard side
   explanation: Green is the starboard sidelight. With no masthead lights to compare, you know only that you are somewhere in its 112.5° sector.
   cardId: lss-sail-side
   citation: Rule 25(a)
 - id: lss-q-oars-torch
   type: blank
-  stem: "A dinghy under oars with no fixed lights must be ready to show a torch of this colour: ____."
+  stem: A dinghy under oars with no fixed lights must have ready a torch that shows a ____ light.
   answers:
     - white
   explanation: It must be shown in time to prevent collision. A coloured torch could be taken for a sidelight.

@@ -161,7 +161,7 @@
   answers:
     - "true"
   explanation: A composite unit counts as one power-driven vessel. A pusher that is not rigidly connected sounds one prolonged and two short.
-  cardId: lss-fog-making-way
+  cardId: lss-composite-unit
   citation: Rule 35(f)
 - id: lss-q-whistle-three-miles
   type: tf
@@ -216,6 +216,10 @@
   answers:
     - 5
     - five
+    - 5 miles
+    - 5 nm
+    - 5nm
+    - 5 nautical miles
   explanation: It is an all-round white light with a 5 mile range, which is much farther than any whistle carries.
   cardId: lss-manoeuvring-lamp
   citation: Rule 34(b)(iii)

@@ -219,6 +219,9 @@
     - 210
     - 210 m
     - two hundred and ten
+    - 210m
+    - 210 metres
+    - 210 meters
   explanation: Add the 150 m towline and the 60 m barge, and leave out the tug. At 210 m, she needs three masthead lights and both need a diamond.
   cardId: lss-tow-length
   citation: Rule 24(a)(i)
@@ -230,6 +233,9 @@
     - 200
     - two hundred
     - 200 m
+    - 200m
+    - 200 metres
+    - 200 meters
   explanation: Three in line, seen from the side, mean more than 200 m. There is no upper limit, and ocean tows can be over half a mile long.
   cardId: lss-tug-long
   citation: Rule 24(a)(i)
@@ -240,6 +246,7 @@
   answers:
     - 225
     - 225°
+    - 225 degrees
   explanation: They are masthead lights, and not all-round lights. That is why they disappear when you move round astern of her.
   cardId: lss-tug-short
   citation: Rule 21(a); Rule 24(a)(i)

@@ -44,7 +44,7 @@
 - id: buo-leading-lights
   front: You are heading in on these leading lights. Which way do you alter to regain the line?
   back: To port
-  detail: Steer towards the front, lower light.
+  detail: Steer towards the front, lower light. Once on the line, allow for stream and wind to stay there.
   citation: Standard practice
   figure: diagram:buo-leading-lights-open
 - id: buo-sector-colours
@@ -56,11 +56,11 @@
 - id: buo-virtual-ais
   front: What is a virtual AIS aid to navigation?
   back: A broadcast symbol with no physical mark
-  detail: Real and synthetic AIS aids both have a mark in the water.
+  detail: A real AIS aid transmits from the mark itself. A synthetic one is a mark whose signal is sent from elsewhere.
   citation: IALA R1001
 - id: buo-port-signals
   front: What does this port traffic signal mean?
   back: Proceed only on specific orders
-  detail: Three reds mean do not proceed. Three greens mean one-way traffic, and green, green, white two-way.
+  detail: Three reds mean do not proceed, or an emergency if flashing. Three greens mean one-way traffic, and green, green, white two-way.
   citation: IALA port traffic signals
   figure: diagram:buo-port-signal

@@ -1,7 +1,7 @@
 - id: buo-isolated-day
   front: What is this mark?
   back: Isolated danger mark
-  detail: It stands on or above a small danger with navigable water all round. Two black spheres.
+  detail: Two black spheres. It stands on or above a small danger with navigable water all round, so pass well clear on any side.
   citation: IALA R1001
   figure: buoy:isolated-danger/day
 - id: buo-isolated-night
@@ -43,7 +43,7 @@
 - id: buo-wreck-day
   front: What is this mark?
   back: Emergency wreck marking buoy
-  detail: Blue and yellow vertical stripes, upright yellow cross. Keep well clear and check the warnings.
+  detail: Blue and yellow vertical stripes, upright yellow cross. Keep well clear, call the Master and check the warnings.
   citation: IALA R1001
   figure: buoy:emergency-wreck/day
 - id: buo-wreck-night

@@ -59,10 +59,15 @@
 - id: buo-report-defect
   front: Who do you tell about an unlit or drifting buoy?
   back: The Master, then VTS, the port or the coastguard
-  detail: Give its name, the fault, the position and the time, and log it.
+  detail: Give its name, the fault, the position and the time, and log it. A radio warning to other ships begins with Securite.
   citation: NP100; SOLAS V/31
 - id: buo-wrong-side-action
   front: A channel buoy appears on the wrong side of you. What comes first?
   back: Take the way off
   detail: Then call the Master, check the depth and fix before returning by known deep water.
+  citation: Standard practice
+- id: buo-buoy-list
+  front: What do you note for each mark on a buoy list?
+  back: Its name, light and side, and the course and distance to the next
+  detail: Tick each one off. Distance divided by speed tells you when the next is due.
   citation: Standard practice

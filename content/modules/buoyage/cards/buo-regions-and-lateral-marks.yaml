@@ -23,7 +23,7 @@
 - id: buo-port-hand-b
   front: Name this lateral mark and its region.
   back: Port-hand mark, Region B
-  detail: Green, can shape or topmark. Leave it to port going in.
+  detail: Green, can shape or topmark. Leave it to port going in. Its light is green, in any rhythm except (2+1).
   citation: IALA R1001
   figure: buoy:port-hand-b/day
 - id: buo-starboard-hand-b

@@ -83,7 +83,7 @@
     cardId: buo-cardinal-danger-side
   - id: stop
     text: Takes all way off
-    citation: IALA R1001
+    citation: Standard practice
     isCritical: true
     followUpText: What do you do with the engines?
     cardId: buo-cardinal-wrong-side
@@ -93,9 +93,14 @@
     followUpText: Who needs to know?
     cardId: buo-cardinal-wrong-side
   - id: fix
-    text: Checks the depth and fixes the position before moving
-    citation: IALA R1001
+    text: Fixes the position before moving
+    citation: Standard practice
     followUpText: How do you decide which way is out?
+    cardId: buo-cardinal-wrong-side
+  - id: depth
+    text: Checks the depth
+    citation: Standard practice
+    followUpText: How do you know how close the danger is beneath you?
     cardId: buo-cardinal-wrong-side
   isSittingOnly: true
   unsafeActions:

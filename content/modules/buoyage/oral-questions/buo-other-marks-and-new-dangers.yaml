@@ -20,8 +20,8 @@
     followUpText: What does it show at night?
     cardId: buo-isolated-night
   - id: clear
-    text: Passes well clear, on either side, after checking the chart
-    citation: IALA R1001
+    text: Passes well clear of it
+    citation: Standard practice
     isCritical: true
     followUpText: How close would you go?
     cardId: buo-isolated-day
@@ -43,9 +43,14 @@
     followUpText: What uses those colours?
     cardId: buo-wreck-night
   - id: day
-    text: Describes blue and yellow vertical stripes with an upright yellow cross
+    text: Describes blue and yellow vertical stripes
     citation: IALA R1001
-    followUpText: Describe it to me in daylight.
+    followUpText: How is it painted?
+    cardId: buo-wreck-day
+  - id: topmark
+    text: Describes an upright yellow cross
+    citation: IALA R1001
+    followUpText: What would be on top of it?
     cardId: buo-wreck-day
   - id: clear
     text: Alters or slows to keep well clear
@@ -54,8 +59,8 @@
     followUpText: What do you do with the yacht?
     cardId: buo-wreck-day
   - id: warnings
-    text: Checks navigational warnings for the position and extent
-    citation: IALA R1001
+    text: Checks the navigational warnings
+    citation: NP100
     followUpText: Where could you learn more about it?
     cardId: buo-wreck-day
   - id: master
@@ -80,12 +85,12 @@
     followUpText: What do those stripes tell you?
     cardId: buo-safe-water-day
   - id: meaning
-    text: Says that it has navigable water all round, at a landfall or mid-channel
+    text: Says that it has navigable water all round
     citation: IALA R1001
-    followUpText: Why would it be laid there?
+    followUpText: What does it say about the water near it?
     cardId: buo-safe-water-day
   - id: light
-    text: 'Gives a white light: isophase, occulting, long flash every ten seconds or Morse A'
+    text: Gives at least two of isophase, occulting, one long flash every ten seconds and Morse A
     citation: IALA R1001
     followUpText: What are the choices for its light?
     cardId: buo-safe-water-night

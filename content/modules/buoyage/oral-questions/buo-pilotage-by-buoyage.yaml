@@ -9,10 +9,10 @@
     followUpText: What must you know before red and green mean anything?
     cardId: buo-read-channel-plan
   - id: list
-    text: Lists the marks in order and ticks them off
+    text: Works through a list of the marks in order
     citation: Standard practice
     followUpText: How do you avoid missing one?
-    cardId: buo-identify-at-night
+    cardId: buo-buoy-list
   - id: identify
     text: Confirms each light by colour, rhythm and period
     citation: Standard practice
@@ -41,7 +41,7 @@
   questionText: You are inbound to an English port at ten knots. You suddenly see this buoy close abeam to starboard. What does it tell you, and what do you do?
   markingPoints:
   - id: recognise
-    text: Recognises a port-hand mark on the wrong side, so the yacht may be outside the channel
+    text: Recognises that the yacht may be outside the channel
     citation: Standard practice
     isCritical: true
     followUpText: Where should that buoy be?
@@ -58,10 +58,15 @@
     followUpText: Who else is involved?
     cardId: buo-wrong-side-action
   - id: fix
-    text: Checks the depth and fixes by independent means
+    text: Fixes the position without relying on the buoys
     citation: NP100
     followUpText: How do you find out whether you or the buoy is wrong?
     cardId: buo-buoys-not-fixes
+  - id: depth
+    text: Checks the depth
+    citation: Standard practice
+    followUpText: What gives you the quickest warning of real trouble?
+    cardId: buo-wrong-side-action
   - id: report
     text: Reports the buoy if it proves to be off station
     citation: NP100; SOLAS V/31

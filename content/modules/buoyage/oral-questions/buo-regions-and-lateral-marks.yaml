@@ -23,7 +23,7 @@
     citation: IALA R1001
     isCritical: true
     followUpText: You are heading for sea. Which side of the yacht does it pass?
-    cardId: buo-direction-of-buoyage
+    cardId: buo-outbound-b
   unsafeActions:
   - id: wrong-side
     text: Leaves the buoy to port while outbound

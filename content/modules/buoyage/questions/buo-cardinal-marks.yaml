@@ -66,7 +66,7 @@
   - Take all way off, call the Master and check the depth
   explanation: It is a south cardinal and you are north of it, on the danger side. The hazard may lie between you and the buoy, so any onward course is a guess. Stop, call the Master and fix.
   cardId: buo-cardinal-wrong-side
-  citation: IALA R1001
+  citation: IALA R1001; STCW A-VIII/2
   figure: buoy:south-cardinal/day
 - id: buo-q-west-light-character
   type: mcq
@@ -195,6 +195,7 @@
   - starboard
   - stbd
   - right
+  - starboard side
   explanation: It is a west cardinal, so you go west of it. Heading north, that means altering to port, and the buoy passes down your starboard side.
   cardId: buo-west-day
   citation: IALA R1001

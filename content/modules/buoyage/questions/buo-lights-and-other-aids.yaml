@@ -173,6 +173,10 @@
   answers:
   - '10'
   - ten
+  - 10 miles
+  - 10 nm
+  - 10nm
+  - 10 nautical miles
   explanation: Ten miles is the standard. In clearer air the light carries further than charted, provided that it is above your horizon.
   cardId: buo-nominal-range
   citation: Admiralty List of Lights

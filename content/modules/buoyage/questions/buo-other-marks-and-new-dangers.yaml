@@ -176,6 +176,7 @@
   answers:
   - D
   - Delta
+  - Morse D
   explanation: The emergency wreck buoy marks a new danger, and racon D is reserved for those. Think of D for danger.
   cardId: buo-new-danger-racon
   citation: IALA R1001

@@ -120,7 +120,7 @@
   answers:
   - In 4 minutes
   explanation: Eight cables is 0.8 mile. At 12 knots you cover 0.2 mile a minute, which gives 4 minutes. Forty would be the time for 8 miles.
-  cardId: buo-identify-at-night
+  cardId: buo-buoy-list
   citation: Standard practice
 - id: buo-q-nice-outbound-red
   type: tf
@@ -187,6 +187,7 @@
   - stbd
   - right
   - the right
+  - starboard side
   explanation: The United States is in Region B. Returning from sea, you keep red on your right.
   cardId: buo-inbound-b
   citation: IALA R1001
@@ -199,6 +200,7 @@
   - Sécurité
   - Securité
   - Securitay
+  - Sécurite
   explanation: Securite introduces a navigational or weather warning. Pan-Pan is for urgency concerning the safety of a vessel or person.
   cardId: buo-report-defect
   citation: NP100; SOLAS V/31

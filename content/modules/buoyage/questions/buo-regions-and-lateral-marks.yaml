@@ -183,6 +183,8 @@
   stem: This mark belongs to IALA Region ____.
   answers:
   - B
+  - Region B
+  - Bravo
   explanation: Ignore the band and read the body. A green can is a port-hand mark in Region B. In Region A, a green body goes with a cone.
   cardId: buo-preferred-starboard-b
   citation: IALA R1001

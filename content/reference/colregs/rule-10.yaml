@@ -34,7 +34,7 @@ paragraphs:
   - ref: Rule 10(h)
     text: If she is not using a scheme, a vessel shall keep away from it by as wide a margin as practicable.
   - ref: Rule 10(i)
-    text: A vessel engaged in fishing shall not impede any vessel's passage along a traffic lane.
+    text: When any vessel is following a traffic lane, a vessel engaged in fishing shall not impede her passage.
   - ref: Rule 10(j)
     text: Vessels under 20 metres long, and sailing vessels, shall not impede the safe passage of a power-driven vessel that is following a lane.
   - ref: Rule 10(k)

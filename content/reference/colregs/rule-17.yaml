@@ -2,7 +2,7 @@ ref: Rule 17
 part: B
 section: II
 title: Action by stand-on vessel
-summary: Keep course and speed, then when you may act and when you must.
+summary: Keep your course and speed, and know when you may act and when you must.
 keywords: [stand on, standon, privileged vessel, keep course and speed, maintain course and speed, other vessel not giving way, last moment action, in extremis, do not alter to port, may act must act]
 paragraphs:
   - ref: Rule 17(a)(i)

@@ -36,7 +36,7 @@ paragraphs:
   - ref: Rule 18(d)(ii)
     text: With full regard to her special condition, a vessel constrained by her draught shall navigate with particular caution.
   - ref: Rule 18(e)
-    text: In general, a seaplane on the water shall keep well clear of all vessels and not impede their navigation. But where there is risk of collision, she shall follow the Rules of this Part.
+    text: In general, a seaplane on the water shall keep well clear of all vessels and shall avoid impeding their navigation. But where there is risk of collision, she shall follow the Rules of this Part.
   - ref: Rule 18(f)(i)
     text: While taking off, landing or flying near the surface, a WIG craft shall keep well clear of every other vessel and avoid impeding its navigation.
   - ref: Rule 18(f)(ii)

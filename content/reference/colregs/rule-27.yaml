@@ -23,7 +23,7 @@ paragraphs:
   - ref: Rule 27(b)(iv)
     text: when at anchor, the light, lights or shape in Rule 30 as well as the lights or shapes in Rule 27(b)(i) and Rule 27(b)(ii).
   - ref: Rule 27(c)
-    text: A towing operation can severely restrict how far a power-driven vessel and her tow can deviate from their course. She shall then add the lights or shapes in Rule 27(b)(i) and Rule 27(b)(ii) to those in Rule 24(a).
+    text: A towing operation can severely restrict a power-driven vessel and her tow in their ability to deviate from their course. She shall then add the lights or shapes in Rule 27(b)(i) and Rule 27(b)(ii) to those in Rule 24(a).
   - ref: Rule 27(d)
     text: 'When dredging or underwater operations restrict her ability to manoeuvre, a vessel shall show the lights and shapes in Rule 27(b)(i), Rule 27(b)(ii) and Rule 27(b)(iii). If there is an obstruction, she shall also show:'
   - ref: Rule 27(d)(i)

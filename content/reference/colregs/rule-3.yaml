@@ -41,10 +41,10 @@ paragraphs:
   - ref: Rule 3(g)(v)
     text: clearing mines;
   - ref: Rule 3(g)(vi)
-    text: towing, where the operation severely restricts how far she and her tow can deviate from their course.
+    text: towing, where the operation severely restricts both her and her tow in their ability to deviate from their course.
   - ref: Rule 3(h)
     heading: Constrained by her draught
-    text: A "vessel constrained by her draught" is power-driven and severely restricted in how far she can deviate from her course. The cause is her draught, compared with the available depth and width of navigable water.
+    text: A "vessel constrained by her draught" is power-driven and severely restricted in her ability to deviate from her course. The cause is her draught, compared with the available depth and width of navigable water.
     keywords: [cbd, cbd definition, deep draught]
   - ref: Rule 3(i)
     heading: Underway

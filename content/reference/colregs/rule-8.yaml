@@ -8,7 +8,7 @@ paragraphs:
   - ref: Rule 8(a)
     text: Action to avoid collision shall follow the Rules of this Part. If the circumstances of the case admit, it shall be positive, made in ample time, and made with due regard to good seamanship.
   - ref: Rule 8(b)
-    text: If the circumstances of the case admit, a change of course, speed or both to avoid collision shall be large enough to be readily apparent to a vessel watching by eye or by radar. You should avoid a succession of small alterations.
+    text: If the circumstances of the case admit, a change of course, speed or both to avoid collision shall be large enough to be readily apparent to a vessel watching by eye or by radar. You should avoid a succession of small alterations, whether of course or of speed.
   - ref: Rule 8(c)
     text: Given enough sea-room, altering course alone may be the most effective way to avoid a close-quarters situation. It has to be made in good time, be substantial, and not lead to another close-quarters situation.
   - ref: Rule 8(d)

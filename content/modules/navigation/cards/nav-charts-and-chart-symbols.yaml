@@ -44,7 +44,7 @@
 - id: nav-cable-symbol
   front: What is symbol D?
   back: A submarine cable
-  detail: It is printed in magenta. Do not anchor near it.
+  detail: Do not anchor near it. It is printed in magenta, as are pipelines and routeing measures.
   citation: NP5011
   figure: diagram:nav-symbols-unlabelled
 - id: nav-source-diagram
@@ -61,4 +61,9 @@
   front: Which publication explains the symbols on Admiralty paper charts?
   back: NP5011
   detail: Its title is Symbols and Abbreviations used on Admiralty Paper Charts.
+  citation: NP5011
+- id: nav-doubtful-dangers
+  front: What do PA and ED mean beside a charted danger?
+  back: Position approximate, and existence doubtful
+  detail: Give either extra room. Obstn is an obstruction. On the seabed, Sh is shells and Wd is weed.
   citation: NP5011

@@ -14,6 +14,11 @@
   back: Add it
   detail: CADET. Going from true to compass, add westerly error.
   citation: Standard practice
+- id: nav-combine-error
+  front: How do you combine variation and deviation into compass error?
+  back: Add them if their names are the same, and subtract if not
+  detail: When you subtract, keep the name of the larger. 3°W and 2°E make 1°W.
+  citation: Standard practice
 - id: nav-error-rhyme
   front: The compass reads more than the true bearing. Is its error east or west?
   back: West
@@ -29,10 +34,20 @@
   back: When new, unreliable, or after anything that alters the yacht's magnetism
   detail: Examples are structural or electrical work, lightning and a long lay-up.
   citation: Standard practice
+- id: nav-compass-care
+  front: What must be kept away from a magnetic compass?
+  back: Anything magnetic or electrical
+  detail: Radios, phones, speakers and tools all cause deviation that is not on the card.
+  citation: Standard practice
 - id: nav-gyro-error
   front: The gyro reads 2° high. How do you get a true bearing?
   back: Subtract 2°
   detail: To steer a true course, add 2° to get the gyro course.
+  citation: Standard practice
+- id: nav-gyro-inputs
+  front: Which two settings does a gyro compass need to be right?
+  back: Latitude and speed
+  detail: A wrong value for either gives a heading error.
   citation: Standard practice
 - id: nav-satellite-compass
   front: What is the main weakness of a satellite compass?

@@ -1,6 +1,7 @@
 - id: nav-four-stages
   front: What are the four stages of passage planning?
   back: Appraisal, planning, execution, monitoring
+  detail: You gather the facts, put the plan on the chart, fit it to the actual time and conditions, then check progress against it.
   citation: IMO A.893(21)
 - id: nav-berth-to-berth
   front: How much of a voyage must the passage plan cover?
@@ -28,6 +29,11 @@
   front: What is an abort point?
   back: The last place where you can safely turn away or stop
   detail: Beyond it you are committed, and rely on the contingency plan.
+  citation: Bridge Procedures Guide
+- id: nav-contingency-anchorage
+  front: What is a contingency anchorage?
+  back: A safe place, chosen in advance, to go if the plan fails
+  detail: Mark one before every narrow or shallow approach.
   citation: Bridge Procedures Guide
 - id: nav-under-keel-clearance
   front: How do you work out under-keel clearance?

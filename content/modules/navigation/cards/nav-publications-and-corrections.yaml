@@ -1,7 +1,7 @@
 - id: nav-carriage-rule
   front: What does SOLAS require of the charts and publications for a voyage?
   back: That they are adequate and up to date
-  detail: They must be official. A commercial pilot book does not count.
+  detail: They include sailing directions, lists of lights, notices and tide tables, and must be official. A commercial pilot book does not count.
   citation: SOLAS V/27
 - id: nav-sailing-directions
   front: Which publication describes a coast, its dangers, anchorages and local rules?
@@ -11,6 +11,7 @@
 - id: nav-list-of-lights
   front: Where do you find what a lighthouse looks like and its exact sectors?
   back: The Admiralty List of Lights and Fog Signals
+  detail: For the sun and stars use the Nautical Almanac, for monthly weather the routeing charts, and for chart numbers the catalogue.
   citation: NP100
 - id: nav-radio-volume-six
   front: Which Radio Signals volume covers pilots, VTS and ports?
@@ -25,12 +26,12 @@
 - id: nav-cumulative-list
   front: What does the Cumulative List of Notices give for each chart?
   back: Its current edition and recent notice numbers
-  detail: It is published in January and July.
+  detail: It is published in January and July. A new edition cancels the old chart.
   citation: NP234
 - id: nav-temporary-notices
   front: How do you put a (T) or (P) notice on a paper chart?
   back: In pencil, with its number
-  detail: Rub it out when the notice is cancelled.
+  detail: T means temporary and P preliminary. Rub it out when the notice is cancelled.
   citation: NP294
 - id: nav-previous-update
   front: What do you check before applying a chart correction?
@@ -45,7 +46,7 @@
 - id: nav-chart-up-to-date
   front: What do the figures in this bottom margin record?
   back: The notices that have been applied to the chart
-  detail: Check them and the edition against the Cumulative List and later weekly notices.
+  detail: Write each number only after making the correction. Check them and the edition against the Cumulative List and later weekly notices.
   citation: NP294
   figure: diagram:nav-chart-margin
 - id: nav-navigational-warnings

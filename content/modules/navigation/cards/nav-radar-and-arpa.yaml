@@ -8,10 +8,15 @@
   back: About 2.2 × √height in metres
   detail: Add the target's own horizon to find when it can first show.
   citation: Standard practice
+- id: nav-scanner-clear
+  front: What do you check before switching on a radar?
+  back: That nobody is aloft and the scanner is clear
+  detail: A turning scanner can strike someone, and its radiation is harmful close up.
+  citation: Standard practice
 - id: nav-radar-gain
   front: How do you set radar gain?
   back: Raise it until a light speckle just shows
-  detail: Start with the clutter controls off, then tune.
+  detail: Start with the clutter controls off. Then tune for the strongest echoes. Brilliance changes only the screen.
   citation: Standard practice
 - id: nav-sea-clutter
   front: What is the danger of too much sea clutter control?
@@ -28,6 +33,11 @@
   back: Sea stabilisation
   detail: Speed through the water gives the target's heading and aspect. Ground stabilisation suits pilotage.
   citation: MGN 379
+- id: nav-arpa-input-error
+  front: Which ARPA data does a wrong speed input spoil?
+  back: Targets' true courses and speeds
+  detail: Range, bearing and CPA are measured directly, so they stay right.
+  citation: MGN 379
 - id: nav-discrimination
   front: What decides a radar's bearing discrimination?
   back: Horizontal beam width
@@ -39,12 +49,22 @@
   detail: They repeat on her bearing at equal steps of range. Only the nearest is real.
   citation: Standard practice
   figure: diagram:nav-radar-unlabelled
+- id: nav-side-lobes
+  front: What causes an arc of echoes at the same range as a strong target?
+  back: Side lobes
+  detail: An echo in a shadow sector may be an indirect one. Dotted spirals come from another radar.
+  citation: Standard practice
 - id: nav-parallel-index
   front: The headland's echo should be on the dashed index line. What does this picture show?
   back: The yacht is off track, away from the headland
-  detail: The echo is further out than planned. An echo inside the line would mean too close.
+  detail: The echo is further out than planned, so come to port. An echo inside the line would mean too close.
   citation: MGN 379
   figure: diagram:nav-index-unlabelled
+- id: nav-set-index-line
+  front: Where do you set a parallel index line?
+  back: Parallel to the track, at the planned passing distance
+  detail: Use a fixed, identified target. It shows only distance off the track, so keep fixing.
+  citation: MGN 379
 - id: nav-arpa-vectors
   front: What does a relative vector pointing at the centre of the display mean?
   back: The target is on a collision course

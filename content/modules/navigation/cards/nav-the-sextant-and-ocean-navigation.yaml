@@ -13,7 +13,7 @@
 - id: nav-error-order
   front: In what order do you adjust a sextant's errors?
   back: Perpendicularity, side error, index error
-  detail: Recheck side error at the end, because the last two share a mirror.
+  detail: The first is adjusted on the index mirror. The last two share the horizon mirror, so recheck side error at the end.
   citation: Standard practice
 - id: nav-perpendicularity
   front: What causes error of perpendicularity?
@@ -29,7 +29,7 @@
 - id: nav-index-error
   front: With the sextant at zero, the horizon looks like view 2. Which error is this?
   back: Index error
-  detail: The two mirrors are not parallel at zero. It is adjusted on the horizon mirror.
+  detail: The two mirrors are not parallel at zero. It is adjusted on the horizon mirror, and checked at every use.
   citation: Standard practice
   figure: diagram:nav-errors-unlabelled
 - id: nav-on-the-arc
@@ -45,7 +45,7 @@
 - id: nav-vertical-angle
   front: How do you find distance off from a vertical sextant angle?
   back: 1.856 × height in metres ÷ angle in minutes
-  detail: The answer is in miles. A larger angle means that you are closer.
+  detail: Measure from the centre of the lantern to the shoreline. The answer is in miles, and a larger angle means that you are closer.
   citation: Standard practice
 - id: nav-sight-result
   front: What does one sextant sight of the sun give you?

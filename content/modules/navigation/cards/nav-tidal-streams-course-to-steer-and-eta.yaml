@@ -26,7 +26,7 @@
 - id: nav-triangle-order
   front: In a course to steer triangle, what do you lay off from the start point after the track?
   back: The tidal stream
-  detail: From its end, cut the track with the distance run through the water.
+  detail: From its end, cut the track with the distance run through the water. With several hours' streams, check the water to each side of the line.
   citation: Standard practice
 - id: nav-triangle-water-track
   front: Which side of this triangle gives the course to steer?

@@ -3,18 +3,23 @@
   questionText: I hand you a paper chart of an island that you have never visited. What do you check before you navigate on it?
   markingPoints:
   - id: corrected
-    text: Checks that it is the current edition and is corrected
-    citation: NP5011
+    text: Checks that the chart is corrected up to date
+    citation: NP294
     isCritical: true
     followUpText: How do you know that it is still valid?
     cardId: nav-chart-up-to-date
+  - id: edition
+    text: Checks that it is the current edition
+    citation: NP294
+    followUpText: Every notice has been applied. Could it still be out of date?
+    cardId: nav-cumulative-list
   - id: scale
     text: Checks that it is the largest suitable scale
     citation: NP100
     followUpText: There are three charts of the area. Why this one?
     cardId: nav-chart-scale
   - id: units
-    text: Checks the depth units and vertical datums
+    text: Checks the units of depth
     citation: NP5011
     followUpText: It says six in the anchorage. Six what?
     cardId: nav-vertical-datums

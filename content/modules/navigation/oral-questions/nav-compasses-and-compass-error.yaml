@@ -11,7 +11,7 @@
     text: Gives a deviation of 3 degrees west
     citation: Standard practice
     followUpText: How much of that is due to the yacht?
-    cardId: nav-compass-to-true
+    cardId: nav-combine-error
   - id: card
     text: Compares it with the card for the yacht's heading
     citation: Standard practice
@@ -20,7 +20,7 @@
   - id: record
     text: Records it in the compass error book
     citation: STCW A-VIII/2
-    followUpText: Where does it get written down?
+    followUpText: How will the next officer know what you found?
     cardId: nav-error-frequency
   unsafeActions:
   - id: wrong-sign
@@ -33,12 +33,12 @@
   questionText: What causes deviation, how is it kept small, and when would you ask for a compass adjuster?
   markingPoints:
   - id: cause
-    text: Explains that deviation comes from the yacht's own magnetism and varies with heading
+    text: Says that deviation comes from the yacht's own magnetism
     citation: Standard practice
-    followUpText: Why is it different on each course?
+    followUpText: Where does it come from?
     cardId: nav-deviation
   - id: correctors
-    text: Names the magnets, spheres and Flinders bar
+    text: Names at least two correctors, such as the magnets, spheres or Flinders bar
     citation: Standard practice
     followUpText: What is in and around the binnacle?
     cardId: nav-binnacle-correctors
@@ -46,9 +46,9 @@
     text: Keeps magnetic and electrical items away from the compass
     citation: Standard practice
     followUpText: What would you not leave beside it?
-    cardId: nav-compass-swing
+    cardId: nav-compass-care
   - id: swing
-    text: Calls an adjuster after structural work, lightning or large deviations
+    text: Gives a reason to call an adjuster, such as structural work, lightning or large deviations
     citation: Standard practice
     followUpText: What might make the card out of date?
     cardId: nav-compass-swing
@@ -73,9 +73,9 @@
     followUpText: The gyro reads one degree more. What do you call that?
     cardId: nav-gyro-error
   - id: frequency
-    text: Checks at least once a watch and records it
+    text: Checks the error at least once a watch
     citation: STCW A-VIII/2
-    followUpText: Is once a day enough?
+    followUpText: When will you next check it?
     cardId: nav-error-frequency
   isSittingOnly: true
   referenceAnswer: I take an amplitude with the azimuth mirror when the sun's lower edge is half a diameter above the horizon. The sine of the amplitude is the sine of the declination over the cosine of the latitude, which gives the true bearing. If the gyro reads more, it is high. I compare the magnetic compass too and record both. It is done every watch, by azimuth at other times.

@@ -3,7 +3,7 @@
   questionText: You are on a coastal passage in daylight. Show me how you fix by visual bearings, and tell me what you do if the lines do not meet.
   markingPoints:
   - id: identify
-    text: Chooses three charted, positively identified marks about 60 degrees apart
+    text: Chooses marks whose bearings cross at a good angle, about 60 degrees apart
     citation: Standard practice
     followUpText: Which marks do you pick?
     cardId: nav-choose-marks
@@ -18,10 +18,15 @@
     followUpText: Do you plot just what you read?
     cardId: nav-compass-to-true
   - id: hat
-    text: Assumes the position nearest to danger, and refixes if the triangle is large
+    text: Assumes the position in the cocked hat that is nearest to danger
     citation: Standard practice
     isCritical: true
-    followUpText: You get a triangle, with rocks close by. Where are you?
+    followUpText: You get a small triangle, with rocks close by. Where are you?
+    cardId: nav-cocked-hat
+  - id: refix
+    text: Takes the fix again if the cocked hat is large
+    citation: Standard practice
+    followUpText: And if the triangle is a mile across?
     cardId: nav-cocked-hat
   - id: check
     text: Cross-checks with depth or radar
@@ -39,10 +44,10 @@
   questionText: At night, a radar fix puts you a mile inshore of the track and the depth is less than you expected. What do you do?
   markingPoints:
   - id: safe
-    text: Checks the immediate danger and slows or turns to safe water
+    text: Slows, stops or turns towards safe water
     citation: STCW A-VIII/2
     isCritical: true
-    followUpText: What is the first thing that you need to know?
+    followUpText: The shoal is getting closer. What do you do with the yacht?
     cardId: nav-off-track
   - id: confirm
     text: Confirms the position by another method
@@ -56,13 +61,13 @@
     followUpText: Who should hear about it?
     cardId: nav-off-track
   - id: cause
-    text: Looks for the cause in stream, leeway, steering or compass
-    citation: STCW A-VIII/2
+    text: Looks for the cause, such as stream, leeway, steering or compass
+    citation: Standard practice
     followUpText: Why might it have happened?
     cardId: nav-off-track
   - id: return
-    text: Returns by a course checked for dangers and traffic
-    citation: STCW A-VIII/2
+    text: Returns to the track by a course that has been checked as safe
+    citation: Standard practice
     followUpText: How do you get back?
     cardId: nav-off-track
   - id: interval

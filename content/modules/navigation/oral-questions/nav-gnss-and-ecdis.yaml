@@ -3,12 +3,12 @@
   questionText: You draw three and a half metres and are preparing the ECDIS for a coastal passage. What do you set and check before you sail?
   markingPoints:
   - id: updates
-    text: Confirms that official ENCs for the route are loaded and updated
+    text: Confirms that the ENCs for the route are up to date
     citation: SOLAS V/19
     followUpText: How do you know that the charts are fit to use?
     cardId: nav-paperless
   - id: contour
-    text: Sets the safety contour from draught, squat, clearance and tide
+    text: Sets the safety contour from the yacht's draught plus a margin
     citation: MSC.232(82)
     isCritical: true
     followUpText: Which setting warns you of shoal water, and how do you choose it?
@@ -19,18 +19,18 @@
     followUpText: What does the other depth setting do?
     cardId: nav-safety-depth
   - id: ahead
-    text: Sets cross-track limits and the look-ahead
+    text: Sets the look-ahead or the cross-track limits
     citation: Standard practice
     followUpText: How much warning will it give you?
     cardId: nav-look-ahead
   - id: check
-    text: Checks the route automatically and by eye at compilation scale
+    text: Checks the whole route by eye, and not only with the automatic check
     citation: Bridge Procedures Guide
     isCritical: true
-    followUpText: How do you know that the route is safe?
+    followUpText: The automatic route check finds nothing. Are you satisfied?
     cardId: nav-route-check
   - id: sensors
-    text: Checks position, heading and speed inputs
+    text: Checks the sensor inputs, such as position, heading and speed
     citation: MSC.232(82)
     followUpText: What is feeding it?
     cardId: nav-ecdis-sensors
@@ -50,27 +50,27 @@
     followUpText: What could cause that?
     cardId: nav-spoofing
   - id: steer
-    text: Leaves track control and steers by an independent compass
+    text: Takes the yacht out of track control, for example into hand steering
     citation: MGN 379
     isCritical: true
     followUpText: What is the autopilot doing meanwhile?
-    cardId: nav-spoofing
+    cardId: nav-false-position-action
   - id: master
     text: Calls the Master
     citation: STCW A-VIII/2
     followUpText: Who do you want on the bridge?
-    cardId: nav-spoofing
+    cardId: nav-false-position-action
   - id: fix
-    text: Fixes by radar or visual bearings and keeps a DR
+    text: Fixes by radar or visual bearings
     citation: MGN 379
     isCritical: true
     followUpText: How do you navigate now?
-    cardId: nav-radar-overlay
+    cardId: nav-false-position-action
   - id: others
-    text: Recognises that AIS and GMDSS positions are also affected
+    text: Recognises that other equipment, such as AIS or GMDSS, has the false position too
     citation: MGN 379
     followUpText: What else uses that position?
-    cardId: nav-spoofing
+    cardId: nav-false-position-action
   unsafeActions:
   - id: follow
     text: Leaves the autopilot following the GNSS position

@@ -3,7 +3,7 @@
   questionText: The Master asks you to plan tomorrow's passage from Antibes to Palma. How do you go about it?
   markingPoints:
   - id: appraisal
-    text: Appraises the yacht, charts, publications, weather and warnings
+    text: Starts with an appraisal, gathering information such as charts, publications and weather
     citation: IMO A.893(21)
     followUpText: What do you do before you draw a line?
     cardId: nav-appraisal
@@ -13,13 +13,13 @@
     followUpText: Where does your plan begin and end?
     cardId: nav-berth-to-berth
   - id: dangers
-    text: Marks no-go areas and lays tracks with safe margins
+    text: Identifies the dangers or no-go areas that the track must clear
     citation: Bridge Procedures Guide
     isCritical: true
     followUpText: What decides where the track goes?
     cardId: nav-no-go-areas
   - id: approval
-    text: Gets the Master's approval and briefs the team
+    text: Gets the Master's approval
     citation: SOLAS V/34; SOLAS V/34-1
     followUpText: It is finished. Can you sail on it?
     cardId: nav-plan-approval
@@ -40,7 +40,7 @@
   questionText: This is your approach to a shallow, narrow harbour. Apart from the track, what do you want on the plan, and why?
   markingPoints:
   - id: ukc
-    text: Calculates under-keel clearance, with tide and squat
+    text: Works out the under-keel clearance for the time of entry
     citation: IMO A.893(21)
     isCritical: true
     followUpText: How do you know that she will float?
@@ -59,12 +59,12 @@
     text: Chooses a contingency anchorage or waiting area
     citation: Bridge Procedures Guide
     followUpText: Where do you go if you cannot enter?
-    cardId: nav-abort-point
+    cardId: nav-contingency-anchorage
   - id: limits
     text: Sets clearing lines or parallel indexes for the no-go areas
     citation: Bridge Procedures Guide
     followUpText: How will you see at a glance that you are safe?
-    cardId: nav-no-go-areas
+    cardId: nav-clearing-bearing
   isSittingOnly: true
   unsafeActions:
   - id: no-ukc

@@ -8,7 +8,7 @@
     followUpText: What do you look at before you pick up the pen?
     cardId: nav-previous-update
   - id: ink
-    text: Inserts the correct symbol in magenta or violet ink
+    text: Makes the correction in magenta or violet ink
     citation: NP294
     followUpText: What do you draw it with?
     cardId: nav-permanent-correction
@@ -18,7 +18,7 @@
     followUpText: How do you remove the old detail?
     cardId: nav-permanent-correction
   - id: record
-    text: Records the notice in the bottom left margin and the log
+    text: Records the notice number in the chart's margin
     citation: NP294
     followUpText: How will the next officer know that it is done?
     cardId: nav-chart-up-to-date
@@ -34,7 +34,7 @@
   questionText: You are going to a coast that is new to you. Which publications do you take off the shelf, and what does each give you?
   markingPoints:
   - id: pilot
-    text: Uses the Sailing Directions for dangers, anchorages and local rules
+    text: Uses the Sailing Directions for information about the coast
     citation: NP100
     followUpText: Where do you read about the coast itself?
     cardId: nav-sailing-directions
@@ -44,7 +44,7 @@
     followUpText: You will arrive at night. What helps with that?
     cardId: nav-list-of-lights
   - id: tides
-    text: Uses tide tables and stream atlases
+    text: Uses the tide tables or tidal stream atlas
     citation: SOLAS V/27
     followUpText: How do you know how much water there will be?
     cardId: nav-carriage-rule

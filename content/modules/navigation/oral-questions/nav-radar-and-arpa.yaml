@@ -3,13 +3,13 @@
   questionText: The radar is switched off and you sail in half an hour. Set it up for me, without using the automatic settings.
   markingPoints:
   - id: scanner
-    text: Checks that nobody is aloft and the scanner is clear
+    text: Checks that the scanner is clear of people before starting it
     citation: Standard practice
     isCritical: true
     followUpText: What comes before you touch the switch?
-    cardId: nav-radar-gain
+    cardId: nav-scanner-clear
   - id: gain
-    text: Sets gain to a light speckle with the clutter controls off
+    text: Sets the gain to give a light speckle
     citation: Standard practice
     followUpText: How do you know when the gain is right?
     cardId: nav-radar-gain
@@ -27,7 +27,7 @@
     text: Checks the heading and speed inputs
     citation: MGN 379
     followUpText: What does the radar take from other instruments?
-    cardId: nav-stabilisation
+    cardId: nav-arpa-input-error
   - id: performance
     text: Checks the performance monitor
     citation: MGN 379
@@ -44,14 +44,14 @@
   questionText: You are using ARPA in traffic with a strong tide running. How do you have it set, and what could make its information misleading?
   markingPoints:
   - id: sea
-    text: Uses sea stabilisation to get the correct aspect
+    text: Uses sea stabilisation, with speed through the water
     citation: MGN 379
     followUpText: Which speed do you feed it, and why?
     cardId: nav-stabilisation
   - id: vectors
-    text: Uses relative vectors for risk and true vectors for the target's course
+    text: Uses relative vectors to judge risk of collision
     citation: MGN 379
-    followUpText: What does each kind of vector tell you?
+    followUpText: Which vectors show you whether she is a danger?
     cardId: nav-arpa-vectors
   - id: delay
     text: Allows up to three minutes after acquisition or an alteration
@@ -62,7 +62,7 @@
     text: Knows that heading or speed errors corrupt true vectors
     citation: MGN 379
     followUpText: What if the log is wrong?
-    cardId: nav-stabilisation
+    cardId: nav-arpa-input-error
   - id: swap
     text: Names target swap or lost targets
     citation: MGN 379
@@ -80,26 +80,32 @@
   questionText: You planned to pass this headland using the dashed line. Explain how that line is set up, what the picture tells you now, and what you do.
   markingPoints:
   - id: target
-    text: Uses a fixed, identified, radar-conspicuous target
+    text: Uses a fixed feature that shows clearly on radar
     citation: MGN 379
     followUpText: What makes a good reference?
-    cardId: nav-parallel-index
+    cardId: nav-set-index-line
   - id: line
     text: Sets the line parallel to the track at the planned passing distance
     citation: MGN 379
     followUpText: Where does the line come from?
-    cardId: nav-parallel-index
+    cardId: nav-set-index-line
   - id: read
-    text: Reads that the yacht is to starboard of the track and comes to port
+    text: Reads that the yacht is to starboard of the track, further from the headland than planned
     citation: MGN 379
     isCritical: true
     followUpText: Which side of the track are you?
+    cardId: nav-parallel-index
+  - id: alter
+    text: Alters to port to regain the track
+    citation: MGN 379
+    isCritical: true
+    followUpText: What do you do about it?
     cardId: nav-parallel-index
   - id: fix
     text: Continues to fix the position
     citation: MGN 379
     followUpText: Does this replace anything else that you do?
-    cardId: nav-parallel-index
+    cardId: nav-set-index-line
   isSittingOnly: true
   unsafeActions:
   - id: wrong-way

@@ -1,7 +1,7 @@
 - id: nav-oral-sextant-errors
   title: Adjusting a sextant
   figure: diagram:nav-sextant-unlabelled
-  questionText: Here is a sextant. Tell me the errors that you can adjust, in order, with the cause of each and how you would find it.
+  questionText: Here is a sextant. Tell me the errors that you can adjust, in order, with the cause of each and how you would find it. What do you do about any that is left?
   markingPoints:
   - id: order
     text: Gives the order perpendicularity, side error, index error
@@ -9,32 +9,37 @@
     followUpText: Which comes first, and which last?
     cardId: nav-error-order
   - id: perpendicularity
-    text: Checks the index mirror by looking for a step in the reflected arc
+    text: Finds perpendicularity by a step between the arc and its reflection
     citation: Standard practice
     followUpText: How do you test the mirror marked A?
     cardId: nav-perpendicularity
   - id: side
-    text: Checks the horizon mirror by looking for star images side by side
+    text: Finds side error by two images lying side by side
     citation: Standard practice
-    followUpText: What might a star show you?
+    followUpText: How do you find the second error?
     cardId: nav-side-error
   - id: index
-    text: Checks that the mirrors are parallel by looking for a step in the horizon at zero
+    text: Finds index error by a step in the horizon at zero
     citation: Standard practice
-    followUpText: What might the horizon show you?
+    followUpText: How do you find the third?
     cardId: nav-index-error
-  - id: apply
-    text: Subtracts remaining error on the arc and adds it off the arc
+  - id: mirrors
+    text: Says that perpendicularity is in the index mirror and the other two in the horizon mirror
     citation: Standard practice
-    followUpText: Two minutes are left over. What do you do with them?
+    followUpText: Which part do you adjust for each?
+    cardId: nav-error-order
+  - id: apply
+    text: Subtracts an index error that is on the arc
+    citation: Standard practice
+    followUpText: Two minutes are left over, on the arc. What do you do with them?
     cardId: nav-on-the-arc
-  referenceAnswer: First is perpendicularity, when the index mirror is not square to the frame. I look for a step between the arc and its reflection. Second is side error, when the horizon mirror is not square, and a star at zero appears double, side by side. Third is index error, when the mirrors are not parallel at zero and the horizon is stepped. I subtract any remainder on the arc and add it off the arc.
+  referenceAnswer: First is perpendicularity, when the index mirror is not square to the frame. I look for a step between the arc and its reflection. Second is side error, when the horizon mirror is not square, and a star at zero appears double, side by side. Third is index error, when the mirrors are not parallel at zero and the horizon is stepped. That is adjusted on the horizon mirror too. I subtract any remainder on the arc and add it off the arc.
 - id: nav-oral-vertical-angle
   title: Distance off by sextant
   questionText: Your radar and GPS have both failed. A lighthouse of known height is in sight. How can the sextant help you to fix and to stay off the rocks at its foot?
   markingPoints:
   - id: index
-    text: Checks and applies index error
+    text: Allows for index error
     citation: Standard practice
     followUpText: What do you do before you trust the reading?
     cardId: nav-on-the-arc

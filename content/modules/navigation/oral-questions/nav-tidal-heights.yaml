@@ -9,7 +9,7 @@
     followUpText: Sketch it. What has to be added up?
     cardId: nav-depth-over-drying
   - id: differences
-    text: Applies interpolated differences to the standard port
+    text: Applies the secondary port's differences to the standard port's predictions
     citation: Admiralty Tide Tables
     followUpText: The harbour has no daily predictions. What do you do?
     cardId: nav-secondary-ports
@@ -41,7 +41,7 @@
   questionText: Look at this sketch. Name A, B and C, tell me what the dashed line is, and explain how you would work out the clearance under a bridge.
   markingPoints:
   - id: datum
-    text: Identifies chart datum, at about lowest astronomical tide
+    text: Identifies the dashed line as chart datum
     citation: Admiralty Tide Tables
     followUpText: What are they all measured from?
     cardId: nav-chart-datum-lat

@@ -54,7 +54,7 @@
     followUpText: Today is neither springs nor neaps. What then?
     cardId: nav-rate-by-range
   - id: race
-    text: Expects a race or overfalls, worst with wind against the stream
+    text: Expects a race, overfalls or rough water off the headland
     citation: NP100
     followUpText: What might the sea be like there?
     cardId: nav-tidal-race

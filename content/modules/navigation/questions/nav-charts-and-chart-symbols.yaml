@@ -165,13 +165,15 @@
   - left: Sh
     right: Shells
   explanation: PA and ED warn that a danger is not well established, so give it extra room. The seabed letters help you to judge the holding ground.
-  cardId: nav-symbols-book
+  cardId: nav-doubtful-dangers
   citation: NP5011
 - id: nav-q-symbols-publication
   type: blank
   stem: To identify an unfamiliar symbol on an Admiralty paper chart, look in NP____.
   answers:
   - '5011'
+  - NP5011
+  - NP 5011
   explanation: NP5011 is the key to paper charts. The symbols on electronic charts differ and are in NP5012.
   cardId: nav-symbols-book
   citation: NP5011
@@ -182,6 +184,8 @@
   - '45'
   - forty-five
   - forty five
+  - 45 miles
+  - 45 nm
   explanation: The latitude has changed by 45 minutes, and each minute is one mile. This would not work with minutes of longitude.
   cardId: nav-measure-distance
   citation: NP100

@@ -160,7 +160,7 @@
   - left: Var 3°E, dev 2°E
     right: 5°E
   explanation: Add when the names are the same. When they differ, subtract and keep the name of the larger.
-  cardId: nav-compass-to-true
+  cardId: nav-combine-error
   citation: Standard practice
 - id: nav-q-pelorus-sum
   type: blank
@@ -171,6 +171,10 @@
   - 040°
   - 40°
   - 040T
+  - 040°T
+  - 040 T
+  - 040 degrees
+  - forty
   explanation: 290° + 110° = 400°. Take away 360° to get 040°T.
   cardId: nav-pelorus
   citation: Standard practice
@@ -179,6 +183,8 @@
   stem: The officer of the watch should find the compass error at least once every ____.
   answers:
   - watch
+  - 4 hours
+  - four hours
   explanation: STCW asks for it once a watch and, when possible, after any major alteration of course, since deviation differs on the new heading.
   cardId: nav-error-frequency
   citation: STCW A-VIII/2
@@ -188,5 +194,5 @@
   answers:
   - 'true'
   explanation: The gyro corrects itself for the yacht's movement over the turning earth using those two inputs. Check them when you check the repeaters.
-  cardId: nav-gyro-error
+  cardId: nav-gyro-inputs
   citation: Standard practice

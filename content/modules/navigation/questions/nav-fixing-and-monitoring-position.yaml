@@ -37,7 +37,7 @@
   answers:
   - 185°T
   explanation: An easterly wind pushes you west. Heading south, west is to starboard, so the track is 185°. You would steer 175° to counter the leeway, which is a different problem.
-  cardId: nav-estimated-position
+  cardId: nav-leeway-water-track
   citation: Standard practice
 - id: nav-q-best-three-marks
   type: mcq
@@ -76,7 +76,7 @@
   answers:
   - 4 miles
   explanation: The angle has doubled, so the distance off equals the run. Twenty minutes at 12 knots is 4 miles. It is the angle that doubles and not the distance.
-  cardId: nav-running-fix
+  cardId: nav-double-angle
   citation: Standard practice
 - id: nav-q-interval-fifteen-knots
   type: mcq
@@ -102,8 +102,8 @@
   answers:
   - 15.0 m
   explanation: The water is 14.0 + 3.0 = 17.0 m deep. Take off the 2.0 m of tide to get 15.0 m below chart datum. Adding the tide gives 19.0 m.
-  cardId: nav-independent-check
-  citation: MGN 379
+  cardId: nav-reduce-sounding
+  citation: Standard practice
 - id: nav-q-unknown-compass-error
   type: mcq
   stem: You suspect a large, unknown compass error. Three charted marks are in sight. Which method still gives a good fix?
@@ -177,6 +177,9 @@
   answers:
   - '4.2'
   - 4,2
+  - 4.2 miles
+  - 4.2 nm
+  - 4.20
   explanation: You run a tenth of your speed, 1.4 miles, every 6 minutes. Three such periods make 4.2 miles.
   cardId: nav-dead-reckoning
   citation: Standard practice

@@ -62,7 +62,7 @@
   answers:
   - Go to hand steering and hold a safe compass heading
   explanation: The autopilot is chasing a false position, so take that control away from it. A second receiver and AIS rely on the same signals.
-  cardId: nav-spoofing
+  cardId: nav-false-position-action
   citation: MGN 379
 - id: nav-q-plotter-status
   type: mcq
@@ -115,7 +115,7 @@
   - Fewer, bunched satellites are giving a poorer fix
   explanation: The cliffs hide part of the sky, so the remaining position lines cross at poor angles. A higher figure always means less precision.
   cardId: nav-hdop
-  citation: MGN 379
+  citation: Standard practice
 - id: nav-q-raster-alarm
   type: tf
   stem: In RCDS mode, ECDIS automatically warns of a charted rock ahead.
@@ -130,8 +130,8 @@
   answers:
   - 'true'
   explanation: Objects are dropped at smaller scales to reduce clutter. An area can look clear simply because you are viewing it at the wrong scale.
-  cardId: nav-route-check
-  citation: Bridge Procedures Guide
+  cardId: nav-compilation-scale
+  citation: MGN 379
 - id: nav-q-contour-default
   type: tf
   stem: If nobody sets the safety contour, ECDIS uses 30 m.
@@ -155,8 +155,8 @@
   - left: EGNOS
     right: Corrections by satellite
   explanation: The first three degrade the position. RAIM can warn of a faulty satellite and EGNOS reduces normal errors, but neither is a sure defence against spoofing.
-  cardId: nav-augmentation
-  citation: MGN 379
+  cardId: nav-raim
+  citation: Standard practice
 - id: nav-q-ecdis-settings
   type: match
   stem: Match each ECDIS feature to what it does.
@@ -180,7 +180,7 @@
   - four
   explanation: There are four unknowns, so it needs four ranges. Any more allow it to check for a faulty satellite.
   cardId: nav-gnss-satellites
-  citation: MGN 379
+  citation: Standard practice
 - id: nav-q-third-sensor
   type: blank
   stem: The three essential inputs to ECDIS are position, speed and ____.
@@ -190,6 +190,9 @@
   - gyro heading
   - compass
   - compass heading
+  - true heading
+  - gyro compass
+  - gyrocompass
   explanation: With heading and speed it can keep a DR going when the position input fails. Radar and AIS are optional extras.
   cardId: nav-ecdis-sensors
   citation: MSC.232(82)

@@ -183,9 +183,11 @@
   citation: SOLAS V/34; SOLAS V/34-1
 - id: nav-q-plan-seagrass
   type: blank
-  stem: Marking a seagrass anchoring ban on the plan meets the SOLAS duty to protect the marine ____.
+  stem: Besides avoiding hazards, SOLAS requires a passage plan to avoid damage to the ____.
   answers:
   - environment
+  - marine environment
+  - sea environment
   explanation: SOLAS V/34 requires the route to take account of environmental protection measures, as well as hazards, sea room and routeing systems.
   cardId: nav-plan-environment
   citation: SOLAS V/34

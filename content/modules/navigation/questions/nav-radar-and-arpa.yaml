@@ -89,7 +89,7 @@
   answers:
   - Targets' true courses and speeds
   explanation: Range, bearing and relative motion are measured directly, so CPA is still right. True vectors are worked out using your own speed, so they mislead you about aspect.
-  cardId: nav-stabilisation
+  cardId: nav-arpa-input-error
   citation: MGN 379
 - id: nav-q-vector-jumps
   type: mcq
@@ -154,7 +154,7 @@
   - left: Dotted spirals
     right: Another radar
   explanation: Each has its own pattern. Treat an echo as real until you have shown that it is not.
-  cardId: nav-false-echoes
+  cardId: nav-side-lobes
   citation: Standard practice
 - id: nav-q-radar-control-jobs
   type: match
@@ -186,6 +186,8 @@
   answers:
   - monitor
   - monitor test
+  - test
+  - check
   explanation: A set can lose power gradually with no obvious sign, and an empty screen proves nothing. The monitor gives a reading to compare with the one recorded at installation.
   cardId: nav-radar-performance
   citation: MGN 379

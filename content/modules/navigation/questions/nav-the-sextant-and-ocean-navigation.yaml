@@ -170,6 +170,7 @@
   answers:
   - '3'
   - three
+  - 3 hours
   explanation: The change of longitude is 45°, and each 15° is one hour. Going west, noon comes later, so the clocks go back.
   cardId: nav-clock-changes
   citation: Standard practice
@@ -178,6 +179,7 @@
   stem: With the sextant set to zero, the step in view 2 shows ____ error.
   answers:
   - index
+  - index error
   explanation: The direct and reflected horizons should be level at zero. Turn the drum until they are, and the reading is the error.
   cardId: nav-index-error
   citation: Standard practice

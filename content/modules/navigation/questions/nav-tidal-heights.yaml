@@ -172,6 +172,9 @@
   - 5,7
   - 5.7 m
   - 5.7m
+  - 5.70
+  - 5.7 metres
+  - 5.7 meters
   explanation: The charted depth lies below chart datum and the tide stands above it, so you add them. Subtract your draught from this to find the clearance.
   cardId: nav-depth-of-water
   citation: Admiralty Tide Tables
@@ -182,6 +185,10 @@
   - '1040'
   - '10:40'
   - '10.40'
+  - 1040 BST
+  - 10:40 BST
+  - 10:40 am
+  - 10h40
   explanation: British Summer Time is one hour ahead of UT. Near half tide, an hour's mistake can be a quarter of the whole range.
   cardId: nav-tide-time-zone
   citation: Admiralty Tide Tables

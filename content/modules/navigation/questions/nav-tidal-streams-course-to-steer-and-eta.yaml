@@ -170,6 +170,9 @@
   answers:
   - '13'
   - thirteen
+  - 13 knots
+  - 13 kn
+  - 13.0
   explanation: You must make good 42 ÷ 3 = 14 knots. The stream supplies one of them, which leaves 13.
   cardId: nav-eta-sum
   citation: Standard practice
@@ -180,6 +183,8 @@
   - '24'
   - twenty-four
   - twenty four
+  - 24 min
+  - 24 minutes
   explanation: 6 ÷ 15 = 0.4 hour, and 0.4 × 60 = 24 minutes. Do not read 0.4 hour as 40 minutes.
   cardId: nav-eta-sum
   citation: Standard practice
@@ -190,6 +195,8 @@
   - '2'
   - two
   - '2.0'
+  - 2 miles
+  - 2 nm
   explanation: Forty minutes is two-thirds of an hour. In a 40-minute triangle, the yacht's run must be scaled by the same fraction.
   cardId: nav-set-and-drift
   citation: Standard practice

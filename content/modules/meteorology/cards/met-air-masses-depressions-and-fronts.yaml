@@ -6,7 +6,7 @@
 - id: met-tropical-maritime
   front: What weather does tropical maritime air bring to the UK?
   back: Mild, with low cloud, drizzle and fog
-  detail: It is cooled from below, which makes it stable.
+  detail: It is cooled from below, which makes it stable. Tropical continental air is hot and hazy, and polar continental air is bitterly cold in winter.
   citation: NP100
 - id: met-front-symbols
   front: What kind of front is line 3?
@@ -17,13 +17,13 @@
 - id: met-warm-front-clouds
   front: This cloud is spreading from the west and the barometer is falling. What is probably coming?
   back: A warm front
-  detail: The sequence is cirrus, cirrostratus, altostratus, then nimbostratus.
+  detail: This is cirrus. It thickens to cirrostratus, altostratus, then nimbostratus with continuous rain.
   citation: NP100
   figure: cloud:cirrus
 - id: met-warm-sector
   front: What weather do you expect at position B?
   back: Mild, with low cloud, drizzle and poor visibility
-  detail: This is the warm sector. The wind is about south-west and the pressure fairly steady.
+  detail: This is the warm sector. As the warm front passed, the wind veered to about south-west and the pressure stopped falling.
   citation: NP100
   figure: diagram:met-depression-unlabelled
 - id: met-cold-front-wind
@@ -31,10 +31,15 @@
   back: Veers sharply, with squalls
   detail: Typically from south-west to north-west. In the southern hemisphere it backs.
   citation: NP100
+- id: met-anchor-before-front
+  front: A cold front is due at your northern hemisphere anchorage. What shelter do you need?
+  back: From the present wind and from the west to north-west
+  detail: The veer can turn a quiet bay into a lee shore. Tell the Master while there is time to move, and have the engines ready.
+  citation: Standard practice
 - id: met-behind-cold-front
   front: What is the barometer doing at position C?
   back: Rising
-  detail: Behind the cold front the air is colder and clear, with showers.
+  detail: Behind the cold front the wind is west to north-west, and the air is colder and clear, with showers.
   citation: NP100
   figure: diagram:met-depression-unlabelled
 - id: met-occlusion
@@ -59,4 +64,9 @@
   front: What is a ridge on a weather chart?
   back: A tongue of high pressure
   detail: It gives a short fine spell. A trough is a valley of low pressure, with showers and squalls.
+  citation: NP100
+- id: met-high-pressure-gale
+  front: Can it blow a gale while the barometer is high?
+  back: Yes, where the isobars are squeezed at the edge of a high
+  detail: Wind depends on the pressure gradient and not on the pressure itself.
   citation: NP100

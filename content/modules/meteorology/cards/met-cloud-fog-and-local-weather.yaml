@@ -39,10 +39,20 @@
   back: When moist air crosses a sea colder than its dew point
   detail: It can persist in strong wind, and clears with drier air or warmer water.
   citation: NP100
+- id: met-predict-fog
+  front: How do you predict when sea fog will form?
+  back: Plot dew point and sea temperature against time
+  detail: Expect fog where the two lines meet.
+  citation: NP100
 - id: met-radiation-fog
   front: Where and when does radiation fog form?
   back: Over land, on clear and nearly calm nights
   detail: It drifts into harbours and usually clears during the morning.
+  citation: NP100
+- id: met-sea-smoke
+  front: What causes sea smoke?
+  back: Very cold air flowing over much warmer water
+  detail: Frontal fog also comes from added moisture, when rain saturates the cold air near a warm front.
   citation: NP100
 - id: met-sea-breeze
   front: Why does a sea breeze blow onshore by day?
@@ -57,11 +67,26 @@
 - id: met-mediterranean-winds
   front: Which wind is arrow A?
   back: The mistral
-  detail: B is the bora, C the meltemi, D the sirocco and E the levanter.
+  detail: It is a cold, dry northerly or north-westerly. B is the bora, C the meltemi, D the sirocco and E the levanter. The sailing directions describe each.
   citation: NP100
   figure: diagram:met-mediterranean-unlabelled
+- id: met-bora
+  front: What is the bora?
+  back: A violent, gusty north-easterly in the Adriatic
+  detail: It falls from the mountains, and is worst in winter.
+  citation: NP100
+- id: met-meltemi
+  front: What is the meltemi?
+  back: The dry summer northerly of the Aegean
+  detail: It often blows force 5 to 7 for days, with fierce gusts in the lee of high islands.
+  citation: NP100
 - id: met-downburst
   front: What is a downburst?
   back: Cold air falling from a thundercloud and spreading out on the sea
   detail: It can exceed 60 knots from any direction, and may arrive before the rain.
   citation: NP100
+- id: met-squall-preparation
+  front: A thundercloud is nearing your anchorage. What comes first?
+  back: Call the Master and get people out of the water
+  detail: Recover the tenders, close shell doors and hatches, take in awnings and have the engines ready.
+  citation: Standard practice

@@ -23,6 +23,11 @@
   back: 15 to 25 knots
   detail: Slowly is under 15, rather quickly 25 to 35 and rapidly 35 to 45.
   citation: Met Office marine glossary
+- id: met-deepening
+  front: What does a forecast mean by a "deepening" low?
+  back: Its central pressure is falling
+  detail: Filling is the opposite. Cyclonic means large changes of wind direction, and fair means no significant weather.
+  citation: Met Office marine glossary
 - id: met-analysis-chart
   front: How does an analysis differ from a forecast chart?
   back: It shows what was observed at the stated time

@@ -1,7 +1,7 @@
 - id: met-trade-winds
   front: From which directions do the trade winds blow?
   back: North-east in the northern hemisphere, south-east in the southern
-  detail: They flow from the subtropical highs towards the ITCZ.
+  detail: They flow from the subtropical highs, near 30°, towards the ITCZ. The westerlies lie on the polar side of the highs.
   citation: NP100
 - id: met-itcz
   front: What weather do you expect in the ITCZ?
@@ -16,7 +16,7 @@
 - id: met-atlantic-currents
   front: Name the current marked A.
   back: The Gulf Stream
-  detail: B is the North Atlantic Current, C the Canary, D the North Equatorial and E the Labrador.
+  detail: It runs at up to 4 knots. B is the North Atlantic Current, C the Canary, D the North Equatorial and E the Labrador, which carries icebergs.
   citation: NP100
   figure: diagram:met-currents-unlabelled
 - id: met-current-direction
@@ -42,11 +42,12 @@
 - id: met-wind-against-tide
   front: What happens to waves that meet an opposing stream?
   back: They shorten, steepen and may break
+  detail: Pass well clear of a headland, or wait for slack water.
   citation: NP100
 - id: met-icing
   front: Why is icing dangerous to a yacht?
   back: Weight high up reduces her stability
-  detail: Spray freezes when the air is below about −2°C in strong wind.
+  detail: Spray freezes when the air is below about −2°C in strong wind. Slow down or run off, and make for shelter.
   citation: NP100
 - id: met-growlers
   front: What is a growler?
@@ -59,3 +60,8 @@
   detail: The arrows fly with the wind, and the longest is the most frequent. There is a routeing chart for each month.
   citation: Admiralty routeing charts
   figure: diagram:met-wind-rose-unlabelled
+- id: met-routeing-chart
+  front: What does a routeing chart tell you?
+  back: One month's average winds, currents, ice and storms
+  detail: It helps you to choose the season and route, with Ocean Passages for the World. You still need a forecast.
+  citation: Admiralty routeing charts

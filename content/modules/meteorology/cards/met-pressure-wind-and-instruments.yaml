@@ -37,8 +37,8 @@
 - id: met-pressure-tendency
   front: What does this barograph trace warn of?
   back: A gale is likely
-  detail: It has fallen 7 hPa in the last three hours. More than 6 is "falling very rapidly".
-  citation: NP100
+  detail: It has fallen 7 hPa in the last three hours, and more than 6 is "falling very rapidly". Call the Master, get a new forecast and secure the yacht.
+  citation: Met Office marine glossary
   figure: diagram:met-barograph-trace
 - id: met-diurnal-variation
   front: At what local times does the daily pressure wave peak?
@@ -48,13 +48,18 @@
 - id: met-hygrometer
   front: What do you find from the two thermometers on the right?
   back: Dew point and relative humidity
-  detail: Evaporation cools the wet bulb. The smaller the difference, the damper the air.
+  detail: Evaporation cools the wet bulb. Equal readings mean saturated air or a dry wick. Hang them in a screen to windward.
   citation: NP100
   figure: diagram:met-instruments-unlabelled
 - id: met-beaufort-gale
   front: What mean wind speed is gale force 8?
   back: 34 to 40 knots
   detail: Force 6 starts at 22 knots, 7 at 28, 9 at 41, 10 at 48 and 12 at 64.
+  citation: Beaufort scale
+- id: met-beaufort-streaks
+  front: At what force does foam begin to blow in streaks?
+  back: Force 7
+  detail: Force 5 has many white horses, and by force 9 the streaks are dense.
   citation: Beaufort scale
 - id: met-douglas-rough
   front: What wave height is a "rough" sea?

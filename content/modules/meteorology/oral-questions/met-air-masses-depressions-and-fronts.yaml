@@ -4,27 +4,32 @@
   questionText: This is a northern hemisphere chart and you are at position A. The system moves east over you. Talk me through the weather that you will get.
   markingPoints:
   - id: ahead
-    text: Describes lowering cloud, rain and falling pressure ahead of the warm front
+    text: Describes thickening cloud or steady rain ahead of the warm front
     citation: NP100
     followUpText: What is it like where you are now?
     cardId: met-warm-front-clouds
+  - id: pressure
+    text: Says that the pressure falls ahead of the warm front
+    citation: NP100
+    followUpText: What is the barometer doing at A?
+    cardId: met-warm-front-clouds
   - id: warm-front
-    text: Says that the wind veers and the pressure steadies at the warm front
+    text: Says that the wind veers at the warm front
     citation: NP100
     followUpText: What changes as line one goes through?
     cardId: met-warm-sector
   - id: sector
-    text: Describes mild air, drizzle and poor visibility in the warm sector
+    text: Describes the warm sector as damp or murky, with drizzle, low cloud or poor visibility
     citation: NP100
     followUpText: What is it like between the two lines?
     cardId: met-warm-sector
   - id: cold-front
-    text: Describes squalls, heavy rain and a sharp veer at the cold front
+    text: Says that the wind veers sharply at the cold front
     citation: NP100
-    followUpText: What happens at line two?
+    followUpText: What does the wind do at line two?
     cardId: met-cold-front-wind
   - id: behind
-    text: Describes rising pressure, showers and good visibility behind it
+    text: Describes clearer, showery weather behind the cold front
     citation: NP100
     followUpText: And after that?
     cardId: met-behind-cold-front
@@ -40,7 +45,7 @@
     followUpText: What will the wind direction do?
     cardId: met-cold-front-wind
   - id: squalls
-    text: Expects squalls that could drag the anchor
+    text: Expects squalls or stronger gusts
     citation: NP100
     followUpText: And its strength?
     cardId: met-cold-front-wind
@@ -48,19 +53,19 @@
     text: Recognises that the bay will become a lee shore
     citation: NP100
     isCritical: true
-    followUpText: Where will the land be once you have swung?
-    cardId: met-cold-front-wind
+    followUpText: Will the bay still suit you afterwards, and why?
+    cardId: met-anchor-before-front
   - id: master
     text: Tells the Master in time to move
     citation: STCW A-VIII/2
     isCritical: true
     followUpText: When do you raise it, and with whom?
-    cardId: met-cold-front-wind
+    cardId: met-anchor-before-front
   - id: ready
-    text: Has engines and windlass ready and tenders recovered
+    text: Has the engines made ready
     citation: Standard practice
     followUpText: How do you prepare the yacht?
-    cardId: met-cold-front-wind
+    cardId: met-anchor-before-front
   unsafeActions:
   - id: wait
     text: Waits to see whether the anchor drags before telling anyone

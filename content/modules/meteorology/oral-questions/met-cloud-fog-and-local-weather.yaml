@@ -8,9 +8,9 @@
     followUpText: What causes fog far from land?
     cardId: met-advection-fog
   - id: advection-clears
-    text: Says that it needs drier air or warmer water to clear
+    text: Says that advection fog needs drier air or warmer water to clear
     citation: NP100
-    followUpText: Will that kind go when the sun comes up?
+    followUpText: What would clear that kind?
     cardId: met-advection-fog
   - id: radiation
     text: Explains radiation fog as forming over land on clear, calm nights
@@ -26,7 +26,7 @@
     text: Compares dew point with sea temperature over time
     citation: NP100
     followUpText: Which readings would you take, and what would you do with them?
-    cardId: met-advection-fog
+    cardId: met-predict-fog
   referenceAnswer: Advection fog forms when warm, moist air crosses a sea colder than its dew point. It can last in strong wind, and clears with drier air or warmer water. Radiation fog forms over land on clear, calm nights and drifts into harbours, and the sun usually clears it. I plot dew point against sea temperature, and expect fog where the lines meet.
 - id: met-oral-thundercloud
   title: A cloud to windward
@@ -39,32 +39,32 @@
     followUpText: What do you call that cloud?
     cardId: met-cloud-cumulonimbus
   - id: hazard
-    text: Expects violent gusts from any direction, and lightning
+    text: Expects violent gusts, squalls or a downburst
     citation: NP100
     followUpText: What could it do to you?
     cardId: met-downburst
   - id: people
-    text: Gets people out of the water and recalls the craft
+    text: Gets people out of the water
     citation: Standard practice
     isCritical: true
     followUpText: What about the guests?
-    cardId: met-cloud-cumulonimbus
+    cardId: met-squall-preparation
   - id: close
-    text: Closes the shell door and other openings
+    text: Closes the shell door
     citation: Standard practice
     isCritical: true
     followUpText: What about the hull?
-    cardId: met-downburst
+    cardId: met-squall-preparation
   - id: master
     text: Calls the Master
     citation: STCW A-VIII/2
     followUpText: Who do you tell?
-    cardId: met-downburst
+    cardId: met-squall-preparation
   - id: engines
-    text: Readies the engines and watches for dragging
+    text: Has the engines made ready
     citation: Standard practice
     followUpText: How do you prepare for the anchor not holding?
-    cardId: met-downburst
+    cardId: met-squall-preparation
   isSittingOnly: true
   unsafeActions:
   - id: leave-open
@@ -78,20 +78,25 @@
   questionText: You are planning a season from the south of France to Croatia and Greece. Tell me about the winds marked A, B and C, and where you would read up on them.
   markingPoints:
   - id: mistral
-    text: Describes the mistral as a strong north-westerly or northerly in the Gulf of Lion
+    text: Names A as the mistral
     citation: NP100
     followUpText: What might you meet off Marseille?
     cardId: met-mediterranean-winds
   - id: bora
-    text: Describes the bora as a sudden, gusty north-easterly in the Adriatic
+    text: Names B as the bora
     citation: NP100
     followUpText: What about the Croatian coast?
-    cardId: met-mediterranean-winds
+    cardId: met-bora
   - id: meltemi
-    text: Describes the meltemi as a persistent summer northerly in the Aegean
+    text: Names C as the meltemi
     citation: NP100
     followUpText: And the Greek islands in August?
-    cardId: met-mediterranean-winds
+    cardId: met-meltemi
+  - id: strength
+    text: Says that these winds can be strong, sudden or gale force
+    citation: NP100
+    followUpText: Why do they matter to your plan?
+    cardId: met-bora
   - id: source
     text: Consults the sailing directions
     citation: NP100

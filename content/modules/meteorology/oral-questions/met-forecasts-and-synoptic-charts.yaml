@@ -9,12 +9,12 @@
     followUpText: What do you look at before you trust any weather chart?
     cardId: met-analysis-chart
   - id: direction
-    text: Gives a southerly wind from the anticlockwise flow round the low
+    text: Gives the wind at Q as roughly southerly
     citation: NP100
     followUpText: Which way is the air moving at Q?
     cardId: met-wind-from-isobars
   - id: inflow
-    text: Angles the surface wind 10 to 20 degrees towards the low
+    text: Angles the surface wind slightly towards the low
     citation: NP100
     followUpText: Does it follow the lines exactly?
     cardId: met-surface-wind
@@ -50,7 +50,7 @@
     followUpText: And in the middle of the ocean?
     cardId: met-metareas
   - id: grib
-    text: Explains that GRIB data is unchecked and misses squalls or local effects
+    text: Gives a limit of app or GRIB data, such as no forecaster check, no warnings or missed local effects
     citation: Standard practice
     followUpText: Where do the app's arrows come from?
     cardId: met-grib-limits

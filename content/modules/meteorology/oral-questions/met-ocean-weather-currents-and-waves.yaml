@@ -3,7 +3,7 @@
   questionText: The Master asks you when and by which route to take the yacht from the Mediterranean to the Caribbean. What do you advise, and what would you consult?
   markingPoints:
   - id: season
-    text: Crosses after the hurricane season, from late November or December
+    text: Crosses outside the hurricane season, for example from late November or December
     citation: NP136
     isCritical: true
     followUpText: Which months would you avoid?
@@ -14,20 +14,20 @@
     followUpText: Which winds are you looking for?
     cardId: met-trade-winds
   - id: currents
-    text: Uses the Canary and North Equatorial Currents
+    text: Makes use of the fair current, such as the Canary or North Equatorial
     citation: NP100
     followUpText: What will the water be doing?
     cardId: met-atlantic-currents
   - id: charts
-    text: Consults the month's routeing chart and Ocean Passages for the World
+    text: Consults the routeing chart or Ocean Passages for the World
     citation: Admiralty routeing charts
     followUpText: Where does that information come from?
-    cardId: met-wind-rose
+    cardId: met-routeing-chart
   - id: forecast
     text: Uses current forecasts or weather routeing as well
     citation: Admiralty routeing charts
-    followUpText: Is the average weather enough to sail on?
-    cardId: met-wind-rose
+    followUpText: How do you choose the day on which to leave?
+    cardId: met-routeing-chart
   isSittingOnly: true
   unsafeActions:
   - id: peak-season
@@ -45,7 +45,7 @@
     followUpText: Which way is each of them going?
     cardId: met-current-direction
   - id: steep
-    text: Expects short, steep, breaking seas
+    text: Expects steep or breaking seas
     citation: NP100
     isCritical: true
     followUpText: What will that do to the waves?
@@ -56,7 +56,7 @@
     followUpText: How could you change the plan?
     cardId: met-wind-against-tide
   - id: prepare
-    text: Warns the Master and has the yacht secured
+    text: Has the yacht secured for rough water
     citation: Standard practice
     followUpText: What happens on board before you get there?
     cardId: met-wind-against-tide

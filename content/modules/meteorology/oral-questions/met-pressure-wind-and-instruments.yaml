@@ -9,9 +9,14 @@
     followUpText: What makes the pointer move?
     cardId: met-aneroid-capsule
   - id: corrections
-    text: Corrects the barometer for index error and height
+    text: Corrects the barometer for index error
     citation: NP100
     followUpText: Do you log exactly what the dial says?
+    cardId: met-barometer-corrections
+  - id: height
+    text: Corrects the barometer for its height above the sea
+    citation: NP100
+    followUpText: Does it matter where on the yacht it hangs?
     cardId: met-barometer-corrections
   - id: evaporation
     text: Explains that evaporation cools the wet bulb
@@ -24,7 +29,7 @@
     followUpText: What do you do with the two temperatures?
     cardId: met-hygrometer
   - id: siting
-    text: Sites the hygrometer in a screen on the windward side
+    text: Sites the hygrometer on the windward side
     citation: NP100
     followUpText: Where would you put the second instrument?
     cardId: met-hygrometer
@@ -35,9 +40,9 @@
   questionText: You are crossing Biscay and the true wind is southerly and freshening. This is your barograph. What does it tell you, and what do you do?
   markingPoints:
   - id: rate
-    text: Reads a very rapid fall and expects gale force wind
-    citation: NP100
-    followUpText: How would you describe the last three hours?
+    text: Expects a gale from the rapid fall in pressure
+    citation: Met Office marine glossary
+    followUpText: What do the last three hours tell you to expect?
     cardId: met-pressure-tendency
   - id: centre
     text: Places the low to the west by Buys Ballot's law

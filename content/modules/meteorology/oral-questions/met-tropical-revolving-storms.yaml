@@ -19,33 +19,33 @@
     followUpText: What might the sea tell you?
     cardId: met-storm-swell
   - id: sky
-    text: Names cirrus followed by thickening cloud and squalls
+    text: Names cirrus cloud spreading ahead of the storm
     citation: NP100
     followUpText: What would you see overhead?
-    cardId: met-storm-swell
+    cardId: met-storm-sky
   - id: wind
     text: Names a marked change in the trade wind
     citation: NP100
     followUpText: Anything else that you log each hour?
-    cardId: met-storm-wind-shift
+    cardId: met-storm-sky
   referenceAnswer: I correct the barometer for index error, height and diurnal variation and compare it with the mean in the sailing directions. Three hectopascals below is a warning, and five means a storm probably within two hundred miles. I also look for a long swell, bands of cirrus followed by heavier cloud and squalls, and a change in the trade wind. I would call the Master at the first of these.
 - id: met-oral-storm-north
   title: A veering wind near a hurricane
   questionText: You are stopped in the North Atlantic near a hurricane. The barometer is falling and the wind is rising and veering. Where is the centre, where are you, and what should the yacht do?
   markingPoints:
   - id: centre
-    text: Faces the wind and places the centre about 100 to 125 degrees to the right
+    text: Facing the wind, places the centre on the right and a little behind, between 90 and 135 degrees
     citation: NP100
     followUpText: How do you get a bearing of it?
     cardId: met-storm-centre
   - id: side
-    text: Identifies the dangerous, right-hand semicircle
+    text: Identifies the dangerous semicircle
     citation: NP100
     isCritical: true
     followUpText: What does the wind shift tell you?
     cardId: met-storm-wind-shift
   - id: action
-    text: Puts the wind on the starboard bow at best speed
+    text: Puts the wind on the starboard bow
     citation: NP100
     isCritical: true
     followUpText: How do you choose your heading?
@@ -78,21 +78,26 @@
   questionText: This cyclone is near Fiji and you are yacht C. Which semicircle are you in, how would you confirm it, and what is the avoiding action?
   markingPoints:
   - id: side
-    text: Identifies the left-hand semicircle as dangerous in the south
+    text: Says that yacht C is in the dangerous semicircle
     citation: NP100
     isCritical: true
     followUpText: Which half is the worse one down there?
     cardId: met-dangerous-semicircle
   - id: confirm
-    text: Confirms it by a backing wind while stopped
+    text: Confirms it by a backing wind
     citation: NP100
     followUpText: What would your own observations show?
     cardId: met-storm-wind-shift
   - id: action
-    text: Puts the wind on the port bow at best speed
+    text: Puts the wind on the port bow
     citation: NP100
     isCritical: true
     followUpText: Where do you want the wind?
+    cardId: met-south-storm-action
+  - id: speed
+    text: Makes the best speed that is safe
+    citation: NP100
+    followUpText: What about the engines?
     cardId: met-south-storm-action
   - id: follow
     text: Alters to port as the wind backs

@@ -117,7 +117,7 @@
   answers:
   - One sheltered from south-west round to north
   explanation: You need shelter now and after the veer to the north-west. Shelter from the present wind alone leaves you on a lee shore when the squalls arrive.
-  cardId: met-cold-front-wind
+  cardId: met-anchor-before-front
   citation: NP100
 - id: met-q-southern-front-backs
   type: tf
@@ -133,7 +133,7 @@
   answers:
   - 'false'
   explanation: Wind depends on the pressure gradient and not on the pressure itself. Isobars squeezed at the edge of a high can give a gale in fine weather.
-  cardId: met-ridge-trough
+  cardId: met-high-pressure-gale
   citation: NP100
 - id: met-q-plan-features
   type: match

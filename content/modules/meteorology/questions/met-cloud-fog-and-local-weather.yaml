@@ -9,7 +9,7 @@
   answers:
   - Recover everyone, secure and ready the engines
   explanation: It is a cumulonimbus, with a risk of lightning and violent gusts. The wind usually comes before the rain, so waiting for rain is too late, and awnings should come down.
-  cardId: met-cloud-cumulonimbus
+  cardId: met-squall-preparation
   citation: NP100
   figure: cloud:cumulonimbus
 - id: met-q-identify-wisps
@@ -65,7 +65,7 @@
   answers:
   - About 1200
   explanation: The sea cools 1°C every two hours. At 0800 it is 2°C above the dew point, so it gets there four hours later. At 1000 there is still a degree to go.
-  cardId: met-advection-fog
+  cardId: met-predict-fog
   citation: NP100
 - id: met-q-fog-with-wind
   type: mcq
@@ -117,7 +117,7 @@
   answers:
   - Sudden, violent, cold gusts
   explanation: B is the bora, which falls from the mountains onto the Adriatic from the north-east. Heat and dust come with the sirocco, marked D.
-  cardId: met-mediterranean-winds
+  cardId: met-bora
   citation: NP100
   figure: diagram:met-mediterranean-unlabelled
 - id: met-q-halo-cloud-ice
@@ -177,7 +177,7 @@
   - left: Frontal fog
     right: Rain saturating cold air
   explanation: Advection and radiation fog form by cooling the air to its dew point. Sea smoke and frontal fog form by adding moisture to cold air.
-  cardId: met-advection-fog
+  cardId: met-sea-smoke
   citation: NP100
 - id: met-q-medium-patches
   type: blank

@@ -163,7 +163,7 @@
   - left: Fair
     right: No significant weather
   explanation: A deepening low brings more wind and a filling one less. Cyclonic is used when the centre crosses the area, and fair does not promise light wind.
-  cardId: met-system-speed
+  cardId: met-deepening
   citation: Met Office marine glossary
 - id: met-q-imminent-hours
   type: blank
@@ -171,6 +171,7 @@
   answers:
   - '6'
   - six
+  - 6 hours
   explanation: Imminent is the shortest of the three terms. If the warning is already some hours old, the gale may be about to start.
   cardId: met-gale-timing
   citation: Met Office marine glossary
@@ -180,6 +181,8 @@
   answers:
   - '10'
   - ten
+  - force 10
+  - F10
   explanation: Force 10 is storm force, from 48 knots. An unforecast force 8 is worth reporting, but it is not compulsory.
   cardId: met-unforecast-storm
   citation: SOLAS V/31

@@ -139,7 +139,7 @@
   answers:
   - 'false'
   explanation: It summarises many years of observations for one month. It helps to choose a route and season, but only a forecast covers a particular day.
-  cardId: met-wind-rose
+  cardId: met-routeing-chart
   citation: Admiralty routeing charts
   figure: diagram:met-wind-rose-unlabelled
 - id: met-q-current-letters

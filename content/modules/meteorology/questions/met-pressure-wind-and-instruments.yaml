@@ -66,7 +66,7 @@
   citation: Standard practice
 - id: met-q-equal-bulbs
   type: mcq
-  stem: On a dry, clear day the two thermometers on the right read exactly the same. What should you check first?
+  stem: The two thermometers on the right normally differ, as shown. One dry, clear day you find that they read exactly the same. What should you check first?
   options:
   - Whether the barometer has been tapped
   - Whether the wick has dried out
@@ -115,7 +115,7 @@
   answers:
   - Force 7
   explanation: The first streaks mark force 7, 28 to 33 knots. Force 5 has many white horses but no streaks, and by force 9 the streaks are dense.
-  cardId: met-beaufort-gale
+  cardId: met-beaufort-streaks
   citation: Beaufort scale
 - id: met-q-southern-veer
   type: tf
@@ -178,6 +178,8 @@
   answers:
   - veered
   - veer
+  - veered clockwise
+  - been veering
   explanation: The direction has increased, which is a clockwise shift. From 270° to 200° it would have backed.
   cardId: met-veer-back
   citation: NP100
@@ -187,6 +189,8 @@
   answers:
   - '18'
   - eighteen
+  - 18 knots
+  - 18 kn
   explanation: Thirteen knots of what you feel is your own speed. 31 − 13 = 18 knots, which is force 5 although it feels like force 7.
   cardId: met-true-wind
   citation: Standard practice

@@ -90,7 +90,7 @@
   answers:
   - In the navigable semicircle
   explanation: Backing means the left-hand side, which is the navigable one in the northern hemisphere. Put the wind on the starboard quarter. In the path, the direction would be steady.
-  cardId: met-north-navigable-action
+  cardId: met-storm-wind-shift
   citation: NP100
 - id: met-q-why-dangerous
   type: mcq
@@ -103,7 +103,7 @@
   answers:
   - Its wind is stronger and drives you towards the path
   explanation: The storm's forward speed adds to the wind on that side, the wind carries you ahead of the centre, and the storm may recurve towards you. The eye is central and has light wind.
-  cardId: met-dangerous-semicircle
+  cardId: met-why-dangerous
   citation: NP100
 - id: met-q-sudden-calm
   type: mcq
@@ -116,7 +116,7 @@
   answers:
   - Violent wind from the opposite direction
   explanation: You are in the eye, and the other side of the eyewall is coming. The wind there blows the opposite way. If the storm had passed, the pressure would be rising.
-  cardId: met-hurricane-threshold
+  cardId: met-storm-eye
   citation: NP100
 - id: met-q-storm-on-equator
   type: tf
@@ -136,10 +136,10 @@
   citation: NP100
 - id: met-q-storm-report-duty
   type: tf
-  stem: A Master who meets a tropical storm should send further reports at least every three hours while under its influence.
+  stem: A Master who meets a tropical storm must send a danger message, even if the storm has been forecast.
   answers:
   - 'true'
-  explanation: After the danger message, SOLAS asks for further observations hourly if practicable, and at intervals of no more than three hours.
+  explanation: Meeting a tropical storm always calls for a danger message. It is only for other winds of force 10 or more that the duty depends on having had no warning. Further reports, one to three hours apart, are desirable but not obligatory.
   cardId: met-storm-report
   citation: SOLAS V/31; SOLAS V/32
 - id: met-q-storm-actions
@@ -179,6 +179,8 @@
   - '64'
   - sixty-four
   - sixty four
+  - 64 knots
+  - 64 kn
   explanation: This is the start of Beaufort force 12. A yacht should be avoiding the much larger area of 34-knot wind.
   cardId: met-hurricane-threshold
   citation: NP100

@@ -11,7 +11,7 @@
 - id: sta-flooding-actions
   front: Flooding is confirmed on your watch. What are your first three actions?
   back: Sound the alarm, call the Master, close watertight doors
-  detail: Then slow down, pump, find the source and sound round. Stay on the bridge.
+  detail: Then slow down, pump, find the source, sound round and prepare an urgency or distress call. Stay on the bridge.
   citation: Standard practice
 - id: sta-inflow
   figure: diagram:sta-hole-depths
@@ -37,7 +37,7 @@
 - id: sta-stop-leak
   front: Sea water is pouring from a burst pipe. What stops it fastest?
   back: Shutting that system's seacock
-  detail: For a hole in the hull, use softwood plugs, wedges or a patch.
+  detail: Bind the pipe with rubber and clamps. For a hole in the hull, use softwood plugs and wedges, or a mattress and board.
   citation: Standard practice
 - id: sta-weather-preparation
   front: How do you protect stability before heavy weather?
@@ -54,8 +54,18 @@
   back: Slow to well below the speed of the waves
   detail: Steer by hand. A surfing yacht can be thrown beam-on and rolled.
   citation: MSC.1/Circ.1228
+- id: sta-parametric
+  front: What is parametric rolling?
+  back: Sudden heavy rolling in head or following seas, with about two waves to each roll
+  detail: Alter course and speed. In synchronous rolling there is one wave to each roll. Pooping is a sea breaking over the stern.
+  citation: MSC.1/Circ.1228
 - id: sta-docking-gm
   front: What does the upthrust on the keel do when she docks or grounds?
   back: It reduces GM
   detail: The loss is upthrust × KM ÷ displacement. It is critical until she sits along her whole keel.
+  citation: Stability theory
+- id: sta-docking-condition
+  front: How should a yacht be floating when she enters dry dock?
+  back: Upright, with a small trim and a good GM
+  detail: The critical period runs from the stern touching until she sits along her whole keel.
   citation: Stability theory

@@ -6,7 +6,7 @@
 - id: sta-densities
   front: What are the standard densities of fresh water and sea water?
   back: 1,000 and 1,025 kg per cubic metre
-  detail: Their relative densities are 1.000 and 1.025.
+  detail: Their relative densities are 1.000 and 1.025. Brackish water lies between, and gas oil is about 0.85.
   citation: Stability theory
 - id: sta-liquid-weight
   front: How do you turn litres of fuel into tonnes?
@@ -16,7 +16,7 @@
 - id: sta-deadweight
   front: What is deadweight?
   back: Displacement minus lightship
-  detail: It is the fuel, water, stores, people and baggage on board.
+  detail: It is the fuel, water, stores, people and baggage on board. Gross tonnage is a volume and not a weight.
   citation: Stability theory
 - id: sta-reserve-buoyancy
   front: What is reserve buoyancy?

@@ -22,10 +22,20 @@
   back: C
   detail: It starts below the axis and crosses at the angle of loll. A is stiff and B is tender.
   citation: Stability theory
+- id: sta-curve-raise-g
+  front: What does raising G do to the GZ curve?
+  back: Lowers it all and shortens the range
+  detail: The start is less steep, because GM is smaller.
+  citation: Stability theory
 - id: sta-curve-area
   front: What does the area under a GZ curve represent?
   back: The energy needed to heel her
   detail: It is called dynamical stability. Raising G reduces it, along with the range.
+  citation: Stability theory
+- id: sta-curve-deck-edge
+  front: Where does a GZ curve show the deck edge going under?
+  back: At the point of inflexion
+  detail: The curve stops getting steeper there and begins to bend over.
   citation: Stability theory
 - id: sta-downflooding
   front: What is the downflooding angle?
@@ -51,15 +61,20 @@
   figure: diagram:sta-kg-limit
   front: How do you use this graph to check a loading condition?
   back: Your fluid KG must be on or below the line
-  detail: Enter with your displacement. Check arrival as well as departure.
+  detail: Enter the stability book's curve with your displacement, and add the free surface correction to KG. Check arrival as well as departure.
   citation: Yacht Code
 - id: sta-inclining
   front: What does an inclining experiment establish?
   back: The lightship weight and the position of G
-  detail: GM is weight × distance ÷ (displacement × tan heel). A lightship check follows at least every five years.
+  detail: GM is weight × distance ÷ (displacement × tan heel). Later lightship checks show whether she has gained weight.
   citation: Yacht Code
 - id: sta-steady-heel
   front: What does a sailing yacht's maximum steady heel angle protect against?
   back: Downflooding in a gust
-  detail: Squalls are stronger, and have their own curves. Her range of stability must normally be at least 90°.
+  detail: Squalls are stronger, and have their own curves.
+  citation: Yacht Code
+- id: sta-sailing-range
+  front: What range of stability does a sailing monohull normally need?
+  back: At least 90°
+  detail: Less may be accepted for a yacht of more than 45 m.
   citation: Yacht Code

@@ -2,7 +2,7 @@
   figure: diagram:sta-numbered-points
   front: In this heeled section, what is point 3?
   back: The centre of buoyancy
-  detail: It is the centre of the underwater volume, and moves to the low side as she heels.
+  detail: It is the centre of the underwater volume, and moves to the low side as she heels. Point 2 is G, where the weight acts, and point 4 is Z.
   citation: Stability theory
 - id: sta-point-m
   figure: diagram:sta-numbered-points
@@ -54,7 +54,7 @@
 - id: sta-tender
   front: What does a slow, hanging roll tell you?
   back: "GM is small: she is tender"
-  detail: A roll period that lengthens on passage means that GM is falling.
+  detail: If the period lengthens on passage, suspect used bottom fuel, slack tanks or flooding, and call the Master.
   citation: Stability theory
 - id: sta-stabilisers
   front: What do fin stabilisers do to GM?

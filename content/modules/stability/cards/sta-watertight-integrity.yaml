@@ -1,7 +1,7 @@
 - id: sta-watertight
   front: What does watertight mean?
   back: Water cannot pass in either direction under the design pressure
-  detail: It applies to the hull, the subdivision bulkheads and their doors.
+  detail: It applies to the hull, the subdivision bulkheads and their doors, which stay shut at sea to contain a flood.
   citation: Yacht Code
 - id: sta-weathertight
   front: What does weathertight mean?
@@ -27,7 +27,7 @@
 - id: sta-door-mode
   front: Where should the bridge master switch for powered watertight doors normally be?
   back: At local control
-  detail: In the doors closed mode, a door shuts as soon as its lever is released.
+  detail: In the doors closed mode, the bridge shuts them all, and a door closes again as soon as its lever is released.
   citation: SOLAS II-1
 - id: sta-shell-doors
   front: How do you confirm that a shell door is secure for sea?
@@ -47,7 +47,7 @@
 - id: sta-freeing-ports
   front: What are freeing ports for?
   back: Clearing shipped seas quickly from a deck with bulwarks
-  detail: Trapped water is top weight with a very wide free surface.
+  detail: Trapped water is top weight with a very wide free surface. Scuppers are only big enough for rain.
   citation: Load Line Convention
 - id: sta-seacocks
   front: How do you keep seacocks ready for an emergency?

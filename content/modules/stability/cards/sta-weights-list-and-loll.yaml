@@ -58,5 +58,5 @@
 - id: sta-loll-correction
   front: You must ballast to correct a loll. Which tank do you fill first?
   back: A small bottom tank on the low side
-  detail: Remove free surface and top weight first, and fill one tank at a time. If in doubt, treat a lean as loll.
+  detail: The aim is to lower G. Remove free surface and top weight first, and fill one tank at a time. If in doubt, treat a lean as loll.
   citation: Stability theory

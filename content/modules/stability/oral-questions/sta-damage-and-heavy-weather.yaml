@@ -3,10 +3,16 @@
   questionText: You are on watch at two in the morning. A bilge alarm sounds, and your lookout reports water rising quickly in the forward guest cabins. What are your actions?
   markingPoints:
     - id: alarm
-      text: Sounds the general alarm and calls the Master
+      text: Sounds the general alarm
       citation: Standard practice
       isCritical: true
       followUpText: Everyone else is asleep. What about them?
+      cardId: sta-flooding-actions
+    - id: master
+      text: Calls the Master
+      citation: STCW A-VIII/2
+      isCritical: true
+      followUpText: Who needs to hear from you directly?
       cardId: sta-flooding-actions
     - id: doors
       text: Closes the watertight doors
@@ -20,15 +26,10 @@
       followUpText: What do you want from the engineer?
       cardId: sta-flooding-actions
     - id: source
-      text: Has the source found and stopped or slowed
+      text: Has the leak stopped or slowed at its source
       citation: Standard practice
       followUpText: The level is still rising. What else can be done?
       cardId: sta-stop-leak
-    - id: sound
-      text: Monitors levels in that space and those next to it
-      citation: Standard practice
-      followUpText: How will you know whether you are winning?
-      cardId: sta-timed-soundings
     - id: call
       text: Prepares an urgency or distress call
       citation: Standard practice
@@ -45,28 +46,34 @@
   questionText: A gale is forecast for tonight and you cannot reach shelter. It will come from astern. How do you prepare the yacht, and what will you watch for once it arrives?
   markingPoints:
     - id: stability
-      text: Reduces free surface and top weight
+      text: Improves stability, for example by draining the pool or reducing slack tanks
       citation: Standard practice
       followUpText: What can you do for her stability?
       cardId: sta-weather-preparation
     - id: close
-      text: Closes and secures all openings
+      text: Has the hull and deck openings closed
       citation: Standard practice
       isCritical: true
       followUpText: How do you keep the sea out?
       cardId: sta-weather-preparation
     - id: secure
-      text: Secures tenders and loose gear
+      text: Secures loose gear, such as the tenders
       citation: Standard practice
       followUpText: What could move?
       cardId: sta-weather-preparation
     - id: people
-      text: Warns everyone and keeps them off the open decks
+      text: Keeps people off the open decks
       citation: Standard practice
       followUpText: What about the people on board?
       cardId: sta-weather-preparation
     - id: broach
-      text: Recognises the risk of broaching and reduces speed
+      text: Recognises the risk of broaching in a following sea
+      citation: MSC.1/Circ.1228
+      isCritical: true
+      followUpText: What is the particular danger with the sea astern?
+      cardId: sta-broaching
+    - id: slow
+      text: Reduces speed to stop her surfing
       citation: MSC.1/Circ.1228
       isCritical: true
       followUpText: She starts to run down the face of the waves. What now?
@@ -92,15 +99,20 @@
       text: Identifies the critical period from first touch to landing overall
       citation: Stability theory
       followUpText: When is she most at risk?
-      cardId: sta-docking-gm
+      cardId: sta-docking-condition
     - id: upright
-      text: Enters upright with a small trim
+      text: Enters upright, with no list
       citation: Stability theory
       followUpText: How should she be floating as she enters?
-      cardId: sta-docking-gm
+      cardId: sta-docking-condition
+    - id: trim
+      text: Enters with only a small trim
+      citation: Stability theory
+      followUpText: What about her draughts forward and aft?
+      cardId: sta-docking-condition
     - id: margin
-      text: Ensures an adequate GM with little free surface
+      text: Ensures an adequate GM beforehand, for example by removing free surface
       citation: Stability theory
       followUpText: What would you want done with the tanks?
-      cardId: sta-docking-gm
+      cardId: sta-docking-condition
   referenceAnswer: When the keel touches, the upthrust acts like weight removed from the keel, so GM falls. The critical period lasts from the stern touching until she sits along her length, because the side supports cannot hold her until then. She should enter upright, with a small trim as agreed with the yard, a good GM and as little free surface as possible.

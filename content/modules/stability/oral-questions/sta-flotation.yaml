@@ -26,7 +26,7 @@
       text: Lets the load line submerge by no more than the dock water allowance
       citation: Load Line Convention
       isCritical: true
-      followUpText: The mark is just under water. Can that be acceptable?
+      followUpText: How deep may you load her at this berth?
       cardId: sta-dwa
   unsafeActions:
     - id: overload

@@ -9,7 +9,7 @@
       followUpText: What is the dashed line for?
       cardId: sta-curve-gm
     - id: peak
-      text: Reads a maximum GZ of 0.4 m at 40°
+      text: Reads the maximum GZ as about 0.4 m
       citation: Stability theory
       followUpText: Where is she strongest?
       cardId: sta-curve-peak
@@ -34,7 +34,7 @@
   questionText: The Master asks you to confirm that her stability is adequate for an ocean passage. How do you go about it?
   markingPoints:
     - id: book
-      text: Uses the approved stability book with actual tank contents and weights
+      text: Uses the approved stability book
       citation: Yacht Code
       followUpText: What information do you need, and where is it?
       cardId: sta-limiting-kg
@@ -42,7 +42,7 @@
       text: Corrects KG for free surface
       citation: Yacht Code
       isCritical: true
-      followUpText: Several tanks are half full. Does that matter?
+      followUpText: Several tanks are half full. What do you do about that in the calculation?
       cardId: sta-limiting-kg
     - id: compare
       text: Compares the result with the limiting KG or the Code criteria

@@ -37,14 +37,14 @@
       text: Gives a cause such as low fuel used, slack tanks or flooding
       citation: Stability theory
       followUpText: What could have changed since departure?
-      cardId: sta-g-in-heel
+      cardId: sta-tender
     - id: master
       text: Calls the Master
-      citation: Stability theory
+      citation: STCW A-VIII/2
       followUpText: Who needs to know?
       cardId: sta-tender
     - id: calculate
-      text: Takes soundings and recalculates the stability
+      text: Recalculates the stability for her present condition
       citation: Stability theory
       followUpText: How would you confirm your suspicion?
       cardId: sta-gm-formula

@@ -24,7 +24,7 @@
       followUpText: Is there anything that must be left open?
       cardId: sta-freeing-ports
     - id: log
-      text: Reports and logs the checks
+      text: Logs the checks
       citation: Standard practice
       followUpText: How could you show later that it was done?
       cardId: sta-shell-doors
@@ -39,12 +39,12 @@
   questionText: A new stewardess has joined. What do you teach her about the powered watertight doors?
   markingPoints:
     - id: purpose
-      text: Explains that the doors contain flooding and are kept shut at sea
+      text: Says that the doors are kept shut at sea
       citation: Yacht Code
-      followUpText: Why are they there, and how should she leave them?
+      followUpText: How should she leave them?
       cardId: sta-watertight
     - id: fully-open
-      text: Passes only when the door is fully open, never while it moves
+      text: Passes through only when the door is fully open
       citation: COSWP
       isCritical: true
       followUpText: It is half open and she is in a hurry. What should she do?
@@ -57,7 +57,7 @@
     - id: remote
       text: Warns that the doors can be closed from the bridge
       citation: SOLAS II-1
-      followUpText: Could a door move without her touching it?
+      followUpText: She hears an alarm at the door. What is happening?
       cardId: sta-door-mode
   unsafeActions:
     - id: dash

@@ -3,7 +3,7 @@
   questionText: You come on watch in calm weather and find her leaning six degrees to port. How do you tell whether it is list or loll, and how is each corrected?
   markingPoints:
     - id: list
-      text: Says a list is G off the centreline with positive GM
+      text: Says that a list is caused by G being off the centreline
       citation: Stability theory
       followUpText: Where is G in a list?
       cardId: sta-list-cause
@@ -24,10 +24,16 @@
       followUpText: Suppose it is only uneven fuel. What then?
       cardId: sta-list-cause
     - id: correct-loll
-      text: Corrects a loll by lowering G, filling the low side first
+      text: Corrects a loll by lowering G
       citation: Stability theory
       isCritical: true
-      followUpText: It is loll, and you have empty bottom tanks. What exactly do you do?
+      followUpText: It is loll. What must you achieve?
+      cardId: sta-loll-correction
+    - id: low-side
+      text: Fills a tank on the low side first when ballasting for loll
+      citation: Stability theory
+      isCritical: true
+      followUpText: You have an empty bottom tank on each side. What exactly do you do?
       cardId: sta-loll-correction
   unsafeActions:
     - id: high-side
@@ -74,17 +80,17 @@
       followUpText: Where does the weight act when the tender is just clear of the deck?
       cardId: sta-suspended-weight
     - id: rise
-      text: Says G rises and GM falls
+      text: Says that G rises, or that GM falls
       citation: Stability theory
       followUpText: What does that do to the yacht's own centre of gravity?
       cardId: sta-g-shift
     - id: list
-      text: Says she lists to starboard as G moves outboard
+      text: Says that she lists to starboard as the tender is swung out
       citation: Stability theory
       followUpText: And as you slew?
       cardId: sta-list-formula
     - id: prepare
-      text: Checks that GM is enough beforehand, allowing for slack tanks
+      text: Checks beforehand that GM is enough for the lift
       citation: Stability theory
       followUpText: What would you want to know before you begin?
       cardId: sta-free-surface-loss

@@ -145,7 +145,7 @@
     - left: Parametric rolling
       right: Two waves for every roll
   explanation: The first two belong to following seas. The other two are kinds of resonance, and both are broken by changing how often she meets the waves.
-  cardId: sta-broaching
+  cardId: sta-parametric
   citation: MSC.1/Circ.1228
 - id: sta-q-damage-gear
   type: match
@@ -179,7 +179,7 @@
   answers:
     - critical
   explanation: The upthrust is growing and GM is falling, but the side supports cannot yet hold her up.
-  cardId: sta-docking-gm
+  cardId: sta-docking-condition
   citation: Stability theory
 - id: sta-q-bow-flood-trim
   type: blank

@@ -171,6 +171,8 @@
     - 25.20
     - 25.2 t
     - 25.2 tonnes
+    - 25.2t
+    - 25.2 tons
   explanation: 30,000 litres is 30 m³, and 30 × 0.84 = 25.2 tonnes. Only fresh water weighs one tonne per thousand litres.
   cardId: sta-liquid-weight
   citation: Stability theory

@@ -66,7 +66,7 @@
   answers:
     - Weight was moved up to the sun deck
   explanation: B has a gentler start, a lower peak and a shorter range, all signs of a higher G. Lowering weight or removing free surface does the opposite, and stabilisers do not affect the curve.
-  cardId: sta-curve-area
+  cardId: sta-curve-raise-g
   citation: Stability theory
 - id: sta-q-check-limit
   type: mcq
@@ -151,7 +151,7 @@
     - left: Return to zero
       right: Vanishing stability
   explanation: "Read from left to right: the start shows stiffness, the bend shows the deck edge going under and the end shows where she would capsize. The area sums the whole."
-  cardId: sta-curve-area
+  cardId: sta-curve-deck-edge
   citation: Stability theory
 - id: sta-q-criteria-values
   type: match
@@ -188,8 +188,9 @@
     - 90
     - ninety
     - 90°
+    - 90 degrees
   explanation: She must still have a righting lever when knocked down with her mast level. A smaller range may be accepted only for yachts over 45 m.
-  cardId: sta-steady-heel
+  cardId: sta-sailing-range
   citation: Yacht Code
 - id: sta-q-tangent-angle
   type: blank
@@ -199,6 +200,8 @@
     - 57,3
     - 57
     - 57.3°
+    - 57.3 degrees
+    - 57°
   explanation: That angle is one radian. Near the upright GZ equals GM times the angle in radians, so the tangent reaches GM there.
   cardId: sta-curve-gm
   citation: Stability theory

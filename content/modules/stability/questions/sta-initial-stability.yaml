@@ -170,7 +170,7 @@
     - left: Z
       right: Outer end of the righting lever
   explanation: Heights start at the keel. Weight acts down through G, and buoyancy up through B and Z.
-  cardId: sta-g-in-heel
+  cardId: sta-point-b
   citation: Stability theory
 - id: sta-q-lever-sum
   type: blank
@@ -183,6 +183,8 @@
     - 0,10
     - 0.10 m
     - 0.104
+    - 0.1 m
+    - 0.10m
   explanation: GZ is 1.20 × 0.087 = 0.104 m, or 0.10 m when rounded. The lever is always much smaller than GM at small angles.
   cardId: sta-gz-formula
   citation: Stability theory

@@ -178,6 +178,8 @@
     - ten
     - 10.25
     - 10 t
+    - 10 tonnes
+    - 10.3
   explanation: The volume is 10 × 5 × 0.2 = 10 m³, which weighs 10.25 tonnes. Water only ankle deep can outweigh your tenders.
   cardId: sta-freeing-ports
   citation: Load Line Convention

@@ -172,6 +172,7 @@
     - 0,05
     - 0.05 m
     - 0.050
+    - 0.05m
   explanation: Halving the breadth gives each half an eighth of the effect, and two eighths make a quarter. It is not simply halved.
   cardId: sta-tank-division
   citation: Stability theory
@@ -184,6 +185,7 @@
     - 0,05
     - 0.05 m
     - 0.050
+    - 0.05m
   explanation: The weight moves in effect to the crane head, so G rises 6 × 5 ÷ 600 = 0.05 m. The displacement is unchanged, as the tender was already on board.
   cardId: sta-g-shift
   citation: Stability theory
@@ -194,6 +196,9 @@
     - 9
     - nine
     - 9.0
+    - 9 tm
+    - 9 tonne-metres
+    - 9 tonne-meters
   explanation: Length × breadth cubed ÷ 12 is 4 × 27 ÷ 12 = 9. Cubing the length by mistake gives 16.
   cardId: sta-free-surface-breadth
   citation: Stability theory

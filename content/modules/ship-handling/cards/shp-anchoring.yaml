@@ -28,20 +28,30 @@
   back: Firm sand, clay and stiff mud
   detail: Rock and weed hold poorly. Keep anchor and cable off seagrass and coral.
   citation: Standard practice
+- id: shp-anchorage-shelter
+  front: Against which wind should an anchorage give shelter?
+  back: The present wind and any forecast shift
+  detail: Check too the depth at low water over the whole swinging circle, and a way out by night.
+  citation: Standard practice
 - id: shp-approach
   front: How should she be moving when you let go?
   back: Head to wind or stream, with slight sternway
-  detail: The cable is then laid out clear of the anchor.
+  detail: Head into whichever is stronger. The cable is then laid out clear of the anchor.
   citation: Standard practice
 - id: shp-before-letting-go
   front: What is the last check before letting go?
   back: Look over the side
   detail: Boats and swimmers under the bow cannot be seen from the bridge. Wear eye protection.
   citation: COSWP
+- id: shp-clear-away
+  front: What must hold the anchor before you take off the stopper and lashings?
+  back: The brake, with the windlass in gear
+  detail: Otherwise the cable runs as soon as the stopper is lifted.
+  citation: Standard practice
 - id: shp-walking-back
   front: When do you walk the anchor back under power?
   back: In deep water or over rock
-  detail: A long free fall may run away and overcome the brake.
+  detail: A long free fall may overcome the brake. To let go is to drop it on the brake, to hold on is to stop the cable, and to heave away is to bring it in.
   citation: Standard practice
 - id: shp-cable-reports
   figure: diagram:shp-cable-leads

@@ -2,7 +2,7 @@
   figure: diagram:shp-line-letters
   front: What is line C, and what does it stop?
   back: The fore spring, which stops her moving ahead
-  detail: B is the aft spring, A the stern line and D the head line.
+  detail: B is the aft spring and D the head line, which both stop her moving astern. A is the stern line.
   citation: Standard practice
 - id: shp-breast-lines
   front: What do breast lines do?
@@ -27,7 +27,12 @@
 - id: shp-med-moor
   front: Berthing stern-to in a crosswind, which stern line goes first?
   back: The windward one
-  detail: Drop the anchors well out, allowing for the cable plus your own length.
+  detail: It stops the stern from blowing down on to your neighbour. The officer aft calls the distance to the quay.
+  citation: Standard practice
+- id: shp-stern-to-drop
+  front: Berthing stern-to, how far from the quay is the bow when you let go?
+  back: Cable wanted + the yacht's length + the gap astern
+  detail: Back in, steering with the thruster and veering both cables. Heave them taut once the stern lines are fast.
   citation: Standard practice
 - id: shp-lines-clear
   front: What must the bridge hear before using propellers after letting go?
@@ -38,6 +43,11 @@
   front: How do you handle lines in a lock when the level is falling?
   back: Tend and ease them, and never make them fast
   detail: Otherwise she hangs on them until something parts.
+  citation: Standard practice
+- id: shp-slip-rope
+  front: What is a slip rope?
+  back: A line led through a buoy's ring and back on board
+  detail: It lets you leave without anyone going to the buoy.
   citation: Standard practice
 - id: shp-snap-back
   front: Which part of the mooring deck is a snap-back danger area?

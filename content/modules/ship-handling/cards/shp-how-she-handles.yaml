@@ -37,12 +37,17 @@
 - id: shp-jets-and-pods
   front: What does a waterjet yacht need in order to steer?
   back: Thrust
-  detail: There is normally no rudder, so steering goes when the jet stops.
+  detail: There is normally no rudder, so steering goes when the jet stops. A jet reverses with a bucket, and a pod by swivelling.
   citation: Standard practice
 - id: shp-wind-force
   front: What happens to the wind's force when its speed doubles?
   back: It becomes four times as great
-  detail: With sternway, the bow blows off and the stern seeks the wind.
+  detail: The force rises with the square of the speed.
+  citation: Standard practice
+- id: shp-stern-seeks-wind
+  front: What does a motor yacht do when making sternway in a wind?
+  back: Her stern seeks the wind
+  detail: The pivot point is aft, so the bow blows off.
   citation: Standard practice
 - id: shp-stem-stream
   front: Which way should you head when berthing in a stream?
@@ -53,7 +58,7 @@
   figure: diagram:shp-turn-letters
   front: What is distance A called?
   back: Advance
-  detail: B is the transfer, and C is the tactical diameter.
+  detail: It is the distance run ahead while turning 90°. B, the transfer, is the distance sideways by then. C, the tactical diameter, is the distance sideways after 180°.
   citation: Standard practice
 - id: shp-stopping
   front: At full speed in open water, what usually avoids a close danger soonest?

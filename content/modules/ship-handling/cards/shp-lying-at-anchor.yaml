@@ -33,12 +33,17 @@
 - id: shp-open-moor
   front: What is an open moor?
   back: Two anchors spread ahead in a V
-  detail: Keep the angle to about 60° or less.
+  detail: It gives more holding. Keep the angle to about 60° or less, because a wider one increases the load on each cable.
   citation: Standard practice
 - id: shp-running-moor
   front: How is the first anchor dropped in a running moor?
   back: With headway, at the downstream position
-  detail: In a standing moor it is dropped upstream, and she falls back on the stream.
+  detail: She runs on, drops the second and middles between them. In a standing moor the first is dropped upstream, and she falls back.
+  citation: Standard practice
+- id: shp-riding-cable
+  front: Moored between two anchors, which is the riding cable?
+  back: The one that takes the load
+  detail: The slack one is the sleeping cable. Lying between them, she needs very little swinging room.
   citation: Standard practice
 - id: shp-foul-hawse
   front: What is a foul hawse?

@@ -57,5 +57,10 @@
 - id: shp-tow-length
   front: How should an emergency tow be set up in a swell?
   back: Long and heavy, with both vessels in step
-  detail: Use a bridle, guard against chafe and take up the strain slowly.
+  detail: In step means on crests at the same time. Take up the strain slowly.
+  citation: Standard practice
+- id: shp-tow-bridle
+  front: How do you make an emergency tow fast on your yacht?
+  back: With a bridle to two strong points
+  detail: Haul it across with a messenger, protect it from chafe and have a way to release it quickly.
   citation: Standard practice

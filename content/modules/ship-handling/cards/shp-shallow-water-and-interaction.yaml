@@ -27,7 +27,7 @@
   figure: diagram:shp-near-bank
   front: Which way will this yacht tend to sheer?
   back: To port, away from the bank
-  detail: The bow is pushed off and the stern is sucked in.
+  detail: The bow is pushed off and the stern is sucked in, so she needs helm towards the bank.
   citation: MGN 199
 - id: shp-meeting
   front: Two vessels meet close in a channel. What is the first effect?
@@ -37,7 +37,7 @@
 - id: shp-overtaking
   front: Why is interaction worse when overtaking than when meeting?
   back: The forces act for much longer
-  detail: The smaller vessel is affected most. Pass wide and at moderate speed.
+  detail: The smaller vessel is affected most. Give room, use hand steering and slow to a speed at which you still steer well.
   citation: MGN 199
 - id: shp-boat-at-bow
   figure: diagram:shp-boat-positions

@@ -3,7 +3,7 @@
   questionText: You are in charge forward for anchoring in fifteen metres. Take me from arriving on the foredeck to being brought up.
   markingPoints:
     - id: equipment
-      text: Uses protective equipment, including eye protection
+      text: Has the party wear protective equipment
       citation: COSWP
       followUpText: What are you and your team wearing?
       cardId: shp-before-letting-go
@@ -11,7 +11,7 @@
       text: Confirms the brake is on before removing the stopper
       citation: Standard practice
       followUpText: In what order do you clear the anchor away?
-      cardId: shp-stopper
+      cardId: shp-clear-away
     - id: look
       text: Checks over the side before letting go
       citation: COSWP
@@ -19,7 +19,7 @@
       followUpText: The order comes. Is there anything you do first?
       cardId: shp-before-letting-go
     - id: report
-      text: Reports the amount, direction and weight of cable
+      text: Keeps the bridge told about the cable, such as the amount out, its lead or its weight
       citation: Standard practice
       followUpText: What does the bridge need from you?
       cardId: shp-cable-reports
@@ -46,19 +46,25 @@
     - id: shelter
       text: Considers shelter for the forecast weather
       citation: Standard practice
-      followUpText: The bay is calm now. Is that enough?
-      cardId: shp-holding-ground
+      followUpText: The bay is calm now. What else do you want to know?
+      cardId: shp-anchorage-shelter
     - id: holding
-      text: Chooses good holding, clear of cables and protected seabed
+      text: Chooses good holding ground
       citation: Standard practice
-      followUpText: What do you look for on the chart?
+      followUpText: What do you want the anchor to land on?
       cardId: shp-holding-ground
     - id: room
-      text: Checks depth and swinging room for the whole tide
+      text: Checks that there is enough depth at low water
       citation: Standard practice
       isCritical: true
-      followUpText: What if she swings at low water?
-      cardId: shp-scope
+      followUpText: The sounder shows plenty of water as you arrive. Are you satisfied?
+      cardId: shp-anchorage-shelter
+    - id: swing
+      text: Checks that there is room to swing
+      citation: Standard practice
+      isCritical: true
+      followUpText: What about the rocks and other yachts around you?
+      cardId: shp-swinging-circle
     - id: scope
       text: Works out the cable from the depth at high water
       citation: Standard practice
@@ -74,5 +80,5 @@
       text: Anchors close to a lee shore with strong wind forecast
       consequence: If she drags there is no time to start engines before she grounds.
       citation: Standard practice
-  referenceAnswer: I want shelter from the forecast wind and swell, good holding such as sand, and enough depth at low water over the whole swinging circle. I keep clear of cables, fairways and protected seagrass, and check local rules. I work out the scope for high water. I plan to approach into the wind or stream on a head bearing, with a let-go position and a way out by night.
+  referenceAnswer: I want shelter from the forecast wind and swell, good holding such as sand, room to swing, and enough depth at low water over the whole circle. I keep clear of cables, fairways and protected seagrass, and check local rules. I work out the scope for high water. I plan to approach into the wind or stream on a head bearing, with a let-go position and a way out by night.
   isSittingOnly: true

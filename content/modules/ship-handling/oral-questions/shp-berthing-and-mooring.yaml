@@ -8,10 +8,10 @@
       followUpText: What happens before you reach the berth?
       cardId: shp-supervise
     - id: snap-back
-      text: Treats the whole deck as a snap-back area
+      text: Keeps people clear of snap-back from a line that might part
       citation: COSWP
       isCritical: true
-      followUpText: What if a line parts?
+      followUpText: A line comes under heavy strain. What is the danger, and what do you do about it?
       cardId: shp-snap-back
     - id: bight
       text: Keeps people out of bights
@@ -40,20 +40,20 @@
   questionText: Describe how you would berth stern-to with two anchors, with a fresh breeze across the berth.
   markingPoints:
     - id: drop
-      text: Drops the anchors well out, clear of other cables
+      text: Drops the anchors well out from the quay
       citation: Standard practice
       followUpText: How do you decide where to let go?
-      cardId: shp-med-moor
+      cardId: shp-stern-to-drop
     - id: control
-      text: Controls the bow with the thruster while veering cable
+      text: Controls the bow with the thruster or the windward cable while backing
       citation: Standard practice
       followUpText: The wind is taking the bow. What do you do?
-      cardId: shp-med-moor
+      cardId: shp-stern-to-drop
     - id: distance
       text: Has distances called from aft
-      citation: COSWP
+      citation: Standard practice
       followUpText: You cannot see the quay. How do you know where it is?
-      cardId: shp-supervise
+      cardId: shp-med-moor
     - id: windward
       text: Secures the windward stern line first
       citation: Standard practice
@@ -63,7 +63,7 @@
       text: Tensions the cables to hold her off the quay
       citation: Standard practice
       followUpText: What keeps the stern off the wall overnight?
-      cardId: shp-med-moor
+      cardId: shp-stern-to-drop
   referenceAnswer: I check the depth and where other cables lie, brief the crew and rig fenders. I work out the drop from the cable that I want plus our length. I let go the windward anchor, then the other, in a narrow V. I back in, holding the bow up with the thruster and veering both cables while the officer aft calls distances. The windward stern line goes first, with lines kept clear of the propellers. Then I heave the cables taut to hold her off.
 - id: shp-oral-pinned-on
   title: Leaving in an onshore wind
@@ -81,9 +81,14 @@
       followUpText: What will touch the quay?
       cardId: shp-spring-off
     - id: helm
-      text: Goes slow ahead with the helm towards the quay
+      text: Puts the helm towards the quay, to port
       citation: Standard practice
-      followUpText: What helm and engine orders do you give?
+      followUpText: What helm order do you give?
+      cardId: shp-spring-off
+    - id: engine
+      text: Goes slow ahead against the spring
+      citation: Standard practice
+      followUpText: And the engines?
       cardId: shp-spring-off
     - id: people
       text: Keeps people clear of the loaded spring
@@ -92,7 +97,7 @@
       followUpText: What is the risk to your crew?
       cardId: shp-snap-back
     - id: clear
-      text: Backs away once the line is let go and clear
+      text: Goes astern off the berth once the stern is out
       citation: Standard practice
       followUpText: The stern is well out. What next?
       cardId: shp-lines-clear

@@ -18,7 +18,7 @@
       followUpText: You are running out of room ahead. What happens next?
       cardId: shp-transverse-thrust
     - id: clearance
-      text: Watches the clearance at the stern as well as the bow
+      text: Watches the clearance at the stern
       citation: Standard practice
       followUpText: Which part of her is most likely to touch?
       cardId: shp-stern-swing
@@ -28,17 +28,17 @@
   questionText: What is the pivot point, where is it, and how does it affect your bow thruster and the way she behaves in a wind?
   markingPoints:
     - id: ahead
-      text: Says it moves forward with headway
+      text: Says that the pivot point moves forward with headway
       citation: Standard practice
       followUpText: Where is it when you are going ahead?
       cardId: shp-pivot
     - id: astern
-      text: Says it moves aft with sternway
+      text: Says that the pivot point moves aft with sternway
       citation: Standard practice
-      followUpText: Does it stay there?
+      followUpText: And when you are going astern?
       cardId: shp-pivot
     - id: thruster
-      text: Says the thruster is weak with headway and effective with sternway
+      text: Says that the bow thruster is less effective with headway
       citation: Standard practice
       followUpText: When can you rely on the thruster?
       cardId: shp-thruster
@@ -46,19 +46,19 @@
       text: Says the stern seeks the wind with sternway
       citation: Standard practice
       followUpText: You are backing down in a breeze. What will she try to do?
-      cardId: shp-wind-force
+      cardId: shp-stern-seeks-wind
   referenceAnswer: It is the point about which she turns. It is near amidships when stopped, about a quarter of her length from the bow with headway, and about a quarter from the stern with sternway. Going ahead the thruster has a short lever and is weak. Going astern it has a long lever and steers her well. With sternway the wind blows the bow off, so her stern seeks the wind.
 - id: shp-oral-manoeuvring-data
   title: Turning and stopping data
   questionText: You have joined a new yacht. What would you want to know about how she turns and stops, and how would you use it on watch?
   markingPoints:
     - id: advance
-      text: Explains advance
+      text: Says that advance is the distance run ahead during a turn
       citation: Standard practice
-      followUpText: How far ahead does she go when you put the helm over?
+      followUpText: Which figure tells you how much room a turn needs ahead, and what is it?
       cardId: shp-turning-circle
     - id: transfer
-      text: Explains transfer or tactical diameter
+      text: Names transfer or tactical diameter as the room needed to the side
       citation: Standard practice
       followUpText: What about the room that she needs to the side?
       cardId: shp-turning-circle

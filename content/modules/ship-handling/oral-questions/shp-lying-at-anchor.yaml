@@ -3,7 +3,7 @@
   questionText: You have the anchor watch at night and the wind is rising. How would you know that she was dragging, and what would you do?
   markingPoints:
     - id: fix
-      text: Uses bearings, transits or radar as well as the alarm
+      text: Detects dragging by bearings, transits or radar ranges
       citation: Standard practice
       followUpText: What do you have besides the anchor alarm?
       cardId: shp-beam-bearing
@@ -21,12 +21,12 @@
       cardId: shp-dragging-actions
     - id: veer
       text: Veers more cable if there is room
-      citation: STCW A-VIII/2
+      citation: Standard practice
       followUpText: How could you make the anchor hold?
       cardId: shp-dragging-actions
     - id: fallback
       text: Uses the second anchor, or weighs and leaves
-      citation: STCW A-VIII/2
+      citation: Standard practice
       followUpText: She is still moving. What now?
       cardId: shp-dragging-actions
   unsafeActions:
@@ -40,23 +40,28 @@
   questionText: Talk me through weighing anchor from the foredeck. And what would you do if it came up with another yacht's chain across it?
   markingPoints:
     - id: lead
-      text: Reports the lead so that the engines take the load
+      text: Tells the bridge how the cable is leading
       citation: Standard practice
       followUpText: How do you avoid straining the windlass?
       cardId: shp-aweigh
     - id: aweigh
-      text: Reports aweigh, when the lights or shape are changed
-      citation: Rule 3(i)
-      followUpText: What changes when it leaves the bottom?
+      text: Reports when the anchor is aweigh
+      citation: Standard practice
+      followUpText: It leaves the bottom. What do you do?
+      cardId: shp-aweigh
+    - id: signals
+      text: Has the anchor ball lowered or the lights changed
+      citation: Rule 3(i); Rule 30
+      followUpText: What should other vessels now see?
       cardId: shp-aweigh
     - id: clear
-      text: Hangs the fouling chain on a rope and lowers the anchor clear
+      text: Takes the weight of the fouling chain on a rope so that the anchor can be lowered clear
       citation: Standard practice
       isCritical: true
       followUpText: How do you get that chain off?
       cardId: shp-foul-anchor
     - id: secure
-      text: Secures the anchor with brake and stopper
+      text: Secures the anchor once it is home, with the brake or stopper
       citation: Standard practice
       followUpText: It is home. How do you leave it?
       cardId: shp-stopper
@@ -76,12 +81,12 @@
       followUpText: What does the second anchor gain you?
       cardId: shp-open-moor
     - id: first
-      text: Lets go the first anchor with headway, stemming the stream
+      text: Lets go the first anchor with headway
       citation: Standard practice
       followUpText: How do you begin?
       cardId: shp-running-moor
     - id: middle
-      text: Runs on, lets go the second and middles between them
+      text: Finishes with the yacht lying midway between the two anchors
       citation: Standard practice
       followUpText: And how do you finish?
       cardId: shp-running-moor

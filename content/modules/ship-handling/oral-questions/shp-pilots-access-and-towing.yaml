@@ -3,12 +3,12 @@
   questionText: You are to board a pilot by ladder tonight. How do you prepare, and what do you do during the transfer?
   markingPoints:
     - id: lee
-      text: Rigs on the lee side, as agreed with the pilot
+      text: Rigs the ladder on the lee side
       citation: SOLAS V/23
       followUpText: How do you decide where it goes?
       cardId: shp-ladder-position
     - id: inspect
-      text: Inspects the steps, spreaders and ropes
+      text: Inspects the ladder before use
       citation: IMO A.1045(27)
       followUpText: How do you know that the ladder is fit to use?
       cardId: shp-ladder-steps
@@ -25,16 +25,21 @@
       followUpText: What if he falls?
       cardId: shp-ladder-equipment
     - id: officer
-      text: Attends as officer, in contact with the bridge
+      text: Has an officer attend at the ladder
       citation: SOLAS V/23
       followUpText: Who is at the ladder?
+      cardId: shp-ladder-officer
+    - id: radio
+      text: Keeps in contact with the bridge from the ladder
+      citation: SOLAS V/23
+      followUpText: How does the Master know what is happening?
       cardId: shp-ladder-officer
   unsafeActions:
     - id: rail
       text: Secures the ladder to the guardrail or by a step
       consequence: It can give way and drop the pilot between the two hulls.
       citation: SOLAS V/23
-  referenceAnswer: I confirm the side, height and speed with the pilot station, and the bridge makes a lee. I inspect the ladder and rig it amidships, flat against the side and clear of discharges, secured by its side ropes to deck strong points. I have it lit, with a lifebuoy and light, a heaving line and manropes if he wants them. I attend with a radio, with my crew in lifejackets. I report pilot on board and boat clear, and have him escorted to the bridge.
+  referenceAnswer: I confirm the side, height and speed with the pilot station, and the bridge makes a lee. I inspect the ladder and rig it amidships, flat against the side and clear of discharges, secured by its side ropes to deck strong points. I have it lit, with a lifebuoy and light, a heaving line and manropes if he wants them. I attend as the officer, in radio contact with the bridge, with my crew in lifejackets. I report pilot on board and boat clear, and have him escorted to the bridge.
 - id: shp-oral-emergency-tow
   title: Rigging an emergency tow
   questionText: You have lost both engines in open water, and another vessel has agreed to tow you. How do you rig and look after the tow?
@@ -43,14 +48,14 @@
       text: Uses a bridle or proven strong points
       citation: Standard practice
       followUpText: Where do you make it fast?
-      cardId: shp-tow-length
+      cardId: shp-tow-bridle
     - id: chafe
       text: Protects the line from chafe
       citation: Standard practice
       followUpText: What is most likely to part it over several hours?
-      cardId: shp-tow-length
+      cardId: shp-tow-bridle
     - id: length
-      text: Uses a long tow, with the vessels in step
+      text: Uses a long tow, or adjusts it to keep the vessels in step
       citation: Standard practice
       followUpText: There is a swell running. How do you stop it snatching?
       cardId: shp-tow-length
@@ -64,7 +69,7 @@
       text: Has a way to release the tow quickly
       citation: Standard practice
       followUpText: What if you need to be free of it?
-      cardId: shp-tow-length
+      cardId: shp-tow-bridle
   unsafeActions:
     - id: stand-over
       text: Posts crew beside the loaded towline

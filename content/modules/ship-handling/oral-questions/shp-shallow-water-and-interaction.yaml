@@ -39,17 +39,17 @@
   questionText: You are keeping to the starboard side of a canal, and a large ship wants to overtake you. What forces do you expect, and how do you handle it?
   markingPoints:
     - id: bank
-      text: Describes bow cushion and stern suction from the bank
+      text: Says that the bank pushes the bow off or draws the stern in
       citation: MGN 199
       followUpText: What will the bank do to you?
       cardId: shp-bank-effect
     - id: ship
-      text: Describes the push at her bow and suction along her side
+      text: Says that the ship's pressure and suction can turn the yacht or draw her in
       citation: MGN 199
       followUpText: And what will the ship do as she comes past?
       cardId: shp-pressure
     - id: speed
-      text: Reduces speed while keeping steerage
+      text: Reduces to a speed at which she still steers
       citation: MGN 199
       isCritical: true
       followUpText: What speed do you want?
@@ -60,7 +60,7 @@
       followUpText: Where will you place the yacht?
       cardId: shp-overtaking
     - id: steering
-      text: Uses hand steering, ready to correct a sheer
+      text: Uses hand steering
       citation: MGN 199
       followUpText: How is the bridge set up?
       cardId: shp-overtaking

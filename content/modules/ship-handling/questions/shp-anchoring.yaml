@@ -101,7 +101,7 @@
   answers:
     - The brake is on and the windlass in gear
   explanation: Something else must be holding the anchor first. With the brake off and the clutch out, it would run as soon as the stopper was lifted.
-  cardId: shp-stopper
+  cardId: shp-clear-away
   citation: Standard practice
 - id: shp-q-short-scope
   type: mcq
@@ -169,6 +169,9 @@
     - 110
     - 110 m
     - one hundred and ten
+    - 110m
+    - 110 metres
+    - 110 meters
   explanation: Each shackle is 27.5 m, and 4 × 27.5 = 110 m.
   cardId: shp-shackle
   citation: Standard practice
@@ -178,6 +181,7 @@
   answers:
     - 6
     - six
+    - 6 shackles
   explanation: The square root of 16 is 4, and 1.5 × 4 = 6. The answer is in shackles, though the depth is in metres.
   cardId: shp-square-root-rule
   citation: Standard practice

@@ -50,7 +50,7 @@
   answers:
     - 128 m
   explanation: "Add the gap, the yacht and the distance to the anchors: 3 + 45 + 80 = 128 m. It is the stern that is 83 m off at that moment."
-  cardId: shp-med-moor
+  cardId: shp-stern-to-drop
   citation: Standard practice
 - id: shp-q-line-overloaded
   type: mcq
@@ -154,7 +154,7 @@
     - left: Breast line
       right: Square to the quay
   explanation: Springs lead back along the yacht from the end after which they are named. Breast lines hold her in but do little to stop surging.
-  cardId: shp-breast-lines
+  cardId: shp-fore-spring
   citation: Standard practice
 - id: shp-q-mooring-hazards
   type: match
@@ -186,5 +186,5 @@
     - slip
     - slipping
   explanation: You release one end and haul in the other. Nobody has to go to the buoy as you leave.
-  cardId: shp-buoys-and-locks
+  cardId: shp-slip-rope
   citation: Standard practice

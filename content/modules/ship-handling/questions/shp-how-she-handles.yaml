@@ -123,7 +123,7 @@
   answers:
     - "true"
   explanation: The pivot is aft, so the wind acts mostly forward of it and blows the bow away, like a weathervane.
-  cardId: shp-wind-force
+  cardId: shp-stern-seeks-wind
   citation: Standard practice
 - id: shp-q-jet-coasting
   type: tf
@@ -188,6 +188,7 @@
     - 1,5
     - one and a half
     - 1.5 knots
+    - 1.5 kn
   explanation: "Subtract the stream: 4 − 2.5 = 1.5 knots over the ground, while the rudder still feels 4 knots."
   cardId: shp-stem-stream
   citation: Standard practice

@@ -64,7 +64,7 @@
     - Motor ahead, weigh and move clear
   explanation: Three shackles are over 80 m, so veering would put her on the rocks. Only the engines can gain you distance.
   cardId: shp-dragging-actions
-  citation: STCW A-VIII/2
+  citation: Standard practice
 - id: shp-q-heavy-yaw
   type: mcq
   stem: She is sheering widely and snatching at her cable in a strong wind. What will reduce the yaw?
@@ -89,7 +89,7 @@
   answers:
     - A running moor
   explanation: Lying between an upstream and a downstream anchor keeps the bow almost in one place. With an open moor she swings widely and crosses her cables at each tide.
-  cardId: shp-running-moor
+  cardId: shp-riding-cable
   citation: Standard practice
 - id: shp-q-lifted-chain
   type: mcq
@@ -173,12 +173,13 @@
     - 6 minutes
   explanation: Divide 360 by 60. Compare that with the time needed to wake the crew and start the engines.
   cardId: shp-dragging-actions
-  citation: STCW A-VIII/2
+  citation: Standard practice
 - id: shp-q-abandon-cable
   type: blank
   stem: To buoy your cable and let all of it run out, so that you can leave at once, is to ____ it.
   answers:
     - slip
+    - slip and buoy
   explanation: You release the bitter end and leave the anchor behind. The buoy and a recorded position let you recover it.
   cardId: shp-slipping
   citation: Standard practice
@@ -188,5 +189,5 @@
   answers:
     - riding
   explanation: The slack one is the sleeping cable. They change roles when the tide turns.
-  cardId: shp-running-moor
+  cardId: shp-riding-cable
   citation: Standard practice

@@ -160,7 +160,7 @@
     - left: Girting
       right: Pulled over sideways
   explanation: A light line brings the messenger, which brings the towline. The bridle and the length then protect it from shock.
-  cardId: shp-tow-length
+  cardId: shp-tow-bridle
   citation: Standard practice
 - id: shp-q-lowest-spreader
   type: blank
@@ -180,6 +180,9 @@
     - 9
     - nine
     - 9 m
+    - 9m
+    - 9 metres
+    - 9 meters
   explanation: A longer vertical climb is too tiring, and a fall would be too far.
   cardId: shp-ladder-climb
   citation: SOLAS V/23
@@ -191,6 +194,7 @@
     - fifty-five
     - fifty five
     - 55°
+    - 55 degrees
   explanation: It has steps, so it can be steeper than a gangway, whose limit is 30°.
   cardId: shp-gangway-angle
   citation: MGN 533

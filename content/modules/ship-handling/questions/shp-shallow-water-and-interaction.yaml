@@ -179,6 +179,7 @@
     - 0,2
     - 0.20
     - 0.2 m
+    - 0.2m
   explanation: Squat follows the square of the speed, so half the speed gives a quarter of the squat, not half.
   cardId: shp-squat-speed
   citation: MGN 199

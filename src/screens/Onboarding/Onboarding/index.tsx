@@ -54,15 +54,7 @@ export function OnboardingScreen(): ReactElement {
         </>
       ),
     },
-    {
-      content: <DisclaimerStep />,
-      footer: (
-        <Button
-          label={t('onboarding.acknowledge')}
-          onPress={() => dispatch(updateSettings({ disclaimerAck: true }))}
-        />
-      ),
-    },
+    { content: <DisclaimerStep /> },
   ];
 
   // The key resets the scroll position for each step.

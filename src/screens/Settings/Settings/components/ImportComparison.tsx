@@ -1,9 +1,11 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Divider } from '../../../../components/atoms/Divider';
+import { Icon } from '../../../../components/atoms/Icon';
 import { Column, Row } from '../../../../components/atoms/Stack';
 import {
   PROGRESS_COLLECTIONS,
@@ -14,6 +16,26 @@ import { useAppSelector } from '../../../../store/hooks';
 import { selectProgressCounts } from '../../../../store/userData/selectors';
 import { SPACING } from '../../../../theme/metrics';
 
+interface ChangeProps {
+  before: string;
+  after: string;
+  variant: 'caption' | 'label';
+}
+
+function Change({ before, after, variant }: ChangeProps): ReactElement {
+  return (
+    <Row style={styles.change}>
+      <AppText variant={variant} color="textSecondary" style={styles.value}>
+        {before}
+      </AppText>
+      <Icon icon={ArrowRight} size={14} color="textSecondary" isDirectional />
+      <AppText variant={variant} style={styles.value}>
+        {after}
+      </AppText>
+    </Row>
+  );
+}
+
 /** Compares the stored record counts with those of `progress`. */
 export function ImportComparison({ progress }: { progress: ProgressExport }): ReactElement {
   const { t } = useTranslation();
@@ -22,28 +44,17 @@ export function ImportComparison({ progress }: { progress: ProgressExport }): Re
 
   return (
     <Column gap="sm" style={styles.table}>
-      <Row gap="xs" align="flex-end">
-        <Column style={styles.name} />
-        <AppText variant="caption" color="textSecondary" isCentered style={styles.count}>
-          {t('transfer.onPhone')}
-        </AppText>
-        <AppText variant="caption" isCentered style={styles.count}>
-          {t('transfer.inFile')}
-        </AppText>
-      </Row>
+      <Change variant="caption" before={t('transfer.onPhone')} after={t('transfer.inFile')} />
       {PROGRESS_COLLECTIONS.map((collection) => (
         <Column key={collection} gap="sm">
           <Divider />
-          <Row accessible gap="xs">
-            <AppText variant="caption" style={styles.name}>
-              {t(`transfer.counts.${collection}`)}
-            </AppText>
-            <AppText color="textSecondary" isCentered style={styles.count}>
-              {formatNumber(storedCounts[collection])}
-            </AppText>
-            <AppText variant="label" isCentered style={styles.count}>
-              {formatNumber(progress[collection].length)}
-            </AppText>
+          <Row accessible isWrapping>
+            <AppText style={styles.value}>{t(`transfer.counts.${collection}`)}</AppText>
+            <Change
+              variant="label"
+              before={formatNumber(storedCounts[collection])}
+              after={formatNumber(progress[collection].length)}
+            />
           </Row>
         </Column>
       ))}
@@ -53,6 +64,6 @@ export function ImportComparison({ progress }: { progress: ProgressExport }): Re
 
 const styles = StyleSheet.create({
   table: { marginBottom: SPACING.md },
-  name: { flex: 3 },
-  count: { flex: 2 },
+  change: { flexGrow: 1, justifyContent: 'flex-end' },
+  value: { flexShrink: 1 },
 });

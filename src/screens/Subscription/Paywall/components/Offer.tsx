@@ -57,8 +57,6 @@ export function Offer({ checkout }: { checkout: Checkout }): ReactElement {
         </>
       }
     >
-      <OfferHero />
-      {products === null && <Skeleton heights={PLAN_CARD_HEIGHTS} />}
       {isStoreUnavailable && (
         <Notice
           icon={CloudOff}
@@ -67,6 +65,8 @@ export function Offer({ checkout }: { checkout: Checkout }): ReactElement {
           message={t('paywall.unavailableMessage')}
         />
       )}
+      <OfferHero />
+      {products === null && <Skeleton heights={PLAN_CARD_HEIGHTS} />}
       {products && product && (
         <PlanCards products={products} selectedPeriod={product.period} onSelect={setPeriod} />
       )}

@@ -47,3 +47,13 @@ test('Glossary', async ({ screens }) => {
   await screens.find('glossary.searchLabel', 'searchbox').fill('zzzz');
   await screens.capture('glossary-empty');
 });
+
+test('Glossary definition in a lesson', async ({ screens }) => {
+  await screens.open();
+  await navigateTo(screens.page, 'Lesson', {
+    moduleId: 'colregs',
+    lessonId: 'col-head-on-and-crossing',
+  });
+  await screens.page.getByText('risk of collision', { exact: true }).last().click();
+  await screens.capture('glossary-sheet');
+});

@@ -1,7 +1,7 @@
 import { CANONICAL_WORDS_BY_VARIANT } from './synonyms';
 import { getTerms, stemWord } from './tokenize';
 
-const PASSAGE_LENGTH = 110;
+const PASSAGE_LENGTH = 96;
 /** How many characters of a sentence may come before the first match in a passage. */
 const MAX_LEAD_LENGTH = 50;
 const SENTENCE_BOUNDARY = /(?<=[.;])\s+/;

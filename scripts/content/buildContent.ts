@@ -9,7 +9,7 @@ import { buildSearchIndex } from './buildSearchIndex';
 import type { GeneratedFiles } from './generatedFiles';
 import { listModuleIds, loadModule } from './loadModule';
 import { markModuleLessons } from './markGlossaryTerms';
-import { countModuleItems } from './moduleStandard';
+import { countModuleItems, findStandardShortfalls } from './moduleStandard';
 import { CONTENT_DIRECTORY } from './sourceFiles';
 import { validateModules } from './validateModules';
 
@@ -27,10 +27,13 @@ const modules = listModuleIds(CONTENT_DIRECTORY)
   .map((moduleId) => loadModule(CONTENT_DIRECTORY, moduleId))
   .sort((first, second) => first.order - second.order);
 
-const faults = validateModules(CONTENT_DIRECTORY, modules);
+const faults = [
+  ...validateModules(CONTENT_DIRECTORY, modules),
+  ...modules.flatMap(findStandardShortfalls),
+];
 if (faults.length > 0) {
   console.error(faults.join('\n'));
-  process.exitCode = 1;
+  process.exit(1);
 }
 
 const glossaryTerms = loadGlossary(CONTENT_DIRECTORY);

@@ -5,7 +5,7 @@ import type { OralReport } from '../../src/domain/oral/report';
 import type { OpenSocket, SocketListener } from '../../src/services/socket/Socket';
 
 export const SITTING_ID = '3f0c1a52-7d0e-4b7a-9c55-0d6a3a1f9e01';
-export const QUESTION_TEXTS = ['You are in fog. What do you do?', 'Who stands on, and why?'];
+const QUESTION_TEXTS = ['You are in fog. What do you do?', 'Who stands on, and why?'];
 
 /** A scripted server behind the real HTTP client. The browser tests use the real server. */
 export class FakeOralServer {
@@ -76,7 +76,7 @@ export class FakeOralServer {
       questionId: 'col-fog',
       questionNumber: 1,
       moduleId: 'colregs',
-      text: QUESTION_TEXTS[this.answers.length],
+      text: QUESTION_TEXTS[this.answers.length] ?? '',
     });
     this.send({ type: 'prompt_audio', promptId, mp3Base64: 'AAAA' });
   }

@@ -130,6 +130,17 @@ export function getScoreBand(points: number, maxPoints: number): OralGrade {
   return points * 100 >= BORDERLINE_SCORE_PCT * maxPoints ? 'borderline' : 'not_yet';
 }
 
+/** The best grade that this question allows, or null if it has no bearing on the grade. */
+export function getItemBand(item: ReportItem): OralGrade | null {
+  if (item.unsafeActions.length > 0) return 'not_yet';
+  if (item.status !== 'scored') return null;
+  const band = getScoreBand(item.points, item.maxPoints);
+  const hasCriticalMiss = item.markingPoints.some(
+    (point) => point.isCritical && point.outcome === 'missed',
+  );
+  return band === 'ready' && hasCriticalMiss ? 'borderline' : band;
+}
+
 export function listMissedCards({ items }: OralReport): CardRef[] {
   return items.flatMap(({ moduleId, markingPoints }) =>
     markingPoints

@@ -62,16 +62,20 @@ async function stop(): Promise<void> {
     await Sound.stopRecorder();
   });
   const draining = runSoundTask(async () => {
-    if (recording !== null) await deliverNewBytes(recording);
-    if (await exists(RECORDING_PATH)) await unlink(RECORDING_PATH);
+    try {
+      if (recording !== null) await deliverNewBytes(recording);
+    } finally {
+      if (await exists(RECORDING_PATH)) await unlink(RECORDING_PATH);
+    }
   });
   // What was written stays decodable when `stopRecorder` fails, so only draining can fail the call.
   await Promise.all([Promise.allSettled([stopping]), draining]);
 }
 
 async function start(listener: RecordingListener): Promise<void> {
-  const stopping = stop();
-  const starting = runSoundTask(async () => {
+  // Both calls are queued at once, so that no other sound task can come between them.
+  void Promise.allSettled([stop()]);
+  await runSoundTask(async () => {
     activeRecording = {
       listener,
       deliveredByteCount: 0,
@@ -83,7 +87,6 @@ async function start(listener: RecordingListener): Promise<void> {
     );
     await Sound.startRecorder(RECORDING_PATH, AUDIO_SETTINGS, true);
   });
-  await Promise.all([stopping, starting]);
 }
 
 export const nativeAudioRecorder: AudioRecorder = { start, stop };

@@ -33,7 +33,10 @@ export class InstallCredentials {
       const installId = await this.secretStore.getItem(INSTALL_ID_KEY);
       if (installId === null) return;
       const caller: Caller = { installId, receipt };
-      await this.secretStore.setItem(PENDING_DELETION_KEY, JSON.stringify(caller));
+      // No sitting starts while a deletion is pending, so only the earlier id can own any data.
+      if ((await this.secretStore.getItem(PENDING_DELETION_KEY)) === null) {
+        await this.secretStore.setItem(PENDING_DELETION_KEY, JSON.stringify(caller));
+      }
       await this.secretStore.removeItem(INSTALL_ID_KEY);
     });
   }

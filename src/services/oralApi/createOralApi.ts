@@ -34,7 +34,10 @@ async function sendRequest<Data>(
   const { data, error, response } = await withTimeout(
     send(abortController.signal),
     REQUEST_TIMEOUT_MS,
-  ).finally(() => abortController.abort());
+  ).catch((failure: unknown) => {
+    abortController.abort();
+    throw failure;
+  });
   if (expectedStatuses.includes(response.status)) return data as Data;
   throw error?.code ? new OralApiError(error) : new Error(`Unexpected status ${response.status}`);
 }

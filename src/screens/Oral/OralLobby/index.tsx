@@ -28,6 +28,7 @@ const FAILURE_KEYS = {
   unreachable: 'oral.lobby.failures.unreachable',
   sitting_in_progress: 'oral.lobby.failures.sittingInProgress',
   store_unavailable: 'oral.lobby.failures.storeUnavailable',
+  quota_spent: 'oral.lobby.blockers.spent.title',
   rate_limited: 'oral.lobby.failures.rateLimited',
 } as const;
 
@@ -74,9 +75,9 @@ export function OralLobbyScreen(): ReactElement {
         // The key remounts a running check, which releases the microphone for the sitting.
         <MicrophoneCheck key={String(isStarting)} requestMicrophone={microphone.request} />
       )}
-      <LobbyLinks />
+      <LobbyLinks isPracticeShown={!blocker} />
       <AppText variant="caption" weight="regular" color="textSecondary">
-        {t('oral.lobby.privacy')}
+        {t('oral.lobby.rules')} {t('oral.lobby.privacy')}
       </AppText>
       {failure && (
         <Dialog
@@ -84,7 +85,7 @@ export function OralLobbyScreen(): ReactElement {
           message={t(FAILURE_KEYS[failure])}
           onCancel={dismissFailure}
         >
-          <Button label={t('common.retry')} onPress={() => void start(moduleIds)} />
+          {!blocker && <Button label={t('common.retry')} onPress={() => void start(moduleIds)} />}
           <Button label={t('common.close')} variant="plain" onPress={dismissFailure} />
         </Dialog>
       )}

@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Skeleton } from '../../../components/atoms/Skeleton';
 import { EmptyState } from '../../../components/molecules/EmptyState';
@@ -20,6 +21,7 @@ export function OralReportScreen({
   route,
 }: RootScreenProps<'OralReport'>): ReactElement {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const report = useStoredReport(route.params.sittingId);
   const isLoaded = typeof report === 'object';
   const unlockedModules = useAppSelector(selectUnlockedModules);
@@ -29,6 +31,7 @@ export function OralReportScreen({
   );
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('oral.report.title')} />}
       footer={missedCards.length > 0 && <AddMissedButton cards={missedCards} variant="strong" />}
     >
@@ -44,7 +47,9 @@ export function OralReportScreen({
           <Button label={t('common.ok')} onPress={() => navigation.goBack()} />
         </EmptyState>
       )}
-      {isLoaded && <ReportBody report={report} />}
+      {isLoaded && (
+        <ReportBody report={report} scrollTo={(y) => scrollRef.current?.scrollTo({ y })} />
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { NavyScreen } from '../../../components/organisms/NavyScreen';
 import { listRecentAnswers, needsExplanation } from '../../../domain/oral/sittingState';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { AnswerControls } from './components/AnswerControls';
+import { Briefing } from './components/Briefing';
 import { Conversation } from './components/Conversation';
 import { SessionHeader } from './components/SessionHeader';
 import { SessionOutcome } from './components/SessionOutcome';
@@ -53,7 +54,11 @@ export function OralSessionScreen({
       header={<SessionHeader timer={timer} onEnd={requestEnd} />}
       footer={<AnswerControls key={prompt?.promptId} controller={controller} state={state} />}
     >
-      {prompt && <Conversation prompt={prompt} recentAnswers={listRecentAnswers(state)} />}
+      {prompt ? (
+        <Conversation prompt={prompt} recentAnswers={listRecentAnswers(state)} />
+      ) : (
+        <Briefing />
+      )}
       {isConfirmingEnd && !outcome && (
         <Dialog
           title={t('oral.session.endTitle')}

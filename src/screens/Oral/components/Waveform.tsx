@@ -58,10 +58,11 @@ const styles = StyleSheet.create({
   bars: {
     width: '100%',
     maxWidth: 310,
+    gap: 2,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
+  bar: { flex: 1, maxWidth: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
 });

@@ -14,7 +14,7 @@ export function HistoryRow({ entry }: { entry: PendingReport | ReportSummary }):
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatters();
   const navigation = useNavigation();
-  const date = formatDate(entry.startedAt, 'date');
+  const date = formatDate(entry.startedAt, 'dayMonth');
   const openReport = (): void => navigation.navigate('OralReport', { sittingId: entry.sittingId });
   return (
     <ListPanel>

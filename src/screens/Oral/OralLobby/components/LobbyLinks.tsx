@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../../store/hooks';
 import { selectPendingReports, selectReportHistory } from '../../../../store/oral/selectors';
 import { GRADE_STYLES } from '../../gradeStyles';
 
-export function LobbyLinks(): ReactElement {
+export function LobbyLinks({ isPracticeShown }: { isPracticeShown: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [latestReport] = useAppSelector(selectReportHistory);
@@ -26,12 +26,14 @@ export function LobbyLinks(): ReactElement {
         subtitle={isReportPending ? t('oral.report.preparing') : historySubtitle}
         onPress={() => navigation.navigate('OralHistory')}
       />
-      <ListRow
-        leading={<IconTile icon={MessagesSquare} tone="teal" />}
-        title={t('oral.lobby.practice')}
-        subtitle={t('oral.lobby.practiceHint')}
-        onPress={() => navigation.navigate('OralPracticeSetup')}
-      />
+      {isPracticeShown && (
+        <ListRow
+          leading={<IconTile icon={MessagesSquare} tone="teal" />}
+          title={t('oral.lobby.practice')}
+          subtitle={t('oral.lobby.practiceHint')}
+          onPress={() => navigation.navigate('OralPracticeSetup')}
+        />
+      )}
     </ListPanel>
   );
 }

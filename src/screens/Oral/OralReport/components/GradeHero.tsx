@@ -32,13 +32,12 @@ function GradeScale({ grade }: { grade: OralGrade }): ReactElement {
       <SegmentBar
         colors={ORAL_GRADES.map((step) => (step === grade ? GRADE_STYLES[grade].color : null))}
       />
-      <Row gap="xs" align="flex-start">
+      <Row isWrapping style={styles.spreadRow}>
         {ORAL_GRADES.map((step) => (
           <AppText
             key={step}
             variant="caption"
             color={step === grade ? 'textPrimary' : 'textSecondary'}
-            style={styles.stepLabel}
           >
             {t(GRADE_STYLES[step].labelKey)}
           </AppText>
@@ -73,7 +72,7 @@ export function GradeHero({ report }: { report: OralReport }): ReactElement {
   return (
     <Hero>
       <Column gap="md">
-        <Row isWrapping style={styles.titleRow}>
+        <Row isWrapping style={styles.spreadRow}>
           <AppText role="heading" variant="title" style={styles.title}>
             {t(GRADE_STYLES[grade].labelKey)}
           </AppText>
@@ -112,7 +111,6 @@ export function GradeHero({ report }: { report: OralReport }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { justifyContent: 'space-between' },
+  spreadRow: { justifyContent: 'space-between' },
   title: { flexShrink: 1 },
-  stepLabel: { flex: 1 },
 });

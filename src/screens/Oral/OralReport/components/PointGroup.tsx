@@ -42,16 +42,16 @@ interface PointGroupProps {
 }
 
 /** The marking points of one outcome, each with the candidate's own words for it. */
-export function PointGroup({ group, markingPoints }: PointGroupProps): ReactElement | null {
+export function PointGroup({ group, markingPoints }: PointGroupProps): ReactElement {
   const { t } = useTranslation();
   const { outcomes, icon, tone } = GROUPS[group];
   const points = markingPoints.filter((point) => outcomes.some((value) => value === point.outcome));
-  if (points.length === 0) return null;
   return (
     <Column gap="sm">
       <AppText role="heading" variant="overline" tone={tone}>
         {t(`oral.report.${group}`)}
       </AppText>
+      {points.length === 0 && <AppText color="textSecondary">{t('oral.report.nothing')}</AppText>}
       {points.map((point) => (
         <IconLine key={point.id} icon={icon} tone={tone}>
           <StudyText>{point.text}</StudyText>

@@ -9,30 +9,38 @@ import { Column, Row } from '../../../../components/atoms/Stack';
 import { CitationChips } from '../../../../components/molecules/CitationChips';
 import { Notice } from '../../../../components/molecules/Notice';
 import { StudyText } from '../../../../components/molecules/StudyText';
-import { getScoreBand, type ExchangeLine, type ReportItem } from '../../../../domain/oral/report';
+import { ZoomableFigure } from '../../../../components/molecules/ZoomableFigure';
+import { getItemBand, type ExchangeLine, type ReportItem } from '../../../../domain/oral/report';
 import { formatDuration } from '../../../../domain/time/formatDuration';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { SPACING } from '../../../../theme/metrics';
 import { AnswerBubble } from '../../components/AnswerBubble';
-import { OralFigure } from '../../components/OralFigure';
+import { FigureBoundary } from '../../components/FigureBoundary';
 import { GRADE_STYLES } from '../../gradeStyles';
 import { findLessonLink, getModuleLabel } from '../../syllabusLookup';
 import { Disclosure } from './Disclosure';
 import { PointGroup } from './PointGroup';
 import { UnsafeActionNote } from './UnsafeActionNote';
 
+const STATUS_NOTE_KEYS = {
+  scored: 'oral.report.markedLate',
+  cut_off: 'oral.report.cutOff',
+  unmarked: 'oral.report.unmarkedNote',
+} as const;
+
 function ScoreBadge({ item }: { item: ReportItem }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { status, points, maxPoints, unsafeActions } = item;
-  if (status !== 'scored') return <Badge label={t('oral.report.notScored')} />;
+  const { status, points, maxPoints } = item;
+  const band = getItemBand(item);
+  if (status !== 'scored' || band === null) return <Badge label={t('oral.report.notScored')} />;
   return (
     <Badge
       label={t('oral.report.score', {
         points: formatNumber(points),
         maxPoints: formatNumber(maxPoints),
       })}
-      tone={unsafeActions.length > 0 ? 'error' : GRADE_STYLES[getScoreBand(points, maxPoints)].tone}
+      tone={GRADE_STYLES[band].tone}
     />
   );
 }
@@ -44,10 +52,7 @@ function StatusNote({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (status === 'scored' && !wasMarkedLate) return null;
-  const key = ({ scored: 'markedLate', cut_off: 'cutOff', unmarked: 'unmarkedNote' } as const)[
-    status
-  ];
-  return <Notice icon={Info} tone="neutral" message={t(`oral.report.${key}`)} />;
+  return <Notice icon={Info} tone="neutral" message={t(STATUS_NOTE_KEYS[status])} />;
 }
 
 function SpokenLine({ line }: { line: ExchangeLine }): ReactElement {
@@ -67,6 +72,9 @@ export function QuestionCard({ item }: { item: ReportItem }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { moduleId, markingPoints } = item;
+  const sortedCitations = [...item.citations].sort((first, second) =>
+    first.localeCompare(second, 'en', { numeric: true }),
+  );
   return (
     <Panel style={styles.card}>
       <Column gap="xs">
@@ -84,19 +92,28 @@ export function QuestionCard({ item }: { item: ReportItem }): ReactElement {
         </StudyText>
         <StudyText color="textSecondary">{item.question}</StudyText>
       </Column>
-      {item.figure && <OralFigure reference={item.figure} moduleId={moduleId} />}
+      {item.figure && (
+        <FigureBoundary>
+          <ZoomableFigure reference={item.figure} moduleId={moduleId} />
+        </FigureBoundary>
+      )}
       <StatusNote item={item} />
       {item.unsafeActions.map((action) => (
         <UnsafeActionNote key={action.id} action={action} />
       ))}
       <PointGroup group="right" markingPoints={markingPoints} />
-      <PointGroup group="missed" markingPoints={markingPoints} />
-      <PointGroup group="unmarked" markingPoints={markingPoints} />
+      <PointGroup
+        group={item.status === 'unmarked' ? 'unmarked' : 'missed'}
+        markingPoints={markingPoints}
+      />
       <Column>
         <AppText role="heading" variant="overline" color="textSecondary">
           {t('oral.report.ruleToCite')}
         </AppText>
-        <CitationChips citation={item.ruleCited} lesson={findLessonLink(moduleId, item.lessonId)} />
+        <CitationChips
+          citation={sortedCitations.join('; ')}
+          lesson={findLessonLink(moduleId, item.lessonId)}
+        />
       </Column>
       <Column style={styles.disclosures}>
         <Disclosure title={t('oral.report.modelAnswer')}>

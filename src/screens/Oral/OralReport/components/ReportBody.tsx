@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Notice } from '../../../../components/molecules/Notice';
-import { SectionTitle } from '../../../../components/molecules/SectionTitle';
 import type { OralReport } from '../../../../domain/oral/report';
 import { ChangePanel } from './ChangePanel';
 import { GradeHero } from './GradeHero';
 import { ModuleScores } from './ModuleScores';
-import { QuestionCard } from './QuestionCard';
+import { QuestionList } from './QuestionList';
 import { StudyNext } from './StudyNext';
 
-export function ReportBody({ report }: { report: OralReport }): ReactElement {
+interface ReportBodyProps {
+  report: OralReport;
+  scrollTo: (offsetY: number) => void;
+}
+
+export function ReportBody({ report, scrollTo }: ReportBodyProps): ReactElement {
   const { t } = useTranslation();
   const { change, studyNext, modules } = report.summary;
   return (
@@ -23,10 +27,7 @@ export function ReportBody({ report }: { report: OralReport }): ReactElement {
       {change && <ChangePanel change={change} />}
       {studyNext.length > 0 && <StudyNext topics={studyNext} />}
       {modules.length > 1 && <ModuleScores modules={modules} />}
-      <SectionTitle>{t('oral.report.questions')}</SectionTitle>
-      {report.items.map((item) => (
-        <QuestionCard key={item.questionNumber} item={item} />
-      ))}
+      <QuestionList items={report.items} scrollTo={scrollTo} />
       <AppText variant="caption" weight="regular" color="textSecondary">
         {t('oral.report.footnote')}
       </AppText>

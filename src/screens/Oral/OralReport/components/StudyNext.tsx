@@ -23,8 +23,8 @@ function TopicRow({ topic }: { topic: StudyTopic }): ReactElement {
   const badge = REASON_BADGES[topic.reason];
   return (
     <Column gap="xs" style={styles.topic}>
-      <Row align="flex-start">
-        <Column isFlexible>
+      <Row isWrapping style={styles.titleRow}>
+        <Column style={styles.title}>
           <StudyText variant="label">{topic.title}</StudyText>
         </Column>
         {badge && <Badge label={t(badge.key)} tone={badge.tone} />}
@@ -52,4 +52,8 @@ export function StudyNext({ topics }: { topics: StudyTopic[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ topic: { paddingTop: SPACING.md, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+  topic: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -40,7 +40,10 @@ export function AnswerControls({ controller, state }: AnswerControlsProps): Reac
           onPress: () => controller.startAnswer(),
         };
       case 'paused':
-        return { label: t('common.continue'), onPress: () => controller.resume() };
+        return {
+          label: t(problem ? 'oral.session.speak' : 'common.continue'),
+          onPress: () => controller.resume(),
+        };
       case 'typing':
         return {
           label: t('oral.session.submit'),

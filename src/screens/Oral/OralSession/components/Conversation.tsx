@@ -1,19 +1,27 @@
 import { Fragment, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Column } from '../../../../components/atoms/Stack';
+import { FigureView } from '../../../../components/figures/FigureView';
 import { StudyText } from '../../../../components/molecules/StudyText';
 import type { Caption } from '../../../../domain/oral/protocol';
 import type { AnsweredPrompt } from '../../../../domain/oral/sittingState';
 import { useFormatters } from '../../../../i18n/useFormatters';
-import { GUTTER, SPACING } from '../../../../theme/metrics';
+import { GUTTER, RADIUS, SPACING } from '../../../../theme/metrics';
 import { AnswerBubble } from '../../components/AnswerBubble';
-import { OralFigure } from '../../components/OralFigure';
+import { FigureBoundary } from '../../components/FigureBoundary';
 import { getModuleLabel } from '../../syllabusLookup';
 
-/** A longer prompt is set smaller, so that it fits above the controls. */
+/** Past either limit, or beside a figure, the prompt is set smaller to fit above the controls. */
 const MAX_HEADLINE_LENGTH = 150;
+const MIN_HEADLINE_WINDOW_HEIGHT = 700;
 
 function PromptLabel({ prompt, isCurrent }: { prompt: Caption; isCurrent: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -38,16 +46,29 @@ interface ConversationProps {
 /** The current prompt in large type, below the exchange that led to it. */
 export function Conversation({ prompt, recentAnswers }: ConversationProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const latestBlockY = useRef(0);
+  const { height: windowHeight } = useWindowDimensions();
+  const isHeadline =
+    !prompt.figure &&
+    prompt.text.length <= MAX_HEADLINE_LENGTH &&
+    windowHeight >= MIN_HEADLINE_WINDOW_HEIGHT;
   const currentAnswer = recentAnswers.find((answer) => answer.prompt.promptId === prompt.promptId);
   const earlierAnswers = recentAnswers.filter((answer) => answer !== currentAnswer);
 
-  function scrollToBlock({ nativeEvent }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.sm });
+  function scrollToLatestBlock(): void {
+    scrollRef.current?.scrollTo({ y: latestBlockY.current - SPACING.sm });
+  }
+
+  function handleBlockLayout({ nativeEvent }: LayoutChangeEvent): void {
+    latestBlockY.current = nativeEvent.layout.y;
+    scrollToLatestBlock();
   }
 
   return (
     <ScrollView
       ref={scrollRef}
+      onLayout={scrollToLatestBlock}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
@@ -62,20 +83,26 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
           <AnswerBubble text={answer.answerText} />
         </Fragment>
       ))}
-      <Column key={prompt.promptId} gap="md" onLayout={scrollToBlock} style={styles.prompt}>
+      <Column key={prompt.promptId} gap="md" onLayout={handleBlockLayout} style={styles.prompt}>
         <PromptLabel prompt={prompt} isCurrent />
+        {prompt.figure && (
+          <FigureBoundary>
+            <View style={styles.figure}>
+              <FigureView reference={prompt.figure} moduleId={prompt.moduleId} />
+            </View>
+          </FigureBoundary>
+        )}
         <StudyText
           role="heading"
           aria-live="polite"
-          variant={prompt.text.length > MAX_HEADLINE_LENGTH ? 'heading' : 'headline'}
+          variant={isHeadline ? 'headline' : 'heading'}
           weight="semibold"
         >
           {prompt.text}
         </StudyText>
-        {prompt.figure && <OralFigure reference={prompt.figure} moduleId={prompt.moduleId} />}
       </Column>
       {currentAnswer && (
-        <Column onLayout={scrollToBlock}>
+        <Column onLayout={handleBlockLayout}>
           <AnswerBubble text={currentAnswer.answerText} />
         </Column>
       )}
@@ -85,5 +112,6 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  figure: { borderRadius: RADIUS.card, overflow: 'hidden' },
   prompt: { paddingTop: SPACING.xs },
 });

@@ -1,7 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { Component, type ComponentProps, type ReactElement } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FigureView } from '../../../components/figures/FigureView';
 import { Notice } from '../../../components/molecules/Notice';
 
 function MissingFigure(): ReactElement {
@@ -9,19 +8,19 @@ function MissingFigure(): ReactElement {
   return <Notice icon={ImageOff} tone="neutral" message={t('oral.figureMissing')} />;
 }
 
-interface OralFigureState {
+interface FigureBoundaryState {
   isMissing: boolean;
 }
 
 /** The server's question bank can be newer than the app, so an unknown figure must not crash it. */
-export class OralFigure extends Component<ComponentProps<typeof FigureView>, OralFigureState> {
-  override state: OralFigureState = { isMissing: false };
+export class FigureBoundary extends Component<{ children: ReactNode }, FigureBoundaryState> {
+  override state: FigureBoundaryState = { isMissing: false };
 
-  static getDerivedStateFromError(): OralFigureState {
+  static getDerivedStateFromError(): FigureBoundaryState {
     return { isMissing: true };
   }
 
-  override render(): ReactElement {
-    return this.state.isMissing ? <MissingFigure /> : <FigureView {...this.props} />;
+  override render(): ReactNode {
+    return this.state.isMissing ? <MissingFigure /> : this.props.children;
   }
 }

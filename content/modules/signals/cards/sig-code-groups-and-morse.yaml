@@ -56,10 +56,10 @@
 - id: sig-morse-u
   front: A lamp flashes two short and one long at you. What does it mean?
   back: "U: You are running into danger"
-  detail: Offshore platforms show the same letter.
+  detail: Slow down and check your position. Offshore platforms show the same letter.
   citation: Code of Signals
 - id: sig-lamp-procedure
   front: By lamp, how is an unknown vessel called, and how does she answer?
   back: AA AA AA, answered by a string of Ts
-  detail: DE introduces a call sign, AR ends the message and R acknowledges it.
+  detail: DE means from, RPT asks for a repeat, AR ends the message and R acknowledges it.
   citation: Code of Signals

@@ -37,12 +37,12 @@
 - id: sig-flare-and-smoke-times
   front: How long must a hand flare and a buoyant smoke signal last?
   back: At least 1 minute and 3 minutes
-  detail: Both pinpoint you once help is near. Smoke is for daylight.
+  detail: Both pinpoint you once help is near, and smoke is for daylight. A parachute rocket burns for at least 40 seconds.
   citation: LSA Code chapter 3
 - id: sig-rocket-aim
   front: How do you aim a parachute rocket in a fresh wind?
-  back: About 15° downwind, from the lee side
-  detail: Use about 45° under low cloud. Never fire one near a helicopter.
+  back: Slightly downwind, from the lee side
+  detail: Tilt it about 15°, or about 45° under low cloud, clear of people and rigging. Never fire one near a helicopter.
   citation: Standard practice
 - id: sig-raft-pyrotechnics
   front: Which pyrotechnics are in a SOLAS A liferaft pack?

@@ -12,7 +12,7 @@
     - id: general
       text: Says that two-letter groups form the general section
       citation: Code of Signals
-      followUpText: What sort of message has two letters?
+      followUpText: Where in the book would you find a message about damage or the weather?
       cardId: sig-code-layout
     - id: medical
       text: Says that medical groups have three letters starting with M
@@ -30,7 +30,7 @@
   referenceAnswer: "It is Morse Uniform: I am running into danger. I slow down or stop, fix the position, check the chart, sounder and radar, and call the Master. I try her on channel 16. A simple call would be AA repeated, which I would answer with a string of Ts."
   markingPoints:
     - id: meaning
-      text: Reads U, you are running into danger
+      text: Reads it as the warning that you are running into danger
       citation: Code of Signals
       isCritical: true
       followUpText: What is she trying to tell you?
@@ -42,7 +42,7 @@
       followUpText: You are doing fourteen knots. What now?
       cardId: sig-morse-u
     - id: position
-      text: Checks the position and what lies ahead
+      text: Checks the yacht's position
       citation: Code of Signals
       followUpText: How do you find out what she means?
       cardId: sig-morse-u

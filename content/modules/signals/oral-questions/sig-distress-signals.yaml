@@ -4,10 +4,15 @@
   referenceAnswer: "Red parachute or hand flares, red star shells and orange smoke. Flames on the vessel, flags November Charlie, a square flag with a ball, and outstretched arms slowly raised and lowered. A gun about every minute, or a continuous fog signal. SOS by any method. By radio: Mayday, a DSC alert, a satellite alert, an EPIRB and a SART."
   markingPoints:
     - id: pyrotechnics
-      text: Gives red flares and orange smoke
+      text: Gives red flares
       citation: Annex IV 1(i); Annex IV 1(j)
       isCritical: true
       followUpText: What might she take from her locker, and in what colours?
+      cardId: sig-pyrotechnic-colours
+    - id: smoke
+      text: Gives orange smoke
+      citation: Annex IV 1(i); Annex IV 1(j)
+      followUpText: What would show up best in bright sunshine?
       cardId: sig-pyrotechnic-colours
     - id: visual
       text: Gives at least three of flames, NC, square flag and ball, and the arm signal
@@ -15,7 +20,7 @@
       followUpText: She has no pyrotechnics left. What else might you see?
       cardId: sig-distress-visual
     - id: sound
-      text: Gives the explosive signal and the continuous fog signal
+      text: "Gives a signal by sound: the gun every minute or the continuous fog signal"
       citation: Annex IV 1
       followUpText: What might you hear across the water?
       cardId: sig-distress-by-sound
@@ -25,7 +30,7 @@
       followUpText: She has only a torch. What can she do?
       cardId: sig-distress-by-sound
     - id: radio
-      text: Gives at least four of Mayday, DSC, satellite alert, EPIRB and SART
+      text: Gives at least three of Mayday, DSC, satellite alert, EPIRB and SART
       citation: Annex IV 1
       isCritical: true
       followUpText: And if she is over the horizon?
@@ -42,19 +47,29 @@
       followUpText: Is there any time when you would not fire it?
       cardId: sig-rocket-aim
     - id: position
-      text: Stands on the lee side, clear of people and rigging
+      text: Stands on the lee side
       citation: Standard practice
       followUpText: Where do you stand?
       cardId: sig-rocket-aim
+    - id: clear
+      text: Holds it clear of people or rigging
+      citation: Standard practice
+      followUpText: What do you look for around you and overhead?
+      cardId: sig-rocket-aim
     - id: aim
-      text: Aims near vertical and slightly downwind
+      text: Aims it slightly downwind
       citation: Standard practice
       followUpText: Where do you point it?
       cardId: sig-rocket-aim
     - id: performance
-      text: Gives 300 metres and 40 seconds
+      text: Says that it reaches about 300 metres
       citation: LSA Code 3.1
-      followUpText: How high does it go, and for how long?
+      followUpText: How high does it go?
+      cardId: sig-rocket-performance
+    - id: burn-time
+      text: Says that it burns for at least 40 seconds
+      citation: LSA Code 3.1
+      followUpText: How long does a look-out have to see it?
       cardId: sig-rocket-performance
   unsafeActions:
     - id: look-into-misfire
@@ -69,7 +84,7 @@
   markingPoints:
     - id: distress
       text: Treats the flare as a distress signal
-      citation: Annex IV 1(i); Annex IV 1(j)
+      citation: Annex IV 1(i)
       followUpText: What does that light mean to you?
       cardId: sig-pyrotechnic-colours
     - id: bearing

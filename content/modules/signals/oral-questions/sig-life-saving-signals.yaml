@@ -4,19 +4,24 @@
   referenceAnswer: I make contact on VHF and steer the steady course and speed that the pilot wants. We clear the winching area, secure everything loose and lower aerials, with the fire party and rescue boat ready. The casualty has a lifejacket, passport and medical notes. We let the line and the wire earth before touching them, flake the hi-line into a bucket and never make anything fast.
   markingPoints:
     - id: course
-      text: Steers the course and speed that the pilot asks for
+      text: Steers as the pilot directs
       citation: IAMSAR Volume III
       followUpText: How do you decide your heading?
       cardId: sig-helicopter-course
     - id: deck
-      text: Clears the area and secures loose gear
+      text: Clears the winching area of loose gear
       citation: IAMSAR Volume III
       followUpText: What worries you about the sun deck?
       cardId: sig-helicopter-deck
     - id: casualty
-      text: Prepares the casualty with a lifejacket and notes
+      text: Puts the casualty in a lifejacket
       citation: IAMSAR Volume III
-      followUpText: What goes up with your deckhand?
+      followUpText: What is your deckhand wearing for the lift?
+      cardId: sig-casualty-for-lift
+    - id: notes
+      text: Sends medical notes or identity papers with the casualty
+      citation: IAMSAR Volume III
+      followUpText: What will the hospital need?
       cardId: sig-casualty-for-lift
     - id: earth
       text: Lets the wire earth before it is touched

@@ -15,7 +15,7 @@
       followUpText: Where exactly will you begin?
       cardId: sig-datum
     - id: spacing
-      text: Sets track spacing for the object and conditions
+      text: Chooses a track spacing to suit the object or the conditions
       citation: IAMSAR Volume III
       followUpText: How far apart will your legs be?
       cardId: sig-track-spacing
@@ -46,12 +46,12 @@
       followUpText: What does the coastguard need from you?
       cardId: sig-sar-preparation
     - id: gear
-      text: Prepares the rescue boat and recovery gear
+      text: Prepares a means of recovery, such as the rescue boat or a net
       citation: IAMSAR Volume III
       followUpText: What is the deck crew doing on the way?
       cardId: sig-sar-preparation
     - id: medical
-      text: Prepares first aid and warmth for survivors
+      text: Prepares care for survivors, such as first aid or blankets
       citation: IAMSAR Volume III
       followUpText: What will they need once aboard?
       cardId: sig-sar-preparation
@@ -78,9 +78,9 @@
       followUpText: What does the manual call it?
       cardId: sig-sector-pattern
     - id: use
-      text: Chooses it for an accurate datum and small area
+      text: Chooses it when the position is accurately known
       citation: IAMSAR Volume III
-      followUpText: How good must your information be?
+      followUpText: In what situation would you pick this one?
       cardId: sig-sector-pattern
     - id: turns
       text: Turns 120° to starboard

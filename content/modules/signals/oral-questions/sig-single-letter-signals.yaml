@@ -5,7 +5,7 @@
   referenceAnswer: That is flag Alfa. She has a diver down. I slow right down and alter to keep well clear, because divers may be some way from the boat. I post a look-out for bubbles and marker buoys, tell the Master and warn our tender drivers.
   markingPoints:
     - id: meaning
-      text: Identifies flag A, diver down
+      text: Says that the flag means a diver is down
       citation: Code of Signals
       isCritical: true
       followUpText: What is that boat telling you?

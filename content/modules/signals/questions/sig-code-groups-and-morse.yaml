@@ -176,6 +176,7 @@
     - one and a half
     - 1.5 s
     - 1 1/2
+    - 1.5 seconds
   explanation: A dash is three units and a dot one, so three times half a second is 1.5 seconds. Dashes only twice as long are easily misread.
   cardId: sig-morse-timing
   citation: Code of Signals

@@ -49,18 +49,18 @@
   answers:
     - A buoyant orange smoke signal
   explanation: Smoke marks your position and shows the pilot the wind. Any rocket or shell may hit the aircraft or distract the crew.
-  cardId: sig-flare-and-smoke-times
-  citation: LSA Code chapter 3
+  cardId: sig-rocket-aim
+  citation: Standard practice
 - id: sig-rocket-in-wind
   type: mcq
-  stem: The sky is clear and the wind is force 5. How do you aim a parachute rocket?
+  stem: The sky is clear and the wind is force 4. How do you aim a parachute rocket?
   options:
-    - About 15° from vertical, downwind
-    - About 15° from vertical, upwind
-    - About 45° from vertical, into the wind
+    - Nearly vertical, tilted downwind
+    - Nearly vertical, tilted upwind
+    - Halfway to level, into the wind
     - Level, towards the ship you can see
   answers:
-    - About 15° from vertical, downwind
+    - Nearly vertical, tilted downwind
   explanation: A rocket turns into the wind as it climbs, so a small downwind tilt puts it overhead. Aimed upwind it flies low and may drift back on to you.
   cardId: sig-rocket-aim
   citation: Standard practice
@@ -174,6 +174,9 @@
     - "300"
     - three hundred
     - 300 m
+    - 300m
+    - 300 metres
+    - 300 meters
   explanation: That height makes it visible far beyond your own horizon, but can also put it inside low cloud.
   cardId: sig-rocket-performance
   citation: LSA Code 3.1

@@ -181,9 +181,9 @@
   citation: IAMSAR Volume III
 - id: sig-table-for-whom
   type: blank
-  stem: SOLAS requires the table of life-saving signals to be readily available to the officer of the ____.
+  stem: The illustrated table that SOLAS requires to be readily available to the officer of the watch shows the ____ signals.
   answers:
-    - watch
-  explanation: It belongs on the bridge, because an aircraft's signal is over in seconds and there is no time to search for a book.
+    - life-saving
+  explanation: The table of life-saving signals belongs on the bridge, because an aircraft's signal is over in seconds and there is no time to search for a book.
   cardId: sig-signals-table
   citation: SOLAS V/29

@@ -171,6 +171,7 @@
   answers:
     - "60"
     - sixty
+    - 60 square miles
   explanation: "Area is spacing times speed times time: 2 × 10 × 3 = 60. Thirty is only the distance run."
   cardId: sig-track-spacing
   citation: IAMSAR Volume III
@@ -182,6 +183,7 @@
     - "30"
     - thirty
     - 30°
+    - 30 degrees
   explanation: The spokes are 60° apart, so a 30° offset puts the new legs midway between the old ones.
   cardId: sig-sector-turns
   citation: IAMSAR Volume III

@@ -39,6 +39,11 @@
   back: A SART, at the dot nearest the centre
   detail: Only X-band radar shows it. The 12 dots become arcs and then circles as you close.
   citation: IAMSAR Volume III
+- id: com-sart-response
+  front: You see a SART's dots on your radar. Whom do you tell?
+  back: The Master and the rescue centre
+  detail: It is a distress signal. Try channel 16, post look-outs and head for the nearest dot.
+  citation: IAMSAR Volume III
 - id: com-sart-mounting
   front: How is a radar SART set up in a liferaft?
   back: Upright, at least 1 m above the sea

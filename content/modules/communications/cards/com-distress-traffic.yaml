@@ -21,7 +21,7 @@
 - id: com-mayday-order
   front: What follows your identity in a distress message?
   back: Position, nature of distress, assistance required, other information
-  detail: Include the number of people, and end with Over.
+  detail: The call opens with Mayday three times and your identity. Include the number of people, and end with Over.
   citation: Radio Regulations
 - id: com-manual-position
   front: With no position input, how often must you update the DSC set by hand?

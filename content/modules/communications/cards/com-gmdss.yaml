@@ -20,7 +20,7 @@
   detail: Anything outside A1, A2 and A3 is A4, where HF is needed.
   citation: SOLAS IV/2
 - id: com-recognised-services
-  front: Which satellite services are recognised for GMDSS use worldwide?
+  front: Which two satellite systems can give a yacht GMDSS cover on an ocean crossing?
   back: Inmarsat and Iridium
   detail: Only Iridium covers the poles. Guest broadband does not count.
   citation: SOLAS chapter IV

@@ -52,6 +52,7 @@
 - id: com-reserve-power
   front: For how long must the radio reserve battery last under SOLAS?
   back: 1 hour with a compliant emergency source, otherwise 6
+  detail: Its capacity is checked yearly, in port.
   citation: SOLAS IV/13
 - id: com-radio-log
   front: What goes in the GMDSS radio log?

@@ -1,7 +1,7 @@
 - id: com-channel-uses
   front: What are VHF channels 16, 70, 13 and 6 for?
   back: Distress and calling; DSC; bridge to bridge; intership and on scene
-  detail: Never use voice on 70.
+  detail: Never use voice on 70. Channels 8, 72 and 77 are also intership, and 15 and 17 are for use on board.
   citation: Radio Regulations
 - id: com-duplex-channel
   front: Why can two ships not talk to each other on a duplex channel?

@@ -5,7 +5,7 @@
   referenceAnswer: It is a radar SART, which is a distress signal, seen on X-band. The survivors are at the nearest dot, three miles off on the starboard bow. I call the Master, inform the rescue centre, try channel sixteen and head towards it with extra look-outs. At about a mile the dots become arcs, and then circles, so I slow down.
   markingPoints:
     - id: identify
-      text: Identifies a SART and treats it as distress
+      text: Identifies the dots as a SART
       citation: IAMSAR Volume III
       isCritical: true
       followUpText: What makes an echo like that?
@@ -16,13 +16,19 @@
       followUpText: Where exactly is it?
       cardId: com-sart-picture
     - id: report
-      text: Calls the Master and informs the rescue centre
+      text: Informs the rescue centre
       citation: IAMSAR Volume III
       isCritical: true
-      followUpText: Who needs to know?
-      cardId: com-sart-picture
+      followUpText: Who outside the yacht needs to know?
+      cardId: com-sart-response
+    - id: master
+      text: Calls the Master
+      citation: IAMSAR Volume III
+      isCritical: true
+      followUpText: Do you deal with this by yourself?
+      cardId: com-sart-response
     - id: closing
-      text: Expects arcs and then circles when close
+      text: Expects the dots to spread into arcs or circles when close
       citation: IAMSAR Volume III
       followUpText: How does the radar warn you that you are nearly there?
       cardId: com-sart-picture
@@ -43,9 +49,14 @@
       followUpText: How do you know that it works?
       cardId: com-epirb-tests
     - id: dates
-      text: Checks the battery and release expiry dates
+      text: Checks the battery's expiry date
       citation: SOLAS IV/15
-      followUpText: Which parts do not last for ever?
+      followUpText: Which part of the beacon does not last for ever?
+      cardId: com-epirb-tests
+    - id: release-date
+      text: Checks the hydrostatic release's expiry date
+      citation: SOLAS IV/15
+      followUpText: Does anything in the bracket need renewing?
       cardId: com-epirb-tests
     - id: float-free
       text: Confirms that it can float free

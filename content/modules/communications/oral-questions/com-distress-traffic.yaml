@@ -9,10 +9,15 @@
       followUpText: Is there anything to do before you speak?
       cardId: com-alert-then-voice
     - id: call
-      text: Says Mayday three times and identifies the yacht
+      text: Opens with Mayday, spoken three times
       citation: Radio Regulations
       isCritical: true
       followUpText: How does the call begin?
+      cardId: com-mayday-order
+    - id: identity
+      text: Identifies the yacht by name, call sign or MMSI
+      citation: Radio Regulations
+      followUpText: What comes straight after those opening words?
       cardId: com-mayday-order
     - id: position
       text: Gives the position
@@ -23,12 +28,7 @@
     - id: nature
       text: States the nature of the distress
       citation: Radio Regulations
-      followUpText: How will they know what to bring?
-      cardId: com-mayday-order
-    - id: assistance
-      text: Asks for immediate assistance
-      citation: Radio Regulations
-      followUpText: What do you want from them?
+      followUpText: How will they know what help to bring?
       cardId: com-mayday-order
     - id: people
       text: Gives the number of people on board
@@ -42,7 +42,7 @@
   referenceAnswer: I listen on channel sixteen, write down the details and call the Master. I plot her position and work out our ETA. I leave time for a coast station to acknowledge. If none does, I acknowledge by voice, not by DSC, and pass it to a rescue centre. We go to assist if we can, and I log everything.
   markingPoints:
     - id: listen
-      text: Listens on channel 16 and records the details
+      text: Listens on channel 16
       citation: ITU-R M.541
       followUpText: Where will you learn more?
       cardId: com-alert-received
@@ -85,18 +85,28 @@
       followUpText: What will the set do if you leave it?
       cardId: com-false-alert
     - id: broadcast
-      text: Cancels by voice to all stations on 16
+      text: Cancels the alert by voice on channel 16
       citation: Radio Regulations
       isCritical: true
       followUpText: The coastguard already has the alert. What about that?
       cardId: com-false-alert
     - id: identity
-      text: Gives the yacht's identity and the time of the alert
+      text: Gives the yacht's identity
       citation: Radio Regulations
       followUpText: What must that message contain?
       cardId: com-false-alert
+    - id: time
+      text: Gives the time of the false alert
+      citation: Radio Regulations
+      followUpText: How will they know which alert you mean?
+      cardId: com-false-alert
     - id: record
-      text: Tells the Master and logs it
+      text: Logs the false alert
+      citation: Radio Regulations
+      followUpText: What would a surveyor expect to find later?
+      cardId: com-false-alert
+    - id: master
+      text: Tells the Master
       citation: Radio Regulations
       followUpText: Is that the end of the matter on board?
       cardId: com-false-alert

@@ -29,7 +29,7 @@
   referenceAnswer: I expect VHF with DSC, a float-free EPIRB, a SART, portable VHFs and receivers for safety information, with MF and a recognised satellite terminal for area A3. I need two independent means of alerting the shore. Halfway across, the first is the satellite terminal and the second the EPIRB or HF DSC. I would also alert nearby ships on VHF and MF.
   markingPoints:
     - id: basic
-      text: Lists VHF DSC, EPIRB, SART and portable VHFs
+      text: Lists at least three of VHF DSC, EPIRB, SART and portable VHFs
       citation: SOLAS IV/7
       followUpText: What would you carry even close to the coast?
       cardId: com-basic-outfit

@@ -19,7 +19,7 @@
       followUpText: How do you prove that a signal leaves the aerial?
       cardId: com-weekly-test
     - id: survival
-      text: Tests the EPIRB, SART and portables monthly
+      text: Gives a monthly test for survival equipment, such as the EPIRB or SART
       citation: GMDSS log book
       followUpText: What about the equipment you would take to the raft?
       cardId: com-monthly-tests
@@ -55,9 +55,14 @@
       followUpText: What happens a thousand miles out?
       cardId: com-ocean-warnings
     - id: act
-      text: Plots relevant warnings and tells the Master
+      text: Plots warnings that affect the route
       citation: Standard practice
       followUpText: One mentions a derelict near your track. What then?
+      cardId: com-acting-on-warning
+    - id: master
+      text: Tells the Master of a warning that affects the passage
+      citation: Standard practice
+      followUpText: It may mean changing the route. Is that your decision?
       cardId: com-acting-on-warning
 - id: com-oral-sighting-a-derelict
   title: A danger to navigation
@@ -70,9 +75,14 @@
       followUpText: Is reporting it a courtesy or something more?
       cardId: com-danger-message
     - id: recipients
-      text: Sends it to nearby ships and the shore authority
+      text: Warns ships nearby
       citation: SOLAS V/31
-      followUpText: Who has to be told?
+      followUpText: Who is at risk from it tonight?
+      cardId: com-danger-message
+    - id: shore
+      text: Informs the authorities ashore
+      citation: SOLAS V/31
+      followUpText: How will ships that arrive tomorrow hear of it?
       cardId: com-danger-message
     - id: signal
       text: Uses the safety signal Securite
@@ -80,7 +90,7 @@
       followUpText: How does your call begin?
       cardId: com-securite-meaning
     - id: content
-      text: Gives the danger, its position and the time
+      text: Gives the derelict's position in the message
       citation: SOLAS V/31
       followUpText: What goes in the message?
       cardId: com-danger-message

@@ -5,10 +5,15 @@
   isSittingOnly: true
   markingPoints:
     - id: follow-rules
-      text: Declines and alters to starboard under the Rules
-      citation: MGN 324
+      text: Alters to starboard, as the Rules require
+      citation: MGN 324; Rule 14(a)
       isCritical: true
       followUpText: What do you actually do with the yacht?
+      cardId: com-vhf-collision-risk
+    - id: decline
+      text: Does not agree to the proposal
+      citation: MGN 324
+      followUpText: What is your answer to her?
       cardId: com-vhf-collision-risk
     - id: identity
       text: Says that the caller's identity is uncertain
@@ -36,12 +41,12 @@
   referenceAnswer: I find the channel and the items required in the List of Radio Signals, Volume Six, and write the report down. I give name and call sign, position, course, speed, destination, draught, people aboard and defects, using standard phrases and message markers. I read back and follow instructions unless they are unsafe, and weigh advice. I keep listening on their channel and on sixteen.
   markingPoints:
     - id: source
-      text: Looks up the channel and requirements beforehand
+      text: Looks up the reporting requirements beforehand
       citation: Standard practice
       followUpText: How do you know what they want?
       cardId: com-vts-report
     - id: content
-      text: Gives identity, position and intended passage
+      text: Gives at least three report items, such as identity, position, destination or draught
       citation: Standard practice
       followUpText: What do you tell them?
       cardId: com-vts-report
@@ -51,12 +56,12 @@
       followUpText: The operator's English is limited. How do you help?
       cardId: com-message-markers
     - id: instruction
-      text: Follows instructions unless unsafe, and says so if unable
+      text: Tells the VTS if an instruction cannot safely be followed
       citation: SMCP
       followUpText: They tell you to do something that would put you aground. What then?
       cardId: com-advice-or-instruction
     - id: watch
-      text: Keeps watch on the VTS channel and 16
+      text: Keeps listening on the VTS channel
       citation: SOLAS IV/12; MGN 324
       followUpText: The report is done. How do you leave the radios?
       cardId: com-vhf-watch

@@ -174,6 +174,9 @@
     - "48"
     - forty-eight
     - forty eight
+    - 48 hours
+    - 48 h
+    - 48h
   explanation: It runs for two days. The 96 hours often quoted is a radar SART's standby time.
   cardId: com-epirb-frequencies
   citation: MSC.471(101)
@@ -184,6 +187,9 @@
     - "96"
     - ninety-six
     - ninety six
+    - 96 hours
+    - 96 h
+    - 96h
   explanation: It uses little power until a radar triggers it, so you can switch it on early and leave it.
   cardId: com-sart-mounting
   citation: IAMSAR Volume III

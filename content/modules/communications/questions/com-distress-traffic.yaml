@@ -166,6 +166,9 @@
   answers:
     - "4"
     - four
+    - 4 hours
+    - 4 h
+    - 4h
   explanation: At 12 knots, even a four-hour-old position is 48 miles out, so update it more often if you can.
   cardId: com-manual-position
   citation: SOLAS IV/18
@@ -177,6 +180,8 @@
     - "16"
     - sixteen
     - ch 16
+    - channel 16
+    - ch16
   explanation: The alert came on channel 70, which carries no speech. Most sets change to 16 for you.
   cardId: com-alert-then-voice
   citation: ITU-R M.541

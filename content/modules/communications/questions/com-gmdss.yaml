@@ -178,6 +178,7 @@
     - "300"
     - three hundred
     - 300 GT
+    - 300GT
   explanation: Radio starts at 300 GT, below the 500 GT at which most of SOLAS begins.
   cardId: com-radio-threshold
   citation: SOLAS IV/1
@@ -187,6 +188,7 @@
   answers:
     - ground
     - surface
+    - ground wave
   explanation: The ground wave follows the curve of the sea. The MF sky wave is absorbed in daylight and returns only at night.
   cardId: com-wave-paths
   citation: Standard theory

@@ -168,6 +168,7 @@
   answers:
     - "518"
     - 518 kHz
+    - 518kHz
   explanation: The international service is on 518 kHz. National broadcasts on 490 kHz are often in the local language.
   cardId: com-navtex-frequencies
   citation: NAVTEX Manual

@@ -40,7 +40,7 @@
   citation: Standard theory
 - id: com-vts-advice
   type: mcq
-  stem: A VTS says, "Advice. Reduce speed to eight knots." What is your position?
+  stem: A VTS says, "Advice. Reduce speed to eight knots." What does that mean for you?
   options:
     - You decide, after weighing it carefully
     - You must comply, as with any VTS message

@@ -42,7 +42,7 @@
   front: Why are ballast water and hull fouling controlled?
   back: They carry invasive species from one sea to another
   detail: Ballast has its own convention. Some countries demand proof of a clean hull.
-  citation: Ballast Water Convention
+  citation: Ballast Water Convention; IMO Biofouling Guidelines
 - id: pol-anti-fouling
   front: Which anti-fouling document does a yacht carry?
   back: A certificate from 400 GT, or a declaration from 24 m below that
@@ -51,7 +51,7 @@
 - id: pol-seagrass
   front: Where do you anchor in a bay with seagrass or coral?
   back: In sand, with the whole cable clear
-  detail: Check the local orders first. Large yachts are excluded from many bays.
+  detail: The Mediterranean's protected seagrass is Posidonia. Check the local orders, which exclude large yachts from many bays.
   citation: Local law
 - id: pol-wildlife
   front: How do you handle the yacht near whales?

@@ -53,7 +53,7 @@
   detail: The SOPEP gives the duties and the contacts.
   citation: MARPOL Annex I; SOPEP
 - id: pol-no-detergent
-  front: May you use detergent or dispersant on spilt oil in the water?
-  back: Only with the coastal authority's permission
-  detail: Use absorbent pads and booms instead.
+  front: May you put washing-up liquid on spilt oil in the water?
+  back: No. Use absorbent pads and booms
+  detail: Even a proper dispersant needs the coastal authority's permission.
   citation: Standard practice

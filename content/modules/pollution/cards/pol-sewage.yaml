@@ -31,7 +31,7 @@
 - id: pol-disinfected-sewage
   front: How far out may comminuted and disinfected sewage be discharged?
   back: More than 3 miles from the nearest land
-  detail: The system must be approved. A macerator alone does not qualify.
+  detail: The system must be approved, and a macerator alone does not qualify. If it has been stored, you must also be making at least 4 knots.
   citation: MARPOL Annex IV
 - id: pol-treated-effluent
   front: What does MARPOL require of the outflow from an approved sewage plant?

@@ -9,17 +9,27 @@
       followUpText: What changes at Gibraltar?
       cardId: pol-eca-list
     - id: limits
-      text: Gives the 0.50% and 0.10% limits
+      text: Gives the 0.10% sulphur limit inside the area
       citation: MARPOL Annex VI
-      followUpText: What are the figures?
+      followUpText: What is the figure there?
+      cardId: pol-sulphur-limits
+    - id: worldwide
+      text: Gives the 0.50% sulphur limit elsewhere
+      citation: MARPOL Annex VI
+      followUpText: And what applied off West Africa?
       cardId: pol-sulphur-limits
     - id: changeover
-      text: Completes and logs the changeover before entry
+      text: Completes the changeover before entering the area
       citation: MARPOL Annex VI
       followUpText: Your present fuel is over the limit. What has to happen?
       cardId: pol-fuel-changeover
+    - id: log
+      text: Logs the changeover
+      citation: MARPOL Annex VI
+      followUpText: How do you prove where it was done?
+      cardId: pol-fuel-changeover
     - id: evidence
-      text: Produces bunker delivery notes and samples
+      text: Produces the bunker delivery notes
       citation: MARPOL Annex VI
       followUpText: What does the inspector ask to see?
       cardId: pol-delivery-note
@@ -35,12 +45,12 @@
       followUpText: What about your exhaust?
       cardId: pol-eca-list
     - id: sewage
-      text: Plans for sewage limits and local bans
+      text: Plans where sewage may or may not be discharged
       citation: Local law
       followUpText: How will you manage the tanks?
       cardId: pol-local-sewage-rules
     - id: protected
-      text: Looks up protected areas and their measures
+      text: Looks up the protected areas on the route
       citation: IMO A.982(24)
       followUpText: Do any waters there have special status?
       cardId: pol-pssa
@@ -51,7 +61,7 @@
       followUpText: How do you choose each anchorage?
       cardId: pol-seagrass
     - id: wildlife
-      text: Slows and keeps clear of marine mammals
+      text: Plans to keep clear of whales or dolphins
       citation: Standard practice
       followUpText: What do you tell the crew about wildlife?
       cardId: pol-wildlife

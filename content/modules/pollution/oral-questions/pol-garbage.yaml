@@ -46,12 +46,17 @@
       followUpText: Where are your procedures written?
       cardId: pol-garbage-plan
     - id: placards
-      text: Displays placards for crew and guests
+      text: Displays garbage placards
       citation: MARPOL Annex V
       followUpText: How do the guests learn the rules?
       cardId: pol-placards
     - id: sort
-      text: Sorts the waste and keeps hazardous items apart
+      text: Sorts the waste by type
+      citation: MARPOL Annex V
+      followUpText: How is it collected?
+      cardId: pol-garbage-categories
+    - id: hazardous
+      text: Keeps hazardous waste apart
       citation: Standard practice
       followUpText: What happens to an old battery or a paint tin?
       cardId: pol-hazardous-waste

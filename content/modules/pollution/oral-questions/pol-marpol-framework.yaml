@@ -4,12 +4,12 @@
   referenceAnswer: The six annexes cover oil, noxious liquids in bulk, packaged harmful substances, sewage, garbage and air. Being over four hundred gross tons, she holds oil, sewage and air pollution prevention certificates. She has an Oil Record Book and a SOPEP, and garbage placards, a management plan and a record book.
   markingPoints:
     - id: annexes
-      text: Names the six annexes
+      text: Gives the subjects of at least five of the six annexes
       citation: MARPOL
       followUpText: Take me through the convention in order.
       cardId: pol-six-annexes
     - id: certificates
-      text: Names the oil, sewage and air certificates
+      text: Names at least two of the oil, sewage and air certificates
       citation: MARPOL
       followUpText: What would be in the certificate file?
       cardId: pol-certificates-400
@@ -23,6 +23,11 @@
       citation: MARPOL Annex I
       followUpText: What would you reach for after a spill?
       cardId: pol-oil-papers
+    - id: garbage
+      text: "Names a garbage document: the placards, plan or record book"
+      citation: MARPOL Annex V
+      followUpText: And what covers the waste from the galley?
+      cardId: pol-garbage-plan
 - id: pol-oral-lawful-exception
   title: Pumping to stay afloat
   questionText: Your engine room is flooding, eight miles offshore, and the water is oily. May you pump it overboard, and what follows if you do?
@@ -30,10 +35,15 @@
   isSittingOnly: true
   markingPoints:
     - id: exception
-      text: Pumps, citing the exception for safety of ship or life
+      text: Pumps the water overboard
       citation: MARPOL
       isCritical: true
-      followUpText: Which comes first here, the yacht or the sea?
+      followUpText: What do you do with the water?
+      cardId: pol-exceptions
+    - id: reason
+      text: Says that MARPOL excuses a discharge made to save the ship or life
+      citation: MARPOL
+      followUpText: How would you defend that to an inspector?
       cardId: pol-exceptions
     - id: report
       text: Reports to the nearest coastal State without delay
@@ -41,12 +51,12 @@
       followUpText: Who ashore must hear of it?
       cardId: pol-report-to-whom
     - id: content
-      text: Gives position, substance and estimated quantity
+      text: Gives details for the report, such as the position or quantity
       citation: MARPOL Protocol I
       followUpText: What will they want to know?
       cardId: pol-report-content
     - id: record
-      text: Records the discharge and the reason
+      text: Records the discharge
       citation: MARPOL
       followUpText: How will you show later that it was justified?
       cardId: pol-exceptions

@@ -9,13 +9,13 @@
       followUpText: How do you know that it will all go in?
       cardId: pol-bunker-quantity
     - id: stop-signal
-      text: Agrees communications and a stop signal
+      text: Agrees with the supplier how to stop the pumping in an emergency
       citation: Standard practice
       isCritical: true
       followUpText: What do you settle with the driver?
       cardId: pol-bunker-agreement
     - id: containment
-      text: Plugs the scuppers and has the spill kit ready
+      text: Prepares to contain a spill, such as by plugging the scuppers or laying out the spill kit
       citation: Standard practice
       isCritical: true
       followUpText: If some lands on deck, where will it go?
@@ -52,12 +52,17 @@
       followUpText: Fuel is still coming out. What about that?
       cardId: pol-spill-actions
     - id: alarm
-      text: Raises the alarm and calls the Master
+      text: Raises the alarm
       citation: MARPOL Annex I; SOPEP
       followUpText: Are you dealing with this alone?
       cardId: pol-spill-actions
+    - id: master
+      text: Calls the Master
+      citation: MARPOL Annex I; SOPEP
+      followUpText: Who on board must be told in person?
+      cardId: pol-spill-actions
     - id: contain
-      text: Contains and recovers the oil with the spill kit
+      text: Contains the oil, such as with booms or absorbents
       citation: MARPOL Annex I; SOPEP
       followUpText: How do you keep it from spreading?
       cardId: pol-spill-actions
@@ -86,16 +91,21 @@
     - id: en-route
       text: Requires the yacht to be en route
       citation: MARPOL Annex I
-      followUpText: Could he do it at anchor?
+      followUpText: Does it matter what the yacht is doing at the time?
       cardId: pol-bilge-conditions
     - id: limit
-      text: Requires approved equipment and 15 ppm or less
+      text: Gives the limit of 15 ppm
       citation: MARPOL Annex I
       isCritical: true
-      followUpText: How clean must the water be, and how is that achieved?
+      followUpText: How clean must the water be?
+      cardId: pol-bilge-conditions
+    - id: equipment
+      text: Requires it to pass through the approved separator
+      citation: MARPOL Annex I
+      followUpText: Can he use any pump that he likes?
       cardId: pol-bilge-conditions
     - id: auto-stop
-      text: Requires the alarm and automatic stop in a special area
+      text: Requires a working automatic stop in this special area
       citation: MARPOL Annex I
       followUpText: Does this particular sea change anything?
       cardId: pol-special-area-oil

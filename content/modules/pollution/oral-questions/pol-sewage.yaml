@@ -10,7 +10,7 @@
       followUpText: Where must the yacht be?
       cardId: pol-untreated-sewage
     - id: speed
-      text: Requires the yacht to be en route at 4 knots or more
+      text: Requires a speed of at least 4 knots
       citation: MARPOL Annex IV
       followUpText: Could you do it while stopped?
       cardId: pol-holding-tank-rate
@@ -25,7 +25,7 @@
       followUpText: Is MARPOL the only law that matters?
       cardId: pol-local-sewage-rules
     - id: log
-      text: Logs the times and positions
+      text: Logs the discharge
       citation: Standard practice
       followUpText: How could you prove where it was done?
       cardId: pol-sewage-log
@@ -40,7 +40,7 @@
   referenceAnswer: Its output is now untreated sewage, so the overboard valve is shut and everything goes to the holding tank. That includes any grey water sharing the tank. I work out how long the free capacity will last and tell the Master. We can cut water use, arrange a pump-out, or go beyond twelve miles and discharge under way. Nobody enters the tank without enclosed space precautions.
   markingPoints:
     - id: hold
-      text: Stops the discharge and holds the sewage
+      text: Stops the overboard discharge
       citation: MARPOL Annex IV
       isCritical: true
       followUpText: What is going over the side at this moment?

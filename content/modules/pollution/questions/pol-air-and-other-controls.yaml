@@ -102,7 +102,7 @@
     - Fouling can bring in invasive species
   explanation: Organisms on the hull and in sea chests can settle and spread. Extra fuel use is real, but the entry rule is about biosecurity.
   cardId: pol-invasive-species
-  citation: Ballast Water Convention
+  citation: IMO Biofouling Guidelines
 - id: pol-whales-ahead
   type: mcq
   stem: Guests ask you to get closer to whales surfacing ahead. What is the right handling?
@@ -181,6 +181,7 @@
     - "130"
     - one hundred and thirty
     - 130 kW
+    - 130kW
   explanation: The threshold is per engine and does not depend on the yacht's tonnage.
   cardId: pol-engine-certificate
   citation: MARPOL Annex VI
@@ -191,6 +192,7 @@
     - Posidonia
     - Posidonia oceanica
     - Neptune grass
+    - Neptune seagrass
   explanation: It shows as dark patches in clear water and grows so slowly that anchor scars last for generations.
   cardId: pol-seagrass
   citation: Local law

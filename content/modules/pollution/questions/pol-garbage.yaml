@@ -169,6 +169,7 @@
     - twenty-five
     - twenty five
     - 25 mm
+    - 25mm
   explanation: Pieces this small disperse and break down quickly, which is why they are allowed closer to land.
   cardId: pol-food-outside
   citation: MARPOL Annex V
@@ -179,6 +180,9 @@
     - "12"
     - twelve
     - 12 m
+    - 12m
+    - 12 metres
+    - 12 meters
   explanation: This threshold is a length, so it can catch a large tender or chase boat as well as the yacht.
   cardId: pol-placards
   citation: MARPOL Annex V
@@ -188,6 +192,7 @@
   answers:
     - "2"
     - two
+    - 2 years
   explanation: The two years run from the last entry. The Oil Record Book is kept a year longer.
   cardId: pol-garbage-retention
   citation: MARPOL Annex V

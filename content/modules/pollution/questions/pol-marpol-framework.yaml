@@ -105,14 +105,14 @@
   citation: MARPOL
 - id: pol-told-to-alter-record
   type: mcq
-  stem: You are asked to record an illegal discharge as having happened further offshore. What is the position?
+  stem: You are asked to record an illegal discharge as having happened further offshore. If you do, who is liable for the entry?
   options:
-    - The false entry is a separate offence of your own
+    - You are, as a false entry is an offence in itself
     - Only the Master is liable, since he signs the page
-    - It is an offence only if the discharge caused harm
+    - Nobody is, unless the discharge caused harm
     - Only the owner is liable, as he holds the certificate
   answers:
-    - The false entry is a separate offence of your own
+    - You are, as a false entry is an offence in itself
   explanation: Whoever makes a false entry can be prosecuted, and inspectors compare records with the yacht's track. Refuse, and raise it with the Master or the designated person.
   cardId: pol-penalties
   citation: MARPOL
@@ -167,6 +167,7 @@
     - "400"
     - four hundred
     - 400 GT
+    - 400GT
   explanation: The plan, the Oil Record Book and the IOPP certificate all begin at 400 GT. The 150 GT figure is for oil tankers.
   cardId: pol-oil-papers
   citation: MARPOL Annex I
@@ -186,6 +187,7 @@
   answers:
     - "5"
     - five
+    - 5 years
   explanation: It stays valid only if the annual and intermediate surveys are carried out and endorsed on it.
   cardId: pol-certificates-400
   citation: MARPOL

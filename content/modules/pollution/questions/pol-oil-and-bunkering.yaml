@@ -61,7 +61,7 @@
     - Put it away and let the sheen evaporate unreported
   answers:
     - Put it away, use absorbent pads and report the spill
-  explanation: Detergent drives oil into the water and is a further offence without permission. Even a small spill is recovered and reported.
+  explanation: Detergent drives oil into the water, where it does more harm and cannot be recovered. Even a small spill is recovered and reported.
   cardId: pol-no-detergent
   citation: Standard practice
 - id: pol-rain-while-bunkering
@@ -174,6 +174,7 @@
     - "15"
     - fifteen
     - 15 ppm
+    - 15ppm
   explanation: The limit is the same inside and outside special areas, and must be met without dilution.
   cardId: pol-bilge-conditions
   citation: MARPOL Annex I
@@ -183,6 +184,7 @@
   answers:
     - "3"
     - three
+    - 3 years
   explanation: The period is three years for oil. The Garbage Record Book is kept for two.
   cardId: pol-oil-book-retention
   citation: MARPOL Annex I

@@ -174,6 +174,8 @@
     - "4"
     - four
     - 4 knots
+    - 4 kn
+    - 4 kts
   explanation: Speed mixes the discharge into the wake. Being far enough out is not sufficient if you are drifting.
   cardId: pol-holding-tank-rate
   citation: MARPOL Annex IV
@@ -183,6 +185,7 @@
   answers:
     - "3"
     - three
+    - 3 days
   explanation: Sixteen times 125 is 2,000 litres a day, and 6,000 ÷ 2,000 = 3. Plan the pump-out before then.
   cardId: pol-tank-endurance
   citation: Standard practice

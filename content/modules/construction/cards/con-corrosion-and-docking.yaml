@@ -52,10 +52,10 @@
 - id: con-hot-work
   front: What does hot work in the yard need?
   back: A permit, and a fire watch on both sides of the plate
-  detail: Clear away anything that can burn, and keep checking afterwards.
+  detail: Clear away anything that can burn, have extinguishers ready, and keep checking afterwards.
   citation: COSWP
 - id: con-undocking
   front: What must you confirm before the dock is flooded?
   back: Plugs in, sea valves shut and weights as on docking
-  detail: Pause while she is still on the blocks and check for leaks.
+  detail: See that anodes and gratings are fitted and transducers uncovered. Pause while she is still on the blocks and check for leaks.
   citation: Standard practice

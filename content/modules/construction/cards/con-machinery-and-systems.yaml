@@ -44,6 +44,11 @@
   back: To stop water passing from one compartment to another
   detail: Each suction also has a strainer, called a strum box.
   citation: Yacht Code
+- id: con-pumping-a-space
+  front: How do you set the bilge valves to pump one compartment?
+  back: Open its suction and shut all the others
+  detail: Every suction joins the bilge main, which has at least two pumps. Check that the level is falling.
+  citation: Standard practice
 - id: con-pump-faults
   front: A bilge pump runs but moves no water. What are the two usual causes?
   back: A blocked strainer, or air in the suction

@@ -16,7 +16,7 @@
 - id: con-wire-rejection
   front: What do you do with a kinked lifting wire?
   back: Take it out of service
-  detail: Straightening does not restore it. Crushing, birdcaging and heavy corrosion also condemn it.
+  detail: Straightening does not restore it. Crushing, birdcaging, clusters of broken wires and heavy corrosion also condemn it.
   citation: COSWP
 - id: con-swl
   front: How is safe working load related to breaking load?

@@ -8,7 +8,7 @@
   figure: diagram:con-member-letters
   front: What is the member at A called?
   back: A deck beam
-  detail: Brackets tie it to the frame at B. D is a pillar.
+  detail: It supports the deck. B is a frame, which stiffens the side, and D is a pillar, which carries deck loads down.
   citation: Ship construction
 - id: con-girders
   front: Which way do girders and stringers run?

@@ -33,7 +33,7 @@
 - id: con-gross-tonnage
   front: What does gross tonnage measure?
   back: The volume of all enclosed spaces
-  detail: It is not a weight. Net tonnage represents the earning spaces.
+  detail: It is not a weight. Stricter rules begin at 500 GT. Net tonnage represents the earning spaces.
   citation: Tonnage Convention
 - id: con-freeboard-measure
   figure: diagram:con-freeboard-edges
@@ -44,7 +44,7 @@
 - id: con-load-line-purpose
   front: Why does a yacht have a load line?
   back: To keep a minimum freeboard, and so her reserve buoyancy
-  detail: She normally has one all-seasons mark, which must not be submerged at sea.
+  detail: Many yachts have one all-seasons mark, which applies in every zone and must not be submerged at sea.
   citation: Load Line Convention
 - id: con-seasonal-lines
   front: How far are the tropical and winter lines from the summer line?

@@ -33,22 +33,28 @@
   questionText: The yard wants to flood the dock in an hour. What do you check before and during the flooding?
   markingPoints:
     - id: plugs
-      text: Sights the drain plugs in and sea valves shut
+      text: Sights the drain plugs in place
       citation: Standard practice
       isCritical: true
-      followUpText: What could let the water in?
+      followUpText: What was taken out when she docked?
+      cardId: con-undocking
+    - id: valves
+      text: Checks that the sea valves are shut
+      citation: Standard practice
+      isCritical: true
+      followUpText: What else could let the water in?
       cardId: con-undocking
     - id: weights
-      text: Confirms that tanks and weights match the docking condition
+      text: Confirms that the weights on board match the docking condition
       citation: Standard practice
       isCritical: true
       followUpText: How do you know that she will float upright?
       cardId: con-undocking
     - id: outside
-      text: Checks that anodes, gratings and transducers are fitted and uncovered
+      text: Inspects underwater fittings, such as anodes, gratings or transducers
       citation: Standard practice
       followUpText: What else do you look at under the hull?
-      cardId: con-anodes
+      cardId: con-undocking
     - id: pause
       text: Stops the flooding before she lifts to check for leaks
       citation: Standard practice
@@ -72,15 +78,25 @@
       followUpText: What authority does he need?
       cardId: con-hot-work
     - id: clear
-      text: Clears combustibles and checks what is behind the bulkhead
+      text: Clears away anything that can burn
       citation: COSWP
       followUpText: What do you look at before you sign?
       cardId: con-hot-work
+    - id: far-side
+      text: Checks the other side of the bulkhead
+      citation: COSWP
+      followUpText: Where else will the heat go?
+      cardId: con-hot-work
     - id: watch
-      text: Posts a fire watch on both sides, with extinguishers
+      text: Posts a fire watch
       citation: COSWP
       isCritical: true
       followUpText: Who else is there while he works?
+      cardId: con-hot-work
+    - id: extinguishers
+      text: Has firefighting equipment ready
+      citation: COSWP
+      followUpText: What is to hand if something catches?
       cardId: con-hot-work
     - id: after
       text: Keeps checking the area after the work ends

@@ -3,20 +3,25 @@
   questionText: The lazarette is taking water and the engineer is busy. Describe the bilge system, and how you would pump that space.
   markingPoints:
     - id: layout
-      text: Describes suctions joined to a main through non-return valves
+      text: Describes each compartment's suction joining a bilge main
       citation: Yacht Code
       followUpText: How is each space connected to the pumps?
-      cardId: con-non-return
+      cardId: con-pumping-a-space
     - id: valves
-      text: Opens that suction and shuts the others
+      text: Opens the lazarette suction
       citation: Standard practice
       followUpText: How do you set the valves?
-      cardId: con-pump-faults
+      cardId: con-pumping-a-space
+    - id: others
+      text: Shuts the suctions to the other spaces
+      citation: Standard practice
+      followUpText: What about the rest of the valves?
+      cardId: con-pumping-a-space
     - id: confirm
       text: Confirms that the level is falling
       citation: Standard practice
       followUpText: The pump is running. Is that enough?
-      cardId: con-pump-faults
+      cardId: con-pumping-a-space
     - id: fault
       text: Checks for a blocked strainer or air leak if it fails
       citation: Standard practice
@@ -26,7 +31,7 @@
       text: Knows that there is a second pump
       citation: Yacht Code
       followUpText: And if that pump is dead?
-      cardId: con-non-return
+      cardId: con-pumping-a-space
   referenceAnswer: Each compartment has an alarm and a suction with a strum box, joined to the bilge main by a non-return valve. There are at least two pumps. With the Master told, I open the lazarette suction, check that the others are shut, open the discharge and start the pump. I confirm that the level is falling. If not, I look for a blocked strainer or an air leak, and use the second pump.
 - id: con-oral-remote-shutdowns
   title: Remote stops and emergency supplies
@@ -39,13 +44,18 @@
       followUpText: What is feeding the fire?
       cardId: con-remote-stops
     - id: air
-      text: Stops the fans and closes the dampers
+      text: Stops the ventilation fans
       citation: SOLAS II-2
       isCritical: true
       followUpText: What else does the fire need?
       cardId: con-remote-stops
+    - id: dampers
+      text: Closes the fire dampers
+      citation: SOLAS II-2
+      followUpText: The ducts are still open. What about them?
+      cardId: con-remote-stops
     - id: loss
-      text: Expects to lose propulsion and main power
+      text: Expects to lose propulsion or main power
       citation: SOLAS II-2
       followUpText: What will you notice on the bridge?
       cardId: con-remote-stops

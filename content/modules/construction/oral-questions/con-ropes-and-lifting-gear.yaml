@@ -24,7 +24,7 @@
       followUpText: Does the way that the slings are rigged matter?
       cardId: con-sling-angle
     - id: inspect
-      text: Inspects the gear before use and rejects damaged items
+      text: Inspects the gear for damage before use
       citation: COSWP
       isCritical: true
       followUpText: The papers are in order. Is that enough?
@@ -55,9 +55,14 @@
       followUpText: What changes of shape would worry you in the wire?
       cardId: con-wire-rejection
     - id: breaks
-      text: Looks for broken wires and corrosion
+      text: Looks for broken wires
       citation: COSWP
       followUpText: And what would you look for close up?
+      cardId: con-wire-rejection
+    - id: corrosion
+      text: Looks for corrosion of the wire
+      citation: COSWP
+      followUpText: What does a season of salt do to it?
       cardId: con-wire-rejection
     - id: remove
       text: Removes condemned gear from service

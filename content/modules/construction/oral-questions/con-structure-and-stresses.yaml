@@ -3,7 +3,7 @@
   questionText: You are driving into a heavy head sea. What stresses is the hull under, and what can you do about them?
   markingPoints:
     - id: bending
-      text: Describes hogging and sagging
+      text: Describes lengthwise bending, as hogging or sagging
       citation: Ship construction
       followUpText: What happens as a wave passes along her length?
       cardId: con-hogging
@@ -40,23 +40,28 @@
   questionText: Here is a midship section. Name the four lettered parts and tell me what each one does.
   markingPoints:
     - id: beam
-      text: Identifies A as a beam supporting the deck
+      text: Names A as a beam
       citation: Ship construction
       followUpText: What is the part running across at the top?
       cardId: con-beams
     - id: frame
-      text: Identifies B as a frame stiffening the side
+      text: Names B as a frame
       citation: Ship construction
       followUpText: What stops the sea pushing the side in?
       cardId: con-beams
     - id: floor
-      text: Identifies C as a floor stiffening the bottom
+      text: Names C as a floor
       citation: Ship construction
       followUpText: What is the plate with the holes in it?
       cardId: con-floors
     - id: pillar
-      text: Identifies D as a pillar carrying deck loads
+      text: Names D as a pillar
       citation: Ship construction
-      followUpText: Why is the upright there?
+      followUpText: What do you call the upright in the middle?
+      cardId: con-beams
+    - id: purpose
+      text: Explains what at least two of the parts support or stiffen
+      citation: Ship construction
+      followUpText: Why are they there?
       cardId: con-beams
   referenceAnswer: A is a deck beam, which supports the deck and holds the sides apart. B is a frame, which stiffens the side plating against water pressure. C is a floor, which stiffens the bottom and ties the frames to the keel. D is a pillar, which carries the deck load down to the bottom structure.

@@ -3,30 +3,30 @@
   questionText: The annual load line survey is next week. Why does the yacht have a load line, and what will you check before the surveyor comes?
   markingPoints:
     - id: purpose
-      text: Says it preserves freeboard and reserve buoyancy
+      text: Says that it preserves freeboard or reserve buoyancy
       citation: Load Line Convention
       followUpText: What would be lost if she were loaded deeper?
       cardId: con-load-line-purpose
     - id: closures
-      text: Checks closures such as hatches, doors, vents and portlights
+      text: Checks closures, such as hatches, doors, vents or portlights
       citation: Load Line Convention
       followUpText: Where could water get in?
       cardId: con-load-line-survey
     - id: drainage
-      text: Checks freeing ports and scuppers
+      text: Checks deck drainage, such as freeing ports or scuppers
       citation: Load Line Convention
       followUpText: And water that lands on deck?
       cardId: con-load-line-survey
     - id: rails
-      text: Checks guardrails and bulwarks
+      text: Checks the guardrails or bulwarks
       citation: Load Line Convention
       followUpText: Does the survey cover anything that protects the crew?
       cardId: con-load-line-survey
     - id: marks
-      text: Checks that the marks are in place and legible
+      text: Checks the load line marks
       citation: Load Line Convention
       followUpText: What will the surveyor look at from the quay?
-      cardId: con-freeboard-measure
+      cardId: con-load-line-survey
   referenceAnswer: The load line sets a minimum freeboard so that she keeps her reserve buoyancy. I check that the marks are clear on both sides. I work every hatch, weathertight door and shell door and look at their seals, then the vents, air pipes, portlights and deadlights. I check that freeing ports, scuppers and discharge valves are free and that the guardrails are sound. I have the certificate and the stability book ready.
 - id: con-oral-tonnage-and-length
   title: Tonnage and length
@@ -39,8 +39,8 @@
       cardId: con-gross-tonnage
     - id: threshold
       text: Explains that stricter rules begin at 500 GT
-      citation: Tonnage Convention
-      followUpText: Why do builders stop at 499?
+      citation: SOLAS
+      followUpText: Would it matter if she were slightly larger?
       cardId: con-gross-tonnage
     - id: length
       text: Names load line length as the Yacht Code's measure

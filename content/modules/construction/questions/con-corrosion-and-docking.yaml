@@ -109,9 +109,9 @@
   stem: Which of these should the maintenance system treat as critical equipment?
   options:
     - The emergency fire pump
-    - The guest laundry dryer
-    - The sun deck spa heater
-    - The underwater lights
+    - The air conditioning chiller
+    - The galley cold room
+    - The fresh water softener
   answers:
     - The emergency fire pump
   explanation: Its failure when needed would endanger the yacht, and as a standby item it must be tested regularly. Losing the others is only an inconvenience.

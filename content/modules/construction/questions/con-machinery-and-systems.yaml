@@ -169,6 +169,7 @@
     - 600
     - six hundred
     - 600 rpm
+    - 600rpm
   explanation: "Divide by the ratio: 1,800 ÷ 3 = 600. A large, slow propeller is more efficient than a small, fast one."
   cardId: con-gearbox
   citation: Standard practice
@@ -180,6 +181,8 @@
     - forty-five
     - forty five
     - 45 s
+    - 45s
+    - 45 seconds
   explanation: Expect up to that long on battery-backed equipment alone. Test the automatic start regularly.
   cardId: con-emergency-start
   citation: SOLAS II-1

@@ -172,6 +172,8 @@
     - four
     - 4 t
     - 4.0
+    - 4t
+    - 4 tonnes
   explanation: "Divide the breaking load by the factor: 20 ÷ 5 = 4 tonnes. The margin covers wear and shock, and is not spare capacity."
   cardId: con-swl
   citation: COSWP
@@ -181,6 +183,7 @@
   answers:
     - 6
     - six
+    - 6 months
   explanation: Lifting people halves the usual 12-month interval. The crane must also be certified for that use.
   cardId: con-examination
   citation: MGN 332

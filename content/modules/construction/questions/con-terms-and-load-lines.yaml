@@ -171,6 +171,9 @@
     - twenty-four
     - twenty four
     - 24 m
+    - 24m
+    - 24 metres
+    - 24 meters
   explanation: Amidships is halfway between the perpendiculars, so it is 48 ÷ 2 = 24 m. The overhangs at each end are ignored.
   cardId: con-perpendiculars
   citation: Ship construction

@@ -17,7 +17,7 @@
 - id: ten-boarding
   front: How should guests step into a tender?
   back: One at a time, hands empty, with a forearm grip
-  detail: The boat is secured fore and aft, with crew on both sides of the gap.
+  detail: Lifejackets go on first. The boat is secured fore and aft, with crew on both sides of the gap.
   citation: Standard practice
 - id: ten-reporting
   front: What does the driver report on leaving?
@@ -38,12 +38,17 @@
   figure: lights:power-under-12m/ahead/night
   front: Which power-driven boats may show just these lights?
   back: Those under 12 m
-  detail: One all-round white light replaces the masthead light and sternlight.
+  detail: One all-round white light replaces the masthead light and sternlight. The white alone is only for boats under 7 m that cannot exceed 7 knots.
   citation: Rule 23(d)(i)
 - id: ten-beach
   front: How must a tender lie in waves off a beach?
   back: Square to them
   detail: Beam-on she is swamped. Nobody stands between her and the beach.
+  citation: Standard practice
+- id: ten-overboard-first-actions
+  front: Someone falls out of your tender. What do you do first?
+  back: Shout, point and throw something that floats
+  detail: Tell the yacht, and send a Mayday if you lose sight of them. After recovery, check for injury and cold.
   citation: Standard practice
 - id: ten-recovery
   front: How do you approach a person in the water in a tender?
@@ -58,5 +63,5 @@
 - id: ten-breakdown
   front: The engine fails and you are drifting towards rocks. What comes first?
   back: Anchor
-  detail: Then lifejackets and a call to the yacht. Stay with the boat.
+  detail: Then lifejackets and a call to the yacht. Check the kill cord, neutral, fuel vent, battery switch and propeller. Stay with the boat.
   citation: Standard practice

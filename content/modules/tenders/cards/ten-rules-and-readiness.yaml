@@ -37,7 +37,7 @@
 - id: ten-equipment
   front: Why carry a VHF in the tender as well as a phone?
   back: Every nearby vessel can hear it
-  detail: It needs no network. Make a radio check before leaving.
+  detail: It needs no network. Before leaving, make a radio check and see that there is a lifejacket of the right size for everyone.
   citation: Standard practice
 - id: ten-anchor-carried
   front: Why does a tender carry an anchor?
@@ -52,7 +52,7 @@
 - id: ten-daily-checks
   front: How do you test a kill cord?
   back: Pull it with the engine running
-  detail: If the engine does not stop, the boat is out of service.
+  detail: If the engine does not stop, the boat is out of service. Check the drain plug, tubes and bilge each day too.
   citation: Standard practice
 - id: ten-fuel-thirds
   front: What is the rule of thirds for fuel?

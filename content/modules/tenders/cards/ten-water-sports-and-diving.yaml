@@ -36,13 +36,13 @@
   citation: Code of Signals; Rule 27(e)
 - id: ten-decompression
   front: What is the first aid for suspected decompression illness?
-  back: Lie the diver flat and give 100% oxygen
-  detail: Get medical advice and evacuate to a chamber. Never recompress in the water.
+  back: Lay the diver flat and give 100% oxygen
+  detail: Get medical advice and evacuate to a chamber, with the dive computer. Never recompress in the water.
   citation: Standard practice
 - id: ten-decompression-signs
   front: What are the signs of decompression illness?
   back: Joint pain, rash, tingling, weakness or confusion
-  detail: They can start hours after a dive that was within the limits.
+  detail: They can start hours after a dive that was within the limits. Check the diver's buddy too.
   citation: Standard practice
 - id: ten-petrol
   front: Where does petrol vapour collect?

@@ -9,7 +9,7 @@
       followUpText: What does he do before he starts the engine?
       cardId: ten-kill-cord
     - id: speed
-      text: Orders a slow, safe speed with a lookout
+      text: Orders a slow, safe speed
       citation: Rule 6
       isCritical: true
       followUpText: The guests want to get home quickly. What is your instruction?
@@ -20,12 +20,12 @@
       followUpText: How will others see him?
       cardId: ten-tender-lights
     - id: guests
-      text: Has guests board carefully, in lifejackets
+      text: Has the guests wear lifejackets
       citation: Standard practice
-      followUpText: They have been drinking. How does he get them aboard?
+      followUpText: They have been drinking, and one may slip. What protects them?
       cardId: ten-boarding
     - id: reports
-      text: Requires reports with a head count
+      text: Requires the driver to report how many people he has on board
       citation: Standard practice
       followUpText: What do you want to hear from him?
       cardId: ten-reporting
@@ -45,19 +45,24 @@
   questionText: You are driving the tender at speed and a guest falls over the side. What do you do?
   markingPoints:
     - id: sight
-      text: Keeps the person in sight, with someone pointing
+      text: Keeps the person in sight
       citation: Standard practice
       followUpText: How do you avoid losing him?
-      cardId: ten-recovery
+      cardId: ten-overboard-first-actions
     - id: alert
       text: Alerts the yacht, or sends a Mayday if needed
       citation: Standard practice
       followUpText: Who do you tell?
-      cardId: ten-recovery
+      cardId: ten-overboard-first-actions
     - id: approach
-      text: Approaches slowly into the wind
+      text: Makes the final approach into the wind
       citation: Standard practice
       followUpText: From which direction do you come back?
+      cardId: ten-recovery
+    - id: slow
+      text: Approaches slowly
+      citation: Standard practice
+      followUpText: How do you use the throttle as you close him?
       cardId: ten-recovery
     - id: engine
       text: Stops the engine on making contact
@@ -66,10 +71,10 @@
       followUpText: He is alongside. What do you do before lifting him?
       cardId: ten-engine-off
     - id: care
-      text: Checks him for injury and cold
+      text: Checks him for injury or cold
       citation: Standard practice
       followUpText: He is back on board. Is that the end?
-      cardId: ten-recovery
+      cardId: ten-overboard-first-actions
   unsafeActions:
     - id: reverse
       text: Reverses towards him or recovers him with the engine in gear

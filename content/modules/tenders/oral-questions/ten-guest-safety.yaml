@@ -8,15 +8,16 @@
       followUpText: They would like to do it tomorrow. Can they?
       cardId: ten-briefing-time
     - id: alarm
-      text: Explains the alarm and the muster station
+      text: Explains the general alarm
       citation: SOLAS III/19
       isCritical: true
-      followUpText: How will they know that there is an emergency, and where do they go?
+      followUpText: How will they know that there is an emergency?
       cardId: ten-briefing-content
     - id: escape
-      text: Shows the escape routes
+      text: Shows them the way to the muster station
+      isCritical: true
       citation: SOLAS III/19
-      followUpText: What if the stairs are blocked?
+      followUpText: Where do they go then?
       cardId: ten-briefing-content
     - id: lifejackets
       text: Demonstrates lifejackets
@@ -30,7 +31,7 @@
       followUpText: What if a guest is the first to see an accident?
       cardId: ten-briefing-content
     - id: children
-      text: Arranges supervision and correctly sized lifejackets for the children
+      text: Makes an arrangement for the children, such as supervision or lifejackets of their size
       citation: Standard practice
       followUpText: What is different for the two little ones?
       cardId: ten-children
@@ -61,9 +62,9 @@
       followUpText: He is getting angry. Who deals with it?
       cardId: ten-master-discretion
     - id: alternative
-      text: Explains politely and offers an alternative
+      text: Offers an alternative
       citation: Standard practice
-      followUpText: How do you put it to him?
+      followUpText: How do you leave him with something?
       cardId: ten-refusing
   unsafeActions:
     - id: false-crew

@@ -3,18 +3,23 @@
   questionText: You are in charge of launching the tender by crane at anchor, with a slight swell running. Take me through it.
   markingPoints:
     - id: bridge
-      text: Checks the conditions with the bridge and gets a lee
+      text: Gets the bridge's permission
       citation: Standard practice
       followUpText: What do you settle before anyone touches the crane?
-      cardId: ten-swell-recovery
+      cardId: ten-lift-limits
     - id: weight
-      text: Confirms that the gear is sound and the load within its SWL
+      text: Confirms that the load is within the safe working load
       citation: MGN 332
       isCritical: true
       followUpText: How do you know that the crane can do it?
       cardId: ten-lift-weight
+    - id: gear
+      text: Inspects the lifting gear before use
+      citation: MGN 332
+      followUpText: The figures are fine. Is that all you need to know about the slings?
+      cardId: ten-lift-weight
     - id: signaller
-      text: Briefs the team and names one signaller
+      text: Names one signaller
       citation: COSWP
       followUpText: How does the operator know what to do?
       cardId: ten-signals
@@ -25,7 +30,7 @@
       followUpText: Where do your people stand?
       cardId: ten-danger-zone
     - id: lines
-      text: Controls the boat with tag lines and a painter
+      text: Controls the boat with tag lines or a painter
       citation: Standard practice
       followUpText: How do you stop her swinging, or drifting off?
       cardId: ten-painter
@@ -43,17 +48,23 @@
       text: Checks that the forecast is within the towing limits
       citation: Standard practice
       followUpText: What might make you advise against it?
-      cardId: ten-tow-rig
+      cardId: ten-tow-precautions
     - id: rig
-      text: Uses inspected gear, attached to the towing eye
+      text: Attaches the towline to the tender's towing eye
       citation: Standard practice
       followUpText: How is she connected?
       cardId: ten-tow-rig
     - id: yacht-lights
-      text: Shows masthead lights in a vertical line and the yellow towing light
-      citation: Rule 24(a); Rule 24(e)
+      text: Shows two masthead lights in a vertical line
+      citation: Rule 24(a)
       isCritical: true
-      followUpText: How will others know that you are towing?
+      followUpText: What will a vessel ahead of you see?
+      cardId: ten-tow-lights
+    - id: towing-light
+      text: Shows the yellow towing light
+      citation: Rule 24(a)
+      isCritical: true
+      followUpText: And one coming up from astern?
       cardId: ten-tow-lights
     - id: tender-lights
       text: Shows sidelights and a sternlight on the tender
@@ -64,7 +75,7 @@
       text: Keeps a regular watch on the tow
       citation: Standard practice
       followUpText: How would you know if she had gone?
-      cardId: ten-tow-rig
+      cardId: ten-tow-precautions
   unsafeActions:
     - id: manned
       text: Leaves a crew member in the towed tender overnight
@@ -80,17 +91,17 @@
       citation: Standard practice
       isCritical: true
       followUpText: He is insisting. Do you lift?
-      cardId: ten-swell-recovery
+      cardId: ten-lift-limits
     - id: master
       text: Refers the matter to the Master
       citation: Standard practice
       followUpText: Who else should be involved?
-      cardId: ten-swell-recovery
+      cardId: ten-lift-limits
     - id: shelter
       text: Makes a lee or moves to shelter
       citation: Standard practice
       followUpText: How could you improve the conditions?
-      cardId: ten-swell-recovery
+      cardId: ten-lift-limits
     - id: timing
       text: Hoists from the crest of a wave
       citation: Standard practice

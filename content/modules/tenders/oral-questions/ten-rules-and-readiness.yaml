@@ -3,12 +3,12 @@
   questionText: The tender will be running guests all day. What do you want checked, and what must be in it, before the first trip?
   markingPoints:
     - id: hull
-      text: Checks the drain plug, hull and bilge
+      text: Checks the hull, such as the drain plug, tubes or bilge
       citation: Standard practice
       followUpText: What do you look at before she goes in the water?
       cardId: ten-daily-checks
     - id: fuel
-      text: Checks fuel, with a reserve
+      text: Checks that there is enough fuel
       citation: Standard practice
       followUpText: How do you know that she will get back?
       cardId: ten-fuel-thirds
@@ -25,12 +25,12 @@
       followUpText: What is on board for each person?
       cardId: ten-equipment
     - id: radio
-      text: Carries and tests a VHF
+      text: Carries a working VHF
       citation: Standard practice
       followUpText: How will the driver reach you?
       cardId: ten-equipment
     - id: breakdown
-      text: Carries an anchor and other emergency gear
+      text: Carries gear for an engine failure, such as an anchor or paddles
       citation: Standard practice
       followUpText: And if the engine stops?
       cardId: ten-anchor-carried
@@ -56,12 +56,12 @@
       followUpText: He has driven other boats. Is that enough?
       cardId: ten-driver
     - id: fit
-      text: Confirms that he is rested and sober
+      text: Confirms that he is fit to drive, such as rested or sober
       citation: Standard practice
       followUpText: What about his condition today?
       cardId: ten-driver
     - id: local
-      text: Checks local licensing and speed rules
+      text: Checks the local rules, such as licences or speed limits
       citation: Local law
       followUpText: Does it matter which country you are in?
       cardId: ten-local-rules

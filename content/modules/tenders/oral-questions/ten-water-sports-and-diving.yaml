@@ -3,12 +3,17 @@
   questionText: You have the anchor watch. Some guests want to swim and others want the jet skis. How do you make that safe?
   markingPoints:
     - id: conditions
-      text: Checks the conditions and local rules
+      text: Checks the conditions, such as wind or current
       citation: Standard practice
       followUpText: What do you find out before saying yes?
       cardId: ten-separate
+    - id: local
+      text: Checks the local rules
+      citation: Local law
+      followUpText: Can jet skis be used in any bay?
+      cardId: ten-local-rules
     - id: isolate
-      text: Isolates propellers, thrusters and fins
+      text: Isolates underwater machinery, such as propellers, thrusters or fins
       citation: Standard practice
       isCritical: true
       followUpText: What on the yacht herself could hurt a swimmer?
@@ -20,12 +25,12 @@
       followUpText: Both groups are at the stern. Is that all right?
       cardId: ten-separate
     - id: riders
-      text: Briefs riders and requires buoyancy aids and kill cords
+      text: Requires riders' safety gear, such as a buoyancy aid or kill cord
       citation: Standard practice
       followUpText: What do you require of the riders?
       cardId: ten-pwc-rider
     - id: lookout
-      text: Posts a lookout, with a boat ready
+      text: Posts a lookout
       citation: Standard practice
       followUpText: How would you know if someone was in trouble?
       cardId: ten-separate
@@ -45,16 +50,21 @@
       followUpText: What do you think is wrong?
       cardId: ten-decompression-signs
     - id: oxygen
-      text: Gives 100% oxygen with her lying flat
+      text: Gives her oxygen
       citation: Standard practice
       isCritical: true
       followUpText: What treatment can you give on board?
       cardId: ten-decompression
     - id: advice
-      text: Gets urgent medical advice and evacuation to a chamber
+      text: Gets urgent medical advice
       citation: Standard practice
       isCritical: true
       followUpText: She says that she feels a little better. What now?
+      cardId: ten-decompression
+    - id: chamber
+      text: Arranges evacuation to a recompression chamber
+      citation: Standard practice
+      followUpText: Where does she need to end up?
       cardId: ten-decompression
     - id: details
       text: Passes on the dive details or computer
@@ -74,34 +84,40 @@
   referenceAnswer: I treat it as decompression illness. I lay her flat and give one hundred per cent oxygen. I call the Master and get radio medical advice through the coastguard, asking for urgent evacuation to a chamber. I give water if she is fully alert and keep monitoring her. I check her buddy, and send her dive computer and the dive details with her. She does not go back in the water.
 - id: ten-oral-toy-batteries
   title: Lithium-ion batteries
-  questionText: Your yacht carries electric foils and underwater scooters. What is the danger from their batteries, and how do you control it?
+  questionText: Your yacht carries electric foils and underwater scooters. What is the danger from their batteries, how do you control it, and what do you do if one fails?
   markingPoints:
     - id: hazard
-      text: Describes thermal runaway and its toxic, flammable gas
+      text: Describes thermal runaway
       citation: MGN 681
       followUpText: What happens when one fails?
       cardId: ten-runaway
     - id: storage
-      text: Stores and charges them in a dedicated, monitored space
+      text: Keeps them in a dedicated space or cabinet
       citation: MGN 681
       followUpText: Where are they at night?
       cardId: ten-charging
     - id: damage
-      text: Isolates damaged batteries and does not charge them
+      text: Takes a damaged battery out of use
       citation: MGN 681
       isCritical: true
       followUpText: One comes back swollen. What do you do?
       cardId: ten-charging
     - id: alarm
-      text: Withdraws and raises the alarm if one vents
+      text: Raises the alarm if one vents
       citation: MGN 681
       isCritical: true
       followUpText: You hear one hissing. What then?
       cardId: ten-runaway
-    - id: cooling
-      text: Cools it and watches for reignition
+    - id: withdraw
+      text: Gets people away from a venting battery
       citation: MGN 681
-      followUpText: The flames are out. Are you finished?
+      isCritical: true
+      followUpText: A deckhand is standing over it. What do you tell him?
+      cardId: ten-runaway
+    - id: cooling
+      text: Cools it for a long time
+      citation: MGN 681
+      followUpText: How does the fire party deal with it?
       cardId: ten-runaway
   unsafeActions:
     - id: carry

@@ -27,7 +27,7 @@
   citation: Standard practice
 - id: ten-q-full-hands
   type: mcq
-  stem: A guest is about to step into the moving tender with a toddler on one arm and a bag in the other. What do you do?
+  stem: A guest is about to step into the tender, which is rising and falling, with a toddler on one arm and a bag in the other. What do you do?
   options:
     - Stop her, and pass the child and bag separately
     - Hold her elbow firmly while she steps across
@@ -63,7 +63,7 @@
     - An all-round white light and sidelights
   explanation: The single white light is allowed only if her maximum speed is 7 knots or less. It is what she can do that counts, not what she is doing.
   cardId: ten-tender-lights
-  citation: Rule 23(d)(i)
+  citation: Rule 23(d)
 - id: ten-q-final-approach
   type: mcq
   stem: A guest has fallen out of the tender in a fresh breeze. How do you make the final approach?
@@ -105,7 +105,7 @@
   citation: Standard practice
 - id: ten-q-passing-boats
   type: mcq
-  stem: You are planing towards some anchored dinghies and swimmers' boats. Which speed makes the least wash as you pass?
+  stem: You are planing towards some small boats at anchor. Which speed makes the least wash as you pass?
   options:
     - Idle, with the hull level
     - Half speed, with the bow high
@@ -178,6 +178,7 @@
     - four
     - 4 s
     - 4 seconds
+    - 4s
   explanation: Divide 40 by 10. Much of that goes in recognising the danger, which is why you slow down in the dark.
   cardId: ten-night-speed
   citation: Rule 6
@@ -189,6 +190,9 @@
     - 12
     - twelve
     - 12 m
+    - 12m
+    - 12 metres
+    - 12 meters
   explanation: From 12 m she needs a separate masthead light and sternlight. The 7 m limit belongs to slow boats that show a white light alone.
   cardId: ten-tender-lights
   citation: Rule 23(d)(i)

@@ -183,12 +183,15 @@
   citation: SOLAS III/19
 - id: ten-q-drone-grounded
   type: blank
-  stem: A guest's drone must be landed before a ____ approaches to land on the yacht or to winch.
+  stem: Besides obeying local law, a guest needs permission from the ____ before flying a drone from the yacht.
   answers:
-    - helicopter
-    - chopper
-    - helo
-    - heli
-  explanation: Even a small drone can wreck a rotor or windscreen. The bridge controls drone flights so that it can stop them in time.
+    - bridge
+    - officer of the watch
+    - OOW
+    - Master
+    - captain
+    - watchkeeper
+    - duty officer
+  explanation: Even a small drone can wreck a helicopter's rotor or windscreen. The bridge controls drone flights so that it can stop them in time.
   cardId: ten-drones
   citation: Standard practice

@@ -171,6 +171,9 @@
     - 97 m
     - ninety-seven
     - ninety seven
+    - 97m
+    - 97 metres
+    - 97 meters
   explanation: "Measure to the after end of the tow: 85 + 12 = 97 m. That is within 200 m, so you show two masthead lights in line and no diamond."
   cardId: ten-tow-length
   citation: Rule 24(a); Rule 24(e)
@@ -181,6 +184,8 @@
     - 15
     - fifteen
     - 15.0
+    - 15 tm
+    - 15 tonne-metres
   explanation: "Multiply weight by distance: 2.5 × 6 = 15. Divide that by displacement times GM to find the tangent of the list."
   cardId: ten-lift-list
   citation: Stability theory

@@ -14,7 +14,7 @@
   citation: Standard practice
 - id: ten-q-chase-boat
   type: mcq
-  stem: A broker wants to hire out your chase boat for day trips while the yacht is in refit elsewhere. What is the position?
+  stem: A broker wants to hire out your chase boat for day trips while the yacht is in refit elsewhere. What does the law require?
   options:
     - She needs certifying as a vessel in her own right
     - She is covered while she carries the yacht's name
@@ -96,16 +96,16 @@
   options:
     - A paddled kayak
     - A personal watercraft
-    - A 3 m outboard dinghy
+    - An electric hydrofoil board
     - An electric surfboard
   answers:
     - A paddled kayak
-  explanation: The Order applies to powered craft, however small and whatever their fuel. A craft with no motor is not covered.
+  explanation: The Order applies to powered craft that can carry a person, however small and whatever their fuel. A craft with no motor is not covered.
   cardId: ten-watercraft-order
   citation: MGN 684
 - id: ten-q-phone-only
   type: mcq
-  stem: A driver wants to leave the flat VHF behind, as he has his phone. What is the best reason to refuse?
+  stem: The tender's VHF has a flat battery, and the driver wants to go with just his phone. What is the best reason to refuse?
   options:
     - Boats close by could not hear his call for help
     - A phone's position is too rough for a rescue
@@ -170,6 +170,8 @@
     - forty
     - 40 litres
     - 40 l
+    - 40 liters
+    - 40l
   explanation: One third takes her out, leaving 40 litres to return and 40 in reserve. Turning at half a tank leaves nothing for a head sea.
   cardId: ten-fuel-thirds
   citation: Standard practice
@@ -190,6 +192,8 @@
     - engine blower
     - extractor
     - extractor fan
+    - extraction fan
+    - exhaust fan
   explanation: Vapour is heavier than air and lies in the bilge. Run the fan for several minutes, and still use your nose.
   cardId: ten-blower
   citation: Standard practice

@@ -171,6 +171,9 @@
     - one
     - 1 m
     - 1.0
+    - 1m
+    - 1 metre
+    - 1 meter
   explanation: A rigid copy can be read in a calm, when cloth would hang limp. It must be visible all round.
   cardId: ten-flag-a
   citation: Code of Signals; Rule 27(e)
@@ -190,6 +193,9 @@
     - 150
     - 150 m
     - one hundred and fifty
+    - 150m
+    - 150 metres
+    - 150 meters
   explanation: Five times 30 is 150 m, which is too far for most guests to swim back. Test the current before anyone goes in.
   cardId: ten-swimmers
   citation: Standard practice

@@ -1,5 +1,6 @@
 import type { Card, Diagram, Lesson, OralQuestion, Question } from '../domain/syllabus/types';
 import { moduleLoaders } from './generated/moduleLoaders';
+import { getById } from './getById';
 
 interface ModuleLoader {
   lessons(): Lesson[];
@@ -15,12 +16,6 @@ function getLoader(moduleId: string): ModuleLoader {
   const loader = loadersByModuleId[moduleId];
   if (!loader) throw new Error(`Unknown moduleId "${moduleId}"`);
   return loader;
-}
-
-function getById<T extends { id: string }>(items: T[], id: string): T {
-  const item = items.find((candidate) => candidate.id === id);
-  if (!item) throw new Error(`Unknown content id "${id}"`);
-  return item;
 }
 
 export function getLesson(moduleId: string, lessonId: string): Lesson {

@@ -3,8 +3,8 @@ import { describeView } from '../domain/lights/describeView';
 import { listLookAlikes } from '../domain/lights/lookAlikes';
 import { listVisibleLights, listVisibleShapes } from '../domain/lights/projection';
 import type { Aspect, Period } from '../domain/figures/parseFigure';
+import { getById } from './getById';
 import {
-  getSetItem,
   listBuoyMarks,
   listCodeGroups,
   listLightsConfigurations,
@@ -14,13 +14,13 @@ import {
 const configurations = listLightsConfigurations();
 
 function listColours(id: string, aspect: Aspect) {
-  return listVisibleLights(getSetItem(configurations, id), aspect)
+  return listVisibleLights(getById(configurations, id), aspect)
     .map((light) => light.colour)
     .join(' ');
 }
 
 function listLookAlikeIds(id: string, aspect: Aspect, period: Period) {
-  return listLookAlikes(getSetItem(configurations, id), configurations, aspect, period).map(
+  return listLookAlikes(getById(configurations, id), configurations, aspect, period).map(
     (item) => item.id,
   );
 }
@@ -83,7 +83,7 @@ describe('lights seen from each aspect, top to bottom and left to right', () => 
 });
 
 describe('light positions', () => {
-  const largeYacht = getSetItem(configurations, 'power-50m-or-more');
+  const largeYacht = getById(configurations, 'power-50m-or-more');
 
   it("puts green on the viewer's left and red on the right head-on", () => {
     expect(listVisibleLights(largeYacht, 'ahead').slice(-2)).toMatchObject([
@@ -125,7 +125,7 @@ describe('light positions', () => {
   });
 
   it("flashes a purse seiner's yellow lights in turn, one second each", () => {
-    const lights = listVisibleLights(getSetItem(configurations, 'purse-seiner'), 'ahead');
+    const lights = listVisibleLights(getById(configurations, 'purse-seiner'), 'ahead');
 
     expect(lights.flatMap((light) => light.flashing?.pulses ?? [])).toMatchObject([
       { startSeconds: 0, durationSeconds: 1 },
@@ -134,10 +134,7 @@ describe('light positions', () => {
   });
 
   it('lists day shapes from the top', () => {
-    const shapes = listVisibleShapes(
-      getSetItem(configurations, 'restricted-tow-over-200m'),
-      'port',
-    );
+    const shapes = listVisibleShapes(getById(configurations, 'restricted-tow-over-200m'), 'port');
 
     expect(shapes.map(({ shape }) => shape)).toEqual(['diamond', 'ball', 'diamond', 'ball']);
   });
@@ -175,14 +172,14 @@ describe('buoy lights', () => {
     ['preferred-channel-to-starboard-b', 'Fl(2+1)G 10s', [0, 1.2, 3.8]],
     ['port-hand-a', 'Fl.R 5s', [0]],
   ])('flashes %s as %s', (id, label, startTimes) => {
-    const [rhythm] = getSetItem(listBuoyMarks(), id).rhythms;
+    const [rhythm] = getById(listBuoyMarks(), id).rhythms;
 
     expect(rhythm.label).toBe(label);
     expect(rhythm.timeline.pulses.map((pulse) => pulse.startSeconds)).toEqual(startTimes);
   });
 
   it('alternates blue and yellow on the emergency wreck buoy', () => {
-    expect(getSetItem(listBuoyMarks(), 'emergency-wreck').rhythms[0].timeline).toEqual({
+    expect(getById(listBuoyMarks(), 'emergency-wreck').rhythms[0].timeline).toEqual({
       durationSeconds: 3,
       pulses: [
         { kind: 'blue', startSeconds: 0, durationSeconds: 1 },
@@ -194,26 +191,26 @@ describe('buoy lights', () => {
 
 describe('descriptions for screen readers', () => {
   it('gives colours and positions without the vessel or the aspect', () => {
-    expect(describeView(getSetItem(configurations, 'nuc-making-way'), 'ahead', 'night')).toBe(
+    expect(describeView(getById(configurations, 'nuc-making-way'), 'ahead', 'night')).toBe(
       'Lights at night: red; below that, red; below that, green and red, side by side from the left.',
     );
   });
 
   it("gives a buoy's paint and topmark without its name", () => {
-    expect(describeMark(getSetItem(listBuoyMarks(), 'south-cardinal'))).toBe(
+    expect(describeMark(getById(listBuoyMarks(), 'south-cardinal'))).toBe(
       'A pillar-shaped buoy, yellow above black. On top: two black cones, both points down.',
     );
   });
 
   it('gives the rate of a continuous light', () => {
-    expect(describeRhythm(getSetItem(listBuoyMarks(), 'north-cardinal').rhythms[0])).toBe(
+    expect(describeRhythm(getById(listBuoyMarks(), 'north-cardinal').rhythms[0])).toBe(
       'A white light flashing 60 times a minute without a break.',
     );
   });
 });
 
 it('leaves two seconds between the blasts of a stopped vessel', () => {
-  expect(getSetItem(listSignals(), 'fog-stopped').timeline).toEqual({
+  expect(getById(listSignals(), 'fog-stopped').timeline).toEqual({
     durationSeconds: 12,
     pulses: [
       { kind: 'prolonged', startSeconds: 0, durationSeconds: 5 },
@@ -223,5 +220,5 @@ it('leaves two seconds between the blasts of a stopped vessel', () => {
 });
 
 it('hoists a repeated letter with the first substitute', () => {
-  expect(getSetItem(listCodeGroups(), 'QQ').flagIds).toEqual(['Q', 'substitute-1']);
+  expect(getById(listCodeGroups(), 'QQ').flagIds).toEqual(['Q', 'substitute-1']);
 });

@@ -6,7 +6,6 @@ import type {
   CodeFlag,
   CodeGroup,
   ScaleStep,
-  SetItem,
   VhfChannel,
 } from '../domain/reference/setItems';
 import type { Signal } from '../domain/signals/types';
@@ -45,11 +44,4 @@ export function listDouglasSteps(): ScaleStep[] {
 
 export function listCloudGenera(): CloudGenus[] {
   return require('./generated/referenceSets/clouds.json');
-}
-
-/** Returns the item with `id`. The content build has checked every id that content refers to. */
-export function getSetItem<T extends SetItem>(items: T[], id: string): T {
-  const item = items.find((candidate) => candidate.id === id);
-  if (!item) throw new Error(`Unknown reference item id "${id}"`);
-  return item;
 }

@@ -1,5 +1,6 @@
 import type { Module } from '../domain/syllabus/types';
 import syllabus from './generated/syllabus.json';
+import { getById } from './getById';
 
 /** The modules in syllabus order, with lesson titles and card ids but no study text. */
 export const MODULES: Module[] = syllabus;
@@ -7,7 +8,5 @@ export const MODULES: Module[] = syllabus;
 export const FREE_MODULE_ID = 'colregs';
 
 export function getModule(moduleId: string): Module {
-  const module = MODULES.find((candidate) => candidate.id === moduleId);
-  if (!module) throw new Error(`Unknown moduleId "${moduleId}"`);
-  return module;
+  return getById(MODULES, moduleId);
 }

@@ -1,5 +1,5 @@
-import './installPluralRules';
 import { LANGUAGE_TAGS } from '../domain/settings/settings';
+import { createI18n } from './createI18n';
 import { LOCALE_LOADERS } from './localeLoaders';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -25,7 +25,8 @@ const englishStrings = new Map(flattenStrings(LOCALE_LOADERS.en()));
 describe.each(LANGUAGE_TAGS)('locale %s', (tag) => {
   const strings = new Map(flattenStrings(LOCALE_LOADERS[tag]()));
   // The polyfill resolves a script subtag only with `Intl.Locale`, which Hermes lacks.
-  const { pluralCategories } = new Intl.PluralRules(tag.split('-')[0]).resolvedOptions();
+  const pluralRules = new Intl.PluralRules(tag.split('-')[0]);
+  const { pluralCategories } = pluralRules.resolvedOptions();
   const expectedKeys = new Set(
     [...englishStrings.keys()].flatMap((key) =>
       PLURAL_SUFFIX.test(key)
@@ -49,5 +50,23 @@ describe.each(LANGUAGE_TAGS)('locale %s', (tag) => {
     });
 
     expect(changedStrings).toEqual([]);
+  });
+
+  it('shows the count in a singular form that also covers 21', () => {
+    const coversLargerCounts = pluralRules.select(21) === 'one';
+    const singulars = [...strings].filter(([key]) => coversLargerCounts && key.endsWith('_one'));
+
+    expect(singulars.filter(([, text]) => !text.includes('{{count}}'))).toEqual([]);
+  });
+
+  it('selects its plural forms at run time without Intl.Locale', () => {
+    const { t } = createI18n(tag);
+    const getExpectedText = (count) =>
+      strings.get(`home.examInDays_${pluralRules.select(count)}`).replace('{{count}}', count);
+    const counts = [1, 2, 5, 11, 21];
+
+    expect(counts.map((count) => t('home.examInDays', { count }))).toEqual(
+      counts.map(getExpectedText),
+    );
   });
 });

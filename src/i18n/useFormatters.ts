@@ -6,8 +6,8 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   weekdayNarrow: { weekday: 'narrow' },
-  time: { hour: 'numeric', minute: '2-digit' },
-  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+  time: { hour: '2-digit', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export interface Formatters {

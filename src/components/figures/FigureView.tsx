@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { getById } from '../../content/getById';
 import {
-  getSetItem,
   listBuoyMarks,
   listCloudGenera,
   listCodeFlags,
@@ -21,7 +21,7 @@ interface FigureViewProps {
 }
 
 function describeHoist(flagIds: string[]): string {
-  const appearances = flagIds.map((flagId) => getSetItem(listCodeFlags(), flagId).appearance);
+  const appearances = flagIds.map((flagId) => getById(listCodeFlags(), flagId).appearance);
   return `On a halyard: ${appearances.join('; below that, ').toLowerCase()}.`;
 }
 
@@ -34,13 +34,13 @@ export function FigureView({ reference, moduleId }: FigureViewProps): ReactEleme
     case 'diagram':
       return <DiagramView moduleId={moduleId} diagramId={figure.diagramId} />;
     case 'lights': {
-      const configuration = getSetItem(listLightsConfigurations(), figure.configurationId);
+      const configuration = getById(listLightsConfigurations(), figure.configurationId);
       return (
         <LightsFigure configuration={configuration} aspect={figure.aspect} period={figure.period} />
       );
     }
     case 'buoy': {
-      const mark = getSetItem(listBuoyMarks(), figure.markId);
+      const mark = getById(listBuoyMarks(), figure.markId);
       return figure.period === 'day' ? (
         <BuoyDayFigure mark={mark} />
       ) : (
@@ -50,6 +50,6 @@ export function FigureView({ reference, moduleId }: FigureViewProps): ReactEleme
     case 'flags':
       return <HoistFigure flagIds={figure.flagIds} description={describeHoist(figure.flagIds)} />;
     case 'cloud':
-      return <CloudFigure genus={getSetItem(listCloudGenera(), figure.cloudId)} />;
+      return <CloudFigure genus={getById(listCloudGenera(), figure.cloudId)} />;
   }
 }

@@ -16,7 +16,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { selectDeck, selectNewCardAllowance } from '../../../store/cards/selectors';
 import { selectNow } from '../../../store/environment/selectors';
 import { useAppSelector } from '../../../store/hooks';
-import { ForecastChart } from './components/ForecastChart';
+import { ForecastChart } from '../components/ForecastChart';
 import { LapsedCardList } from './components/LapsedCardList';
 
 export function CardStatisticsScreen({

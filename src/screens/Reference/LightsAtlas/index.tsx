@@ -5,7 +5,8 @@ import { LightsFigure } from '../../../components/figures/Lights';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { Screen } from '../../../components/organisms/Screen';
-import { getSetItem, listLightsConfigurations } from '../../../content/referenceSets';
+import { getById } from '../../../content/getById';
+import { listLightsConfigurations } from '../../../content/referenceSets';
 import { ASPECTS, type Aspect, type Period } from '../../../domain/figures/parseFigure';
 import { FigureFrame } from '../components/FigureFrame';
 import { ConfigurationPicker } from './components/ConfigurationPicker';
@@ -25,7 +26,7 @@ export function LightsAtlas({
   const [configurationId, setConfigurationId] = useState(initialConfigurationId);
   const [aspect, setAspect] = useState<Aspect>('starboard');
   const [period, setPeriod] = useState<Period>('night');
-  const configuration = getSetItem(listLightsConfigurations(), configurationId);
+  const configuration = getById(listLightsConfigurations(), configurationId);
   const view = { configuration, aspect, period };
 
   function showLookAlike(lookAlikeId: string): void {

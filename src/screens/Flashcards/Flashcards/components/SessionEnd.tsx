@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactElement, ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { Button } from '../../../../components/atoms/Button';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { StatRow } from '../../../../components/molecules/StatRow';
 import { Screen } from '../../../../components/organisms/Screen';
+import { forecastReviews } from '../../../../domain/flashcards/deckStatistics';
 import { EXTRA_NEW_CARD_COUNT } from '../../../../domain/flashcards/newCardPacing';
 import { getNextOfferTime } from '../../../../domain/flashcards/reviewQueue';
 import { summarizeSession } from '../../../../domain/flashcards/reviewSession';
@@ -14,6 +16,7 @@ import { useFormatters } from '../../../../i18n/useFormatters';
 import { selectDeck, selectQueueCounts } from '../../../../store/cards/selectors';
 import { selectNow } from '../../../../store/environment/selectors';
 import { useAppSelector } from '../../../../store/hooks';
+import { ForecastChart } from '../../components/ForecastChart';
 import type { ReviewController } from '../hooks/useReviewSession';
 
 interface SessionEndProps {
@@ -74,7 +77,7 @@ export function SessionEnd({ header, moduleId, review }: SessionEndProps): React
         title={t(cardCount > 0 ? 'cards.sessionComplete' : 'cards.upToDate')}
         message={status}
       >
-        {cardCount > 0 && (
+        {cardCount > 0 ? (
           <StatRow
             stats={[
               { value: formatNumber(cardCount), label: t('cards.reviewed') },
@@ -85,9 +88,12 @@ export function SessionEnd({ header, moduleId, review }: SessionEndProps): React
               },
             ]}
           />
+        ) : (
+          <ForecastChart days={forecastReviews(deck, now)} />
         )}
         <Button
           variant="plain"
+          icon={ChartColumn}
           label={t('cards.seeForecast')}
           onPress={() => navigation.navigate('CardStatistics', { moduleId })}
         />

@@ -6,7 +6,8 @@ import { Chip } from '../../../../components/atoms/Chip';
 import { CitationChips } from '../../../../components/molecules/CitationChips';
 import { ListPanel } from '../../../../components/molecules/ListPanel';
 import { ListRow } from '../../../../components/molecules/ListRow';
-import { getSetItem, listSignals } from '../../../../content/referenceSets';
+import { getById } from '../../../../content/getById';
+import { listSignals } from '../../../../content/referenceSets';
 import { getArcDegrees, isArcVisible } from '../../../../domain/lights/arcs';
 import type { AtlasView, LightFitting } from '../../../../domain/lights/types';
 import type { Signal } from '../../../../domain/signals/types';
@@ -39,7 +40,7 @@ export function Legend({ configuration, aspect, period }: AtlasView): ReactEleme
   const shapes = isNight ? [] : configuration.shapes;
   const visibleLights = lights.filter(({ arc }) => isArcVisible(arc, aspect));
   const hiddenLights = lights.filter((light) => !visibleLights.includes(light));
-  const fogSignals = configuration.fogSignalIds.map((id) => getSetItem(listSignals(), id));
+  const fogSignals = configuration.fogSignalIds.map((id) => getById(listSignals(), id));
 
   return (
     <>

@@ -5,7 +5,8 @@ import { HoistFigure } from '../../../../components/figures/Flags';
 import { ListPanel } from '../../../../components/molecules/ListPanel';
 import { Notice } from '../../../../components/molecules/Notice';
 import { SectionTitle } from '../../../../components/molecules/SectionTitle';
-import { getSetItem, listCodeFlags } from '../../../../content/referenceSets';
+import { getById } from '../../../../content/getById';
+import { listCodeFlags } from '../../../../content/referenceSets';
 import type { CodeFlag, CodeGroup } from '../../../../domain/reference/setItems';
 import { EnglishRow } from '../../components/EnglishRow';
 import { FactRow } from '../../components/FactRow';
@@ -45,7 +46,7 @@ export function FlagDetail({ item: flag }: { item: CodeFlag }): ReactElement {
 export function GroupDetail({ item: group }: { item: CodeGroup }): ReactElement {
   const { t } = useTranslation();
   const openItem = useOpenSetItem();
-  const flags = group.flagIds.map((flagId) => getSetItem(listCodeFlags(), flagId));
+  const flags = group.flagIds.map((flagId) => getById(listCodeFlags(), flagId));
   return (
     <>
       <FigureFrame>

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../../components/atoms/AppText';
-import { Panel } from '../../../../components/atoms/Panel';
-import { Row } from '../../../../components/atoms/Stack';
-import { Touchable } from '../../../../components/atoms/Touchable';
-import type { ForecastDay } from '../../../../domain/flashcards/deckStatistics';
-import { useFormatters } from '../../../../i18n/useFormatters';
-import { SPACING } from '../../../../theme/metrics';
-import { createThemedStyles, FontScaleContext } from '../../../../theme/theme';
+import { AppText } from '../../../components/atoms/AppText';
+import { Panel } from '../../../components/atoms/Panel';
+import { Row } from '../../../components/atoms/Stack';
+import { Touchable } from '../../../components/atoms/Touchable';
+import type { ForecastDay } from '../../../domain/flashcards/deckStatistics';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { SPACING } from '../../../theme/metrics';
+import { createThemedStyles, FontScaleContext } from '../../../theme/theme';
 
 const MAX_BAR_HEIGHT = 110;
 const MIN_BAR_HEIGHT = 3;

@@ -3,12 +3,12 @@
   stem: The yacht is flooding slowly, upright and with power. Frightened guests want to get into the rafts. What do you do?
   options:
     - Keep them mustered and ready until the Master orders it
-    - Let them board now and tow the rafts astern of the yacht
-    - Send them to their cabins to rest and pack their things
-    - Let each guest decide whether to stay or to leave
+    - Put them in the rafts now and keep the painters made fast
+    - Send them to wait in their cabins with lifejackets on
+    - Launch one raft for them while the crew fight the flood
   answers:
     - Keep them mustered and ready until the Master orders it
-  explanation: Only the Master orders abandonment, and the yacht is the safer place for now. Sending people below would lose both the head count and time.
+  explanation: Only the Master orders abandonment, because a damaged yacht is still warmer, better supplied and easier to find than a raft. She is upright and has power, so keep the guests together, dressed and counted. Boarding early feels cautious, but it moves people into the more dangerous craft.
   cardId: saf-abandon-order
   citation: Standard practice
 - id: saf-first-minute
@@ -21,7 +21,7 @@
     - Tread water quickly to make some heat
   answers:
     - Float and let your breathing settle
-  explanation: Swimming during cold shock makes you inhale water. It eases in a minute or so, and you can then make for the raft.
+  explanation: The gasping is cold shock, and while it lasts you cannot control your breathing. Float on your back with your mouth clear until it eases, then make for the raft. Your arms will weaken later, but swimming hard now is how good swimmers breathe in water and drown.
   cardId: saf-cold-shock
   citation: IMO cold water guide
 - id: saf-why-this-posture
@@ -30,12 +30,12 @@
   stem: What is the main purpose of the posture on the left?
   options:
     - To slow the loss of body heat
-    - To drift faster towards land
+    - To keep your face out of the spray
     - To ease cramp in the legs
     - To stop a lifejacket riding up
   answers:
     - To slow the loss of body heat
-  explanation: HELP covers the groin and the sides of the chest and keeps you still. It delays hypothermia when there is no raft to reach.
+  explanation: This is HELP, the heat escape lessening posture. Drawing up the legs and holding the arms in covers the groin and the sides of the chest, and keeping still holds warmed water inside your clothes. That delays hypothermia. It is the crotch strap, not the posture, that stops a lifejacket riding up.
   cardId: saf-help-and-huddle
   citation: IMO cold water guide
 - id: saf-one-free-hand
@@ -48,7 +48,7 @@
     - A box of rockets
   answers:
     - The EPIRB
-  explanation: Only the EPIRB alerts a rescue centre from anywhere, by satellite. The others need a vessel or aircraft within a few miles.
+  explanation: Nobody knows that you are in distress, so your first need is to raise the alarm. The EPIRB does that by satellite, telling a rescue centre who and where you are. A SART, like a VHF or a rocket, only helps when a ship or aircraft is already close.
   cardId: saf-what-to-take
   citation: Standard practice
 - id: saf-save-the-battery
@@ -61,7 +61,7 @@
     - Switch it off and use the SART instead
   answers:
     - Leave it transmitting all the time
-  explanation: Rescuers need continuous updates and the homing signal. It is built to last at least 48 hours, and silence may suggest that you have sunk.
+  explanation: Once an EPIRB is switched on, it stays on. You are drifting, so rescuers need fresh positions and a steady signal to home on, by night as well as by day. Running it in short bursts seems economical, but every silence interrupts the search and may suggest that you have sunk.
   cardId: saf-raft-location
   citation: IAMSAR Volume III
 - id: saf-water-days-sum
@@ -74,7 +74,7 @@
     - 20 days
   answers:
     - 5 days
-  explanation: Half a litre each is 4 litres a day, and 20 ÷ 4 is 5. A full litre each would give 2.5 days.
+  explanation: The standard ration is half a litre per person per day. Eight people therefore use 8 x 0.5 = 4 litres a day, and 20 litres divided by 4 gives 5 days from the first issue. You get 2.5 days only by allowing a full litre each, which is double the ration.
   cardId: saf-water-ration
   citation: Standard practice
 - id: saf-after-cutting-painter
@@ -87,7 +87,7 @@
     - Opening both entrances
   answers:
     - Streaming the sea anchor
-  explanation: The sea anchor greatly reduces drift and steadies the raft. Nobody can paddle a raft to windward for long.
+  explanation: 'Rescuers start searching at the position that you gave, but a raft is light and blows quickly downwind. The sea anchor grips the water, slowing that drift and helping to prevent a capsize. Paddles are for getting clear of the yacht: nobody can paddle a raft against a strong wind for long.'
   cardId: saf-sea-anchor-purpose
   citation: Standard practice
 - id: saf-ship-far-off
@@ -96,11 +96,11 @@
   options:
     - Keep them until a vessel or aircraft might see one
     - Fire one every hour until they have all been used
-    - Fire them all together to make the brightest signal
+    - Fire them all tonight, while darkness makes them visible
     - Keep them until a helicopter is hovering overhead
   answers:
     - Keep them until a vessel or aircraft might see one
-  explanation: You have very few, so the look-out tells you when one is worth using. A rocket must never be fired close to a helicopter.
+  explanation: A rocket burns briefly and you have very few, so fire one only when there is someone who might see it. Firing every hour spends them on an empty sea and leaves none for the ship that finally comes. Never fire one near a helicopter, because it could hit the aircraft.
   cardId: saf-raft-location
   citation: IAMSAR Volume III
 - id: saf-survivor-alongside
@@ -113,7 +113,7 @@
     - Hauled up by both wrists at the rail
   answers:
     - Lying flat in a cradle or two strops
-  explanation: A horizontal lift keeps blood flowing to the heart and brain. An upright lift or the effort of climbing can cause collapse.
+  explanation: Water presses on the legs and helps to keep a cold person's blood pressure up. Lifting them flat keeps blood reaching the heart and brain when that support is lost. One strop under the arms is quicker, but blood then drains into the legs and even a conscious survivor's heart may stop.
   cardId: saf-horizontal-lift
   citation: IMO cold water guide
 - id: saf-dilute-sea-water
@@ -121,7 +121,7 @@
   stem: Mixing a little sea water with the fresh ration is a safe way to make it last.
   answers:
     - 'false'
-  explanation: The body uses more water to get rid of the salt than it gains. Sea water speeds dehydration.
+  explanation: Never drink sea water, even mixed with fresh. The body has to use its own water to get rid of the salt, so the extra volume leaves you more dehydrated. Make the supply last by keeping to about half a litre each per day and by collecting rain.
   cardId: saf-water-ration
   citation: Standard practice
 - id: saf-tablets-for-all
@@ -129,7 +129,7 @@
   stem: Even experienced crew should take a seasickness tablet before boarding a liferaft.
   answers:
     - 'true'
-  explanation: A raft's motion makes nearly everyone sick, which wastes water and heat. The tablet works only if it stays down.
+  explanation: A raft moves far more violently than a yacht, and almost everyone is sick in one, however experienced. Vomiting costs water, heat and the will to act. Take the tablet before you leave, because once sickness has begun it may not stay down long enough to work.
   cardId: saf-before-abandoning
   citation: Standard practice
 - id: saf-jump-on-canopy
@@ -137,7 +137,7 @@
   stem: Jumping onto the canopy is the recommended way to board a raft without getting wet.
   answers:
     - 'false'
-  explanation: You may injure people inside or damage the raft. Use a ladder or a low deck.
+  explanation: Boarding dry is the right aim, because wet clothes take heat from you for hours. But you cannot see who is under the canopy, and landing on it may injure them or damage the raft. Climb down a ladder or step across from the swim platform instead.
   cardId: saf-board-dry
   citation: Standard practice
 - id: saf-match-raft-actions
@@ -152,7 +152,7 @@
       right: Keep out wind and sea
     - left: Maintain
       right: Stay dry and inflated
-  explanation: 'The order follows the dangers: the sinking yacht, then capsize and drift, then cold, then leaks.'
+  explanation: Each action deals with the next danger. Cutting the painter frees you from the sinking yacht, while streaming the sea anchor holds you near the distress position. Closing the entrances stops more wind and water getting in, whereas maintaining means bailing out what is already there and keeping the tubes firm.
   cardId: saf-raft-first-actions
   citation: Standard practice
 - id: saf-match-cold-stages
@@ -167,7 +167,7 @@
       right: Confusion and drowsiness
     - left: Rescue collapse
       right: Fainting when lifted upright
-  explanation: They come in that order. Many people drown in the first two stages, long before their core has cooled.
+  explanation: Tell them apart by what fails and when. Cold shock upsets the breathing at once. Swim failure follows as the arms cool, while the mind is still clear. Hypothermia chills the core and brain, usually after half an hour or more. Rescue collapse is the fall in blood pressure during an upright lift.
   cardId: saf-cold-shock
   citation: IMO cold water guide
 - id: saf-first-survival-priority
@@ -176,7 +176,7 @@
   answers:
     - protection
     - shelter
-  explanation: Exposure kills in hours, so protection comes before even being found.
+  explanation: 'The order follows what kills soonest: cold in hours, thirst in days and hunger in weeks. So protection comes first, which means closing the raft, getting dry and keeping warm. Being found may seem more urgent, but you have to stay alive until the rescuers arrive.'
   cardId: saf-survival-priorities
   citation: Standard practice
 - id: saf-no-water-hours
@@ -188,6 +188,6 @@
     - twenty four
     - 24 hours
     - 24 h
-  explanation: The body still holds a reserve and would waste the extra. The sick, the injured and children are exceptions.
+  explanation: A fit adult enters the raft with a reserve of water in the body, and would only pass any extra as urine. Waiting 24 hours saves the supply until it does some good. The sick, the injured and children have less in reserve, so they may drink sooner.
   cardId: saf-water-ration
   citation: Standard practice

@@ -9,7 +9,7 @@
     - C
   answers:
     - D
-  explanation: D is the weak link, which parts under the raft's buoyancy. B has already released the lashing, and the painter, C, stays with the raft.
+  explanation: D is the weak link. The sinking yacht pulls the painter to inflate the raft, and the raft's buoyancy then breaks the link so that it can surface. B, the hydrostatic release unit, is tempting, but it has already done its job of freeing the lashing. The painter, C, stays with the raft.
   cardId: saf-release-parts
   citation: LSA Code
 - id: saf-part-for-manual-launch
@@ -23,7 +23,7 @@
     - D
   answers:
     - A
-  explanation: A is the slip hook in the lashing. B works by water pressure, and the painter must stay attached or the raft will be lost.
+  explanation: A is the slip hook, fitted in the lashing so that you can free the container quickly without tools. B, the hydrostatic release unit, frees the same lashing, but only under water pressure. Leave the painter, C, attached, because it both inflates the raft and stops it blowing away.
   cardId: saf-release-parts
   citation: LSA Code
 - id: saf-painter-on-rail
@@ -36,7 +36,7 @@
     - The raft inflates and breaks free normally
   answers:
     - The raft inflates and is pulled down
-  explanation: The release unit still frees it and the painter still inflates it, but there is no weak link to part. An unattached painter is what leaves it uninflated.
+  explanation: The release unit still frees the container, and the painter still pulls tight and fires the gas. But tying it to the rail bypasses the weak link, so the yacht drags the inflated raft down. A raft floats away unopened after the opposite mistake, when its painter is attached to nothing.
   cardId: saf-weak-link
   citation: LSA Code
 - id: saf-raft-capacity-sum
@@ -49,7 +49,7 @@
     - '16'
   answers:
     - '20'
-  explanation: 'Assume that the largest is lost: 12 + 8 leaves 20. The figure of 24 assumes that you would lose the smallest.'
+  explanation: There must be room for everyone with any one raft lost, so assume that you lose the largest. The total is 12 + 12 + 8 = 32 places, and 32 - 12 leaves 20. The answer 24 assumes that the smallest raft is lost, and you cannot choose that.
   cardId: saf-raft-capacity
   citation: Yacht Code
 - id: saf-raft-not-inflating
@@ -62,7 +62,7 @@
     - Wait for the hydrostatic unit to fire it
   answers:
     - Keep pulling until it is tight, then tug hard
-  explanation: The painter is long and only fires the cylinder at its end. The hydrostatic unit frees the lashing and plays no part in a hand launch.
+  explanation: 'The painter may be tens of metres long and fires the gas cylinder only when it is all out. After 8 m nothing is wrong, so keep pulling and then tug sharply. Waiting for the hydrostatic unit achieves nothing: it only frees the lashing on a sinking yacht and never inflates the raft.'
   cardId: saf-raft-launch
   citation: Standard practice
 - id: saf-where-to-right-raft
@@ -75,7 +75,7 @@
     - Opposite the cylinder, with your back to the wind
   answers:
     - At the gas cylinder, facing into the wind
-  explanation: Facing the wind, you lift the windward edge and the wind helps it over. Standing on the cylinder keeps that weight from swinging over onto your head.
+  explanation: Stand on the gas cylinder, so that the heaviest part stays low and cannot swing over onto you. Face the wind, hold the righting strap and lean back. The wind gets under the rising edge and helps. With your back to the wind, it would press that edge down again.
   cardId: saf-raft-righting
   citation: Standard practice
 - id: saf-boat-release-order
@@ -88,7 +88,7 @@
     - Release the fall, release the painter, start the engine
   answers:
     - Engine running, release the fall, release the painter
-  explanation: The painter tows her straight while the fall is unhooked, and she needs power before it goes. Slipping the painter first leaves her dragged by the fall.
+  explanation: The painter leads forward and holds the boat parallel to the yacht, so it is the last thing to go. Release the fall first, with the engine already running so that you can steer away. If the painter goes first, the fall drags her sideways and she may capsize.
   cardId: saf-rescue-boat-painter
   citation: Standard practice
 - id: saf-b-pack-lacks
@@ -101,7 +101,7 @@
     - A sea anchor
   answers:
     - Drinking water
-  explanation: A B pack assumes quick rescue and has no food or water. It still has pyrotechnics, though half the number.
+  explanation: A B pack is meant for yachts that stay near help, so it leaves out the food and drinking water needed for a long wait. Bring water with you. Hand flares are not left out, only halved from six to three, and the first aid kit and sea anchor are in both packs.
   cardId: saf-raft-packs
   citation: LSA Code
 - id: saf-hook-cocked
@@ -114,7 +114,7 @@
     - The release of the two bowsing lines
   answers:
     - The weight coming off as the raft floats
-  explanation: It is an off-load hook, held shut by the raft's weight. Water pressure works the hydrostatic unit of a stowed raft.
+  explanation: 'This is an off-load hook: even when cocked, it is held shut by the weight of the raft, so it cannot drop people from a height. It opens when the sea takes that weight. Water pressure works a different device, the hydrostatic unit that frees a stowed raft from a sinking yacht.'
   cardId: saf-davit-raft-hook
   citation: LSA Code
 - id: saf-extra-raft-strap
@@ -122,7 +122,7 @@
   stem: Adding a ratchet strap over a liferaft is a sensible precaution for an ocean crossing.
   answers:
     - 'false'
-  explanation: The release unit cannot free an extra strap, so the raft would sink with the yacht. Put right the approved lashing instead.
+  explanation: A raft must be able to float free if the yacht sinks suddenly. The hydrostatic unit releases only the lashing that is led through it, so an extra strap would take the raft down with the yacht. If the container moves in its cradle, tighten or repair the approved lashing.
   cardId: saf-raft-service
   citation: SOLAS III/20
 - id: saf-painter-leads-forward
@@ -130,7 +130,7 @@
   stem: A rescue boat's painter is led well forward on the yacht before lowering.
   answers:
     - 'true'
-  explanation: A long lead keeps her bow pointing ahead and holds her under the davit while the yacht has headway.
+  explanation: The yacht usually has headway during a launch, so the boat is towed as soon as she touches the water. A painter led well forward pulls her from ahead and keeps her parallel to the yacht. Without it, the fall would drag her sideways and could capsize her.
   cardId: saf-rescue-boat-preparation
   citation: Standard practice
 - id: saf-match-raft-parts
@@ -145,7 +145,7 @@
       right: Parts from the sinking yacht
     - left: Slip hook
       right: Frees the lashing by hand
-  explanation: Releasing, inflating and breaking free are three separate steps, each with its own part.
+  explanation: 'Two parts free the lashing: you open the slip hook by hand, and water pressure works the hydrostatic unit. Neither inflates the raft. That is the job of the painter, which fires the gas when pulled tight. The weak link then breaks, so that the yacht cannot drag the raft down.'
   cardId: saf-weak-link
   citation: LSA Code
 - id: saf-match-craft-intervals
@@ -160,7 +160,7 @@
       right: Yearly
     - left: Replace a disposable HRU
       right: Two-yearly
-  explanation: The release unit and the raft fall due at different times, so track both dates.
+  explanation: Running the rescue boat's engine is a quick check, so it is weekly, while a full launch is monthly where practicable. The raft goes to an approved station every year, but its disposable hydrostatic release unit (HRU) lasts two years from installation. They fall due at different times, so track both dates.
   cardId: saf-raft-service
   citation: SOLAS III/20
 - id: saf-release-depth-metres
@@ -173,7 +173,7 @@
     - 4 metres
     - 4 meters
     - 4m
-  explanation: 'Makers quote 1.5 to 4 m: deep enough that breaking seas do not set it off, and shallow enough to free the raft early.'
+  explanation: Water pressure must work the unit by a depth of 4 m, so that the raft is freed early, while the sinking yacht is still near the surface. The unit only releases the lashing. The container then floats up, the painter inflates the raft and the weak link breaks.
   cardId: saf-release-depth
   citation: LSA Code
 - id: saf-rescue-boat-minutes
@@ -184,7 +184,7 @@
     - five
     - 5 minutes
     - 5 min
-  explanation: She cannot be buried under toys, or left without fuel or with a flat battery.
+  explanation: The limit is five minutes, because a person in cold water may have only about ten minutes of useful grip. The time is for getting her ready to launch, so she must be kept fuelled, with a charged battery, and never blocked in by toys or stores.
   cardId: saf-rescue-boat-standard
   citation: SOLAS III/14; LSA Code
 - id: saf-a-pack-hand-flares
@@ -193,6 +193,6 @@
   answers:
     - '6'
     - six
-  explanation: There are six hand flares, with four rockets and two smoke floats. A B pack has three.
+  explanation: An A pack holds six hand flares, four parachute rockets and two smoke floats. Hand flares are the most numerous, and show your exact position to a rescuer who is already near. Three is the number in a B pack, which carries half as many of each.
   cardId: saf-raft-packs
   citation: LSA Code

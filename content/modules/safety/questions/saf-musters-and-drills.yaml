@@ -9,7 +9,7 @@
     - Go to the bridge to ask what has happened
   answers:
     - Dress warmly and go to your muster station
-  explanation: This is the general emergency alarm, which calls everyone to muster. Rafts are launched only on the Master's order.
+  explanation: "Seven or more short blasts and one long blast make the general emergency alarm. It calls everyone to their muster station to be counted and given orders, and you dress warmly because you may not get back. It does not mean abandon ship: rafts are launched only on the Master's spoken order."
   cardId: saf-general-alarm
   citation: LSA Code
 - id: saf-chief-officer-injured
@@ -23,7 +23,7 @@
     - The Chief Steward
   answers:
     - The Bosun
-  explanation: The list names the Bosun as substitute. The Master stays in overall command instead of going to the fire.
+  explanation: A muster list names substitutes so that nobody has to decide in the middle of an emergency. This one shows the Bosun replacing the Chief Officer, so the Bosun leads at the scene. The Master is more senior, but must stay in overall command and cannot do that from beside the fire.
   cardId: saf-muster-list-content
   citation: SOLAS III/37
 - id: saf-crew-change-sum
@@ -36,7 +36,7 @@
     - '1'
   answers:
     - '5'
-  explanation: The trigger is more than 25%. Four of 16 is exactly 25%, so it takes five. Even one joiner needs familiarisation.
+  explanation: Drills are due within 24 hours of sailing when more than 25% of the crew missed the previous month's drills on board. A quarter of 16 is 4. Four joiners make exactly 25%, which is not more than 25%, so the smallest number that triggers the rule is five.
   cardId: saf-quarter-crew-rule
   citation: SOLAS III/19
 - id: saf-temporary-chef
@@ -49,7 +49,7 @@
     - Not for so short a stay
   answers:
     - Before starting work
-  explanation: It comes before any duties, whatever the length of the job. The 24-hour figure belongs to drills after a large crew change.
+  explanation: An emergency can come in the first hour, so everyone employed on board is familiarised before being given duties, however short the job. The chef must know the alarms, escape routes and muster station before cooking. The 24-hour limit is a different rule, for drills after a large crew change.
   cardId: saf-familiarisation-when
   citation: STCW A-VI/1
 - id: saf-guests-arrive-tired
@@ -62,7 +62,7 @@
     - Brief the principal guest, who tells the others
   answers:
     - Muster them before or immediately on sailing
-  explanation: The first night is when they know the yacht least. The old allowance of 24 hours has gone, and a card supports the muster without replacing it.
+  explanation: Guests staying for more than 24 hours are mustered before or immediately on departure, because the first night is when they know the yacht least. That figure describes the length of their stay; it does not give you 24 hours to hold the muster. Cabin cards support the muster but cannot replace it.
   cardId: saf-guest-muster
   citation: SOLAS III/19
 - id: saf-missed-drill
@@ -72,10 +72,10 @@
     - Log the reason and hold it as soon as it is safe
     - Log it as held and talk it through in the mess
     - Make no entry and hold two in the next month
-    - Hold it in full regardless of the risk on deck
+    - Count last month's drill for both months in the log
   answers:
     - Log the reason and hold it as soon as it is safe
-  explanation: The record must be true, and it must explain a missed drill. A false entry is an offence, and a drill should never injure people.
+  explanation: A drill should not put people in danger, and the Official Log Book must be true. So record that it was not held, give the reason, and hold it when the weather allows. Talking it through in the mess is useful, but logging that as a full drill would be a false entry.
   cardId: saf-drill-conduct
   citation: SOLAS III/19; MGN 71
 - id: saf-bosun-leaves
@@ -88,7 +88,7 @@
     - At the next annual survey
   answers:
     - Before the yacht next sails
-  explanation: The list must be right whenever the yacht goes to sea. Two weeks is the limit for appliance training.
+  explanation: In an emergency people do what the muster list says, so it must be correct whenever the yacht goes to sea. Revise it before sailing, or the bosun's duties belong to someone who has left. Two weeks is the limit for training new crew in the appliances, not for updating the list.
   cardId: saf-muster-list-update
   citation: SOLAS III/37
 - id: saf-learn-this-raft
@@ -98,10 +98,10 @@
     - The training manual
     - The muster list
     - The LSA Code
-    - The Official Log Book
+    - The record of equipment
   answers:
     - The training manual
-  explanation: The manual describes the equipment actually carried. The muster list says who launches the raft, but not how.
+  explanation: The training manual explains the equipment actually carried on this yacht, in simple words and pictures, and is usually kept in the mess. The LSA Code sounds right, but it sets the standards that makers must meet. The muster list says who launches each raft without explaining how.
   cardId: saf-training-manual
   citation: SOLAS III/35
 - id: saf-weekly-or-monthly
@@ -114,7 +114,7 @@
     - Holding an abandon ship drill
   answers:
     - Testing the general alarm
-  explanation: The alarm test is weekly, with running the rescue boat's engine. Launching, the full inspection and the drill are monthly.
+  explanation: "The weekly checks are the quick ones that prove things will work: test the general alarm, run the rescue boat's engine and look over the survival craft. Do not confuse running that engine with launching the boat, which is monthly, like the full inspection of appliances and the abandon ship drill."
   cardId: saf-weekly-checks
   citation: SOLAS III/20
 - id: saf-alarm-means-abandon
@@ -122,7 +122,7 @@
   stem: Seven short blasts and one long blast is the order to abandon ship.
   answers:
     - 'false'
-  explanation: It only calls people to muster. The Master gives the order to abandon by word of mouth.
+  explanation: This signal is the general emergency alarm, and it means go to your muster station. Most emergencies are dealt with on board, and leaving too early puts people in greater danger. The order to abandon ship is therefore separate, and comes from the Master by word of mouth.
   cardId: saf-general-alarm
   citation: LSA Code
 - id: saf-duty-crew-miss-drill
@@ -130,7 +130,7 @@
   stem: A steward who was on duty during this month's fire drill still needs to take part in one that month.
   answers:
     - 'true'
-  explanation: The requirement applies to each crew member and not just to the yacht, so plan a second drill or rotate the duty.
+  explanation: The monthly requirement applies to each crew member, because each has an emergency job to practise. It is not enough that the yacht held a drill. A steward who was looking after guests has missed that practice, so arrange a second drill for those who were on duty.
   cardId: saf-drill-intervals
   citation: SOLAS III/19
 - id: saf-drill-cylinders-later
@@ -138,7 +138,7 @@
   stem: Breathing apparatus used in a drill may be left part empty until the next monthly inspection.
   answers:
     - 'false'
-  explanation: A real fire may come that night. Everything used is returned to full readiness straight after the drill.
+  explanation: The sets used in a drill are the same ones that you need for a real fire, which could start that night. A part-empty cylinder would cut the wearer's time in smoke. Recharge the cylinders and restow everything straight after the drill; the monthly inspection only confirms that they are ready.
   cardId: saf-drill-conduct
   citation: SOLAS III/19; MGN 71
 - id: saf-match-drill-intervals
@@ -153,7 +153,7 @@
       right: 3 months
     - left: Davit-launched raft training
       right: 4 months
-  explanation: They run one, two, three, four. Abandon ship drills share the monthly interval with fire.
+  explanation: Learn them as one, two, three, four. Fire drills involve everyone and are monthly, like abandon ship drills. Enclosed space rescue comes every two months and emergency steering every three; these are the pair most often swapped. Davit-launched raft training, needed only where such rafts are fitted, comes every four.
   cardId: saf-drill-intervals
   citation: SOLAS III/19
 - id: saf-match-sign-colours
@@ -168,7 +168,7 @@
       right: Hazard
     - left: Red square
       right: Fire equipment
-  explanation: Shape and colour carry the meaning, so the signs work for a crew of any language.
+  explanation: 'Green leads you to safety, so it marks escape routes, while a red square marks equipment for fighting a fire. Blue and yellow are easily confused: a blue circle gives an order, such as wearing ear defenders, whereas a yellow triangle only warns that a hazard is there.'
   cardId: saf-sign-colours
   citation: COSWP
 - id: saf-short-blast-count
@@ -177,7 +177,7 @@
   answers:
     - seven
     - '7'
-  explanation: Seven or more cannot be mistaken for a manoeuvring signal, and the final long blast sets it apart from the signal of doubt.
+  explanation: The general emergency alarm is seven or more short blasts and then one long blast, on the whistle and internal alarms. The long pattern keeps it distinct from the manoeuvring signals and the signal of doubt, which have no long blast at the end. It sends everyone to their muster station.
   cardId: saf-general-alarm
   citation: LSA Code
 - id: saf-training-weeks
@@ -187,6 +187,6 @@
     - "2"
     - two
     - 2 weeks
-  explanation: Basic familiarisation comes first, before any duties. The fuller training follows within two weeks.
+  explanation: There are two stages for a new crew member. Basic familiarisation, covering alarms, escape routes and lifejackets, comes before any duties. Fuller training in this yacht's own appliances takes longer, so it follows as soon as possible and within two weeks. Waiting for the next monthly drill may be too late.
   cardId: saf-appliance-training
   citation: SOLAS III/19

@@ -9,7 +9,7 @@
     - C, with its line held by hand
   answers:
     - B, released at once
-  explanation: Orange smoke can be seen from far away by day, when a small lamp cannot. A buoy on a line would be towed away from the casualty.
+  explanation: At 14 knots you will quickly lose sight of a head in the water, so you need a mark that shows from far away. B gives orange smoke for at least 15 minutes. The small lamp on A hardly shows in daylight, and a line held on board would tow C away.
   cardId: saf-lifebuoy-signals
   citation: LSA Code
 - id: saf-buoy-for-swimmer
@@ -23,7 +23,7 @@
     - B, so that the smoke marks them
   answers:
     - C, keeping hold of the line
-  explanation: The yacht is stopped and the swimmer is within reach, so a line lets you support them and pull them in. The others would drift away with them.
+  explanation: 'The yacht is stopped and the swimmer is close, so the need is to hold them against the current. C has a buoyant line of at least 30 m: keep the end and you can pull them in. Smoke would mark someone you can already see, while they went on drifting away.'
   cardId: saf-lifebuoy-line
   citation: SOLAS III/7
 - id: saf-small-child-joins
@@ -33,10 +33,10 @@
     - An approved jacket of the child's size before sailing
     - An adult jacket with the straps pulled fully tight
     - The child's own swimming vest, kept in the cabin
-    - A lifebuoy assigned to the child on the muster list
+    - An adult inflatable jacket with a crotch strap fitted
   answers:
     - An approved jacket of the child's size before sailing
-  explanation: Each child needs an approved lifejacket that fits. An adult one can slip off, and a swimming aid will not turn a child face up.
+  explanation: Every child needs an approved lifejacket of the right size, so one must be aboard before you sail. An adult jacket can slip over a small child's head however tightly you pull the straps. A swimming vest may fit, but it is not made to turn an unconscious child face up.
   cardId: saf-lifejacket-numbers
   citation: Yacht Code
 - id: saf-inflate-indoors
@@ -46,10 +46,10 @@
     - They could be trapped if the space floods
     - The gas would be used up within minutes
     - The light would start and flatten its battery
-    - The second chamber would fail to inflate
+    - The jacket could no longer turn them face up
   answers:
     - They could be trapped if the space floods
-  explanation: An inflated jacket is bulky in an escape hatch and pins its wearer to the deckhead in rising water. It stays inflated for many hours.
+  explanation: An inflated lifejacket is bulky and forces its wearer upwards. In a flooding space it can pin a guest under the deckhead, unable to get down to a door or through a hatch. Running out of gas is not the worry, because the chambers are sealed and stay inflated.
   cardId: saf-inflatable-lifejacket
   citation: LSA Code
 - id: saf-air-in-suit
@@ -62,7 +62,7 @@
     - To let a little water in to warm against you
   answers:
     - To expel air that could float your legs up
-  explanation: Trapped air moves to the legs and may hold your head under. The suit is a dry suit and works by keeping water out.
+  explanation: Crouching with the face seal eased squeezes spare air out of the suit. Left inside, that air can move to the legs in the water and hold your feet up and your head down. Extra air may sound like useful buoyancy, but buoyancy helps only when it keeps your mouth clear.
   cardId: saf-immersion-suit-use
   citation: LSA Code; Standard practice
 - id: saf-use-of-thermal-aid
@@ -71,11 +71,11 @@
   options:
     - A wet, shivering guest in the liferaft
     - A deckhand about to swim to the raft
-    - A guest who cannot find a lifejacket
-    - A crew member joining the fire party
+    - A cold survivor still floating in the sea
+    - A rescue boat driver about to be launched
   answers:
     - A wet, shivering guest in the liferaft
-  explanation: It reduces heat loss once out of the water. It has no buoyancy and prevents swimming, so it replaces neither suit nor lifejacket.
+  explanation: 'A thermal protective aid is a thin waterproof bag or suit that cuts heat loss from wind and evaporation. It is for a cold, wet survivor who is already in the raft. Unlike an immersion suit, it is useless to someone entering the water: it has no buoyancy and prevents swimming.'
   cardId: saf-thermal-aid
   citation: LSA Code
 - id: saf-lashed-lifebuoy
@@ -88,7 +88,7 @@
     - Have them all moved into a deck locker
   answers:
     - Have the lashings removed straight away
-  explanation: Lifebuoys must be ready to throw instantly, and heavy weather is when someone is most likely to fall. Repair a loose bracket instead.
+  explanation: A lifebuoy must be ready to throw instantly, so it is never lashed. Heavy weather is when someone is most likely to fall overboard and hardest to keep in sight, which is why even a temporary lashing is unacceptable. If a buoy is loose, repair or pad its bracket.
   cardId: saf-appliance-inspection
   citation: SOLAS III/20
 - id: saf-passing-a-line
@@ -96,12 +96,12 @@
   stem: You are about to fire a line to a disabled yacht 120 m away. Where do you aim?
   options:
     - Over her, after warning her crew
-    - Straight at her wheelhouse door
+    - At her foredeck, after warning her crew
     - At the water just short of her
-    - Vertically, so that it drifts down
+    - Well to leeward of her, to keep it clear
   answers:
     - Over her, after warning her crew
-  explanation: The rocket should pass above her so that the line falls across her deck. Aiming at her risks injury and fire.
+  explanation: The aim is to lay the line across her deck, so the rocket must pass over her and fall beyond. With a range of at least 230 m it will do so easily. Warn her crew to take cover first. Aiming at the deck itself risks injuring someone or starting a fire.
   cardId: saf-line-thrower
   citation: LSA Code
 - id: saf-deck-jacket-count
@@ -114,7 +114,7 @@
     - No, SOLAS lifejackets must be made of foam
   answers:
     - No, a SOLAS inflatable needs two chambers
-  explanation: SOLAS accepts inflatables, but only approved ones that still work if one chamber fails. Servicing does not change the type.
+  explanation: A SOLAS inflatable lifejacket has two separate chambers, so that it still supports you if one is punctured or fails to fill. A single-chamber jacket has no such reserve and cannot be counted. Automatic inflation and yearly servicing make it a good deck jacket, but they do not change its type.
   cardId: saf-inflatable-lifejacket
   citation: LSA Code
 - id: saf-jacket-under-suit
@@ -122,7 +122,7 @@
   stem: If an immersion suit needs a lifejacket, the lifejacket is worn underneath it.
   answers:
     - 'false'
-  explanation: It goes on over the suit. Underneath, it would stop the suit from sealing and hide the light and whistle.
+  explanation: The lifejacket goes on over the suit, where it can hold you face up and where its light, whistle and lifting loop can be used. Underneath, it would stop the suit from sealing, and an inflatable would have no room to fill. The label says whether your suit needs one.
   cardId: saf-immersion-suit-use
   citation: LSA Code; Standard practice
 - id: saf-jacket-turns-wearer
@@ -130,7 +130,7 @@
   stem: A SOLAS lifejacket is designed to turn an unconscious person face up.
   answers:
     - 'true'
-  explanation: That is what separates a lifejacket from a buoyancy aid, which only helps a conscious swimmer to float.
+  explanation: An unconscious person cannot lift their own face, so a SOLAS lifejacket carries its buoyancy where it will roll them over and hold the mouth clear of the water. This is what separates it from a buoyancy aid, which only helps a conscious swimmer to stay afloat.
   cardId: saf-lifejacket-donning
   citation: LSA Code
 - id: saf-match-appliance-times
@@ -143,7 +143,7 @@
       right: 2 hours
     - left: Lifejacket light
       right: 8 hours
-  explanation: The lifebuoy marks a spot while the yacht turns back. A lifejacket light may have to last through a night of searching.
+  explanation: Smoke burns away quickly, and its 15 minutes mark the place while the yacht turns back. The two lights are the pair to keep apart. A lifebuoy light covers a local search, so it needs 2 hours. A lifejacket light may have to last through a night after abandoning, so it needs 8.
   cardId: saf-lifebuoy-signals
   citation: LSA Code
 - id: saf-match-jacket-fittings
@@ -158,7 +158,7 @@
       right: Stopping it riding up
     - left: Lifting loop
       right: Recovery from the water
-  explanation: Floating is only the first need. The fittings keep the jacket in place and help rescuers to find and lift you.
+  explanation: 'The whistle and the tape both help you to be found: sound carries through fog, while the tape shines only when a light is pointed at it. The crotch strap holds the jacket down so that your mouth stays clear. The lifting loop is the strong point by which rescuers pull you out.'
   cardId: saf-lifejacket-fittings
   citation: LSA Code
 - id: saf-suit-minutes
@@ -169,7 +169,7 @@
     - two
     - 2 minutes
     - 2 min
-  explanation: Two minutes is allowed for the suit and one for a lifejacket. It takes practice, and a zip that runs freely.
+  explanation: You must be able to unpack the suit and put it on, unaided, within two minutes, because a yacht may have to be abandoned quickly. One minute is the limit for a lifejacket, which is simpler. Meeting the time takes practice, and a waxed zip that has been stowed open.
   cardId: saf-immersion-suit-donning
   citation: LSA Code
 - id: saf-lifebuoy-port
@@ -178,7 +178,7 @@
   answers:
     - registry
     - registration
-  explanation: The marking tells a searcher which vessel a floating buoy came from.
+  explanation: A lifebuoy carries the yacht's name and port of registry in block capitals, so that a searcher who finds it knows which vessel it came from. Many yachts share a name, and the port tells them apart. It is the port where she is registered, not the marina where she is based.
   cardId: saf-lifebuoy-marking
   citation: SOLAS III/7
 - id: saf-line-thrower-range
@@ -191,6 +191,6 @@
     - 230 metres
     - 230 meters
     - 230m
-  explanation: That lets you pass a messenger for a tow while keeping a safe distance.
+  explanation: The rocket must carry its light line at least 230 m in calm weather. That lets you pass a towline or rescue line when it is unsafe to bring two vessels close together. Do not confuse it with the 30 m lifeline on a lifebuoy, which is thrown by hand.
   cardId: saf-line-thrower
   citation: LSA Code

@@ -9,7 +9,7 @@
     - Proceed, but limit the job to an hour
   answers:
     - Do not start until the risk is reduced
-  explanation: Possible (2) times fatal (3) is 6, which is high. More controls are needed first, and a signature is not a control.
+  explanation: 'Risk is likelihood multiplied by severity. Possible scores 2 and fatal scores 3, so 2 x 3 = 6, which this matrix marks as high: do not start. Add controls that make a fall unlikely, then score it again. An officer watching does not, by itself, stop a fall or make it less severe.'
   cardId: saf-risk-meaning
   citation: COSWP
 - id: saf-best-control
@@ -22,7 +22,7 @@
     - Choosing the most skilled deckhand
   answers:
     - Using a long pole from the deck
-  explanation: The pole removes the work at height altogether. A harness only limits the harm once someone has fallen.
+  explanation: 'Controls are chosen in order, and the best is to eliminate the hazard. With a long pole nobody leaves the deck, so nobody can fall. A harness feels like the safe answer, but protective equipment comes last: it only limits the harm after a fall, and only if it is worn correctly.'
   cardId: saf-control-order
   citation: COSWP
 - id: saf-permit-conditions-change
@@ -35,7 +35,7 @@
     - Amend the wind limit and initial the permit
   answers:
     - Stop the work and bring the person down
-  explanation: A permit holds only while its conditions do. Changing the figure on the paper does nothing to the risk.
+  explanation: A permit is valid only while the conditions on which it was issued still hold. The wind is now over the assessed limit, so bring the person down and reassess. The time of 1600 is the latest that the permit can end; it is no promise that the job stays safe until then.
   cardId: saf-permit-validity
   citation: COSWP
 - id: saf-radar-on-standby
@@ -44,11 +44,11 @@
   options:
     - Isolate its supply and tag the controls
     - Nothing, as standby stops it transmitting
-    - Select the shortest range and pulse
+    - Tell the bridge team to leave it on standby
     - Ask the deckhand to keep below the scanner
   answers:
     - Isolate its supply and tag the controls
-  explanation: One touch takes it from standby to turning and transmitting. Isolation and a notice protect against someone who does not know about the job.
+  explanation: Switching off is not isolating. A radar on standby is not transmitting now, but one touch by someone who does not know about the job will set it turning and radiating beside the climber. Cut off the supply and put a notice on the controls, so that this cannot happen by mistake.
   cardId: saf-aloft-isolations
   citation: COSWP
 - id: saf-why-two-lines
@@ -59,10 +59,10 @@
     - One failure cannot then drop the worker
     - The worker can then move further along
     - Each line can then be half as strong
-    - The attendant can then leave the deck
+    - The worker then needs no rescue plan
   answers:
     - One failure cannot then drop the worker
-  explanation: The safety line must hold if the working line or its anchor point fails. Each must take the full load, and the attendant stays throughout.
+  explanation: 'The safety line is there to catch the worker if the working line or its anchor point fails. If both lines shared one point, a single failure would release both. They do not share the load, so neither can be weaker: each must be able to hold the worker alone.'
   cardId: saf-overside-precautions
   citation: COSWP
 - id: saf-welding-on-bulkhead
@@ -72,10 +72,10 @@
     - Clear and watch the store side as well
     - Close the store door to keep out sparks
     - Isolate the store's detector and lock it
-    - Wet the welded side before work begins
+    - Keep the fire watch beside the welder
   answers:
     - Clear and watch the store side as well
-  explanation: Heat passes through steel and can ignite whatever touches the far side. Shutting the store would only hide the fire.
+  explanation: Steel conducts heat, so welding on one side can set fire to linen touching the other. Clear the store side, post a fire watch there and keep checking after the work ends. Closing the door keeps sparks out, but the heat comes through the bulkhead and the fire would start unseen.
   cardId: saf-hot-work-precautions
   citation: COSWP
 - id: saf-crane-hose-change
@@ -84,11 +84,11 @@
   options:
     - Trapped pressure and the jib falling
     - The pump restarting by remote control
-    - Static electricity in the hoist wire
+    - The hoist winch starting under power
     - None, once the isolation is tagged
   answers:
     - Trapped pressure and the jib falling
-  explanation: Stored energy is still there. Lower or support the jib and release the pressure before opening the system.
+  explanation: Isolation stops new energy reaching a machine, but does not remove the energy already stored in it. Oil under pressure is holding the jib up, so opening a hose can release a jet and drop the jib. The lock and tag only stop the pump. Lower or support the jib, then release the pressure.
   cardId: saf-lock-out
   citation: COSWP
 - id: saf-new-teak-cleaner
@@ -96,12 +96,12 @@
   stem: A new two-part teak cleaner arrives. Where do you find which gloves and first aid it needs?
   options:
     - Its safety data sheet
+    - The chemicals section of COSWP
+    - The old cleaner's risk assessment
     - The training manual
-    - The fire control plan
-    - The muster list
   answers:
     - Its safety data sheet
-  explanation: The supplier's sheet is specific to that product. The training manual deals with life-saving and fire equipment.
+  explanation: Each chemical has its own safety data sheet from the supplier, giving its hazards, protective equipment, first aid and spill action. Read it before opening the product. COSWP gives general advice on handling chemicals, but it cannot tell you which gloves resist this particular cleaner.
   cardId: saf-safety-data-sheet
   citation: COSWP
 - id: saf-frayed-harness
@@ -109,12 +109,12 @@
   stem: A deckhand finds a cut in the webbing of the only harness. What is their duty?
   options:
     - Report it and leave it unused
-    - Tape it and use it with care
-    - Buy a replacement themselves
+    - Stitch it and load-test it first
+    - Finish the job, then report it
     - Use it for low jobs only
   answers:
     - Report it and leave it unused
-  explanation: Workers must report defects and not use unsafe gear. Providing a replacement is the employer's duty, at no cost to the crew.
+  explanation: Workers must report defects and use equipment properly, and cut webbing may part under the shock of a fall. So the job waits until the employer provides a sound harness. Keeping it for low jobs is no answer, because even a short fall loads the webbing heavily and can injure you.
   cardId: saf-safety-duties
   citation: COSWP
 - id: saf-junior-stops-job
@@ -122,7 +122,7 @@
   stem: The most junior deckhand may stop a job that they believe has become unsafe.
   answers:
     - 'true'
-  explanation: The person nearest the work often sees the danger first. The toolbox talk should say so, and the officer should back them.
+  explanation: Anyone may stop a job, whatever their rank, because the person nearest the work often sees the danger first. Every worker also has a duty to take care of themselves and others. Waiting for an officer to notice could be too late, so say this clearly in the toolbox talk.
   cardId: saf-toolbox-talk
   citation: COSWP
 - id: saf-coswp-for-yachts
@@ -130,7 +130,7 @@
   stem: COSWP applies to work on a UK commercial yacht, although its title speaks of merchant seafarers.
   answers:
     - 'true'
-  explanation: Yacht crew are seafarers, and the same health and safety law protects them. They must have access to a current copy.
+  explanation: Crew on a commercial yacht are seafarers, protected by the same health and safety law as those on cargo ships. COSWP shows how to meet that law, so an up-to-date copy must be available to them. Although it is guidance, a court will ask why you did not follow it.
   cardId: saf-coswp
   citation: COSWP
 - id: saf-match-safety-roles
@@ -145,7 +145,7 @@
       right: Makes safety inspections
     - left: Safety representative
       right: Elected by the crew
-  explanation: The safety officer is appointed and the representative elected. Neither takes away the duties of the employer or the Master.
+  explanation: The two similar titles are different jobs. The safety officer is appointed to inspect the yacht and investigate accidents, while a safety representative is elected to speak for the crew. Both sit on the committee, which the Master chairs. Paying for personal protective equipment (PPE) is always the employer's duty.
   cardId: saf-safety-officer
   citation: COSWP
 - id: saf-match-job-precautions
@@ -160,7 +160,7 @@
       right: Fire watch
     - left: Electrical repair
       right: Prove the circuit dead
-  explanation: All four need an assessment and a permit, but each has one hazard that the general routine would miss.
+  explanation: Start from what could harm you. On the mast it is a scanner turning and transmitting, whereas overside it is falling into the water. Welding can leave a hidden fire, so someone keeps watch. A circuit that is switched off may still be live, so you prove it dead before touching it.
   cardId: saf-hot-work-precautions
   citation: COSWP
 - id: saf-permit-hours
@@ -172,7 +172,7 @@
     - twenty four
     - 24 hours
     - 24 h
-  explanation: Conditions and people change, so a longer job needs a fresh check and a new permit.
+  explanation: A permit records that the precautions were seen to be in place at a certain time. Weather, people and nearby work all change, so it never lasts more than 24 hours and is often much shorter. A longer job needs a fresh inspection and a new permit, not an extended date.
   cardId: saf-permit-validity
   citation: COSWP
 - id: saf-safety-officer-threshold
@@ -183,7 +183,7 @@
     - three
     - 3 months
     - three months
-  explanation: Inspections come sooner if working conditions have changed substantially. On a yacht the job often goes to the mate.
+  explanation: The safety officer inspects each accessible area at least every three months, so that hazards are found before they cause an accident. This is a check on working conditions throughout the yacht. Do not confuse it with the weekly and monthly inspections, which are for the life-saving appliances.
   cardId: saf-safety-officer
   citation: COSWP
 - id: saf-risk-severity
@@ -195,6 +195,6 @@
     - consequence
     - consequences
     - impact
-  explanation: A rare event can still be a high risk if it would kill.
+  explanation: 'Risk combines how likely harm is with how severe it would be, and a risk matrix multiplies the two. That is why an unlikely fall that would kill can matter more than a frequent small cut. The hazard is something different: it is the thing that can cause the harm, such as a height.'
   cardId: saf-risk-meaning
   citation: COSWP

@@ -8,7 +8,7 @@
     - Go and put on breathing apparatus
   answers:
     - Raise the alarm and keep it shut
-  explanation: The alarm starts everything else. Opening the door feeds the fire and lets smoke into the escape route, and one person in a set is not a team.
+  explanation: Smoke and a hot handle mean a well-developed fire that may be short of air. Opening the door even a little can cause a backdraught and fill the escape route with smoke. Raise the alarm, so that everyone is warned and a team comes with breathing apparatus and a charged hose.
   cardId: fir-hot-door
   citation: Standard practice
 - id: fir-fire-on-aft-deck
@@ -21,7 +21,7 @@
     - Turn head to wind at full speed
   answers:
     - Turn head to wind at slow speed
-  explanation: With the wind ahead, flame and smoke blow off the stern. A following wind drives them over the accommodation, and full speed fans the fire.
+  explanation: Turn so that the wind carries flame and smoke off the yacht by the shortest path. For a fire aft, that means wind ahead, at slow speed so as not to fan it. Holding your course, even with the engines stopped, leaves the following wind driving the fire into the accommodation.
   cardId: fir-wind-and-fire
   citation: Bridge Procedures Guide
 - id: fir-engineer-missing
@@ -34,7 +34,7 @@
     - Release goes ahead, and a search follows it
   answers:
     - Release waits until the engineer is found
-  explanation: The gas would kill anyone inside, and an injured person cannot obey an alarm. Half a charge can still kill and may not put out the fire.
+  explanation: Carbon dioxide puts out a fire by displacing the air, so it kills anyone inside. It is released only after a complete head count and on the Master's order. Sounding the warning alarm is not enough, because the missing engineer may be lying injured and unable to leave.
   cardId: fir-before-gas-release
   citation: FSS Code
 - id: fir-looks-out-after-gas
@@ -47,7 +47,7 @@
     - Send in a pair in breathing apparatus
   answers:
     - Keep it sealed and go on cooling
-  explanation: The metal is hot enough to relight the fuel. Any opening lets gas out and air in, and there is no second charge.
+  explanation: Gas smothers a fire but does not cool it, and hot bulkheads show that the fuel could still relight. Keep the space sealed and cool its boundaries for many hours. Breathing apparatus would protect a team, but opening the door lets gas out and air in, and you have no second charge.
   cardId: fir-re-entry
   citation: Standard practice
 - id: fir-first-boundary
@@ -61,7 +61,7 @@
     - To the space aft
   answers:
     - To the space above
-  explanation: Heat and smoke rise, so the deck above is usually the first to be threatened. The other five still need checking.
+  explanation: Hot gas and smoke rise, so the deckhead takes the most heat and the space above usually catches fire first. Send your one hand there to move anything that can burn and to cool the deck. The spaces on the same level are easier to reach, but normally heat up more slowly.
   cardId: fir-boundary-cooling
   citation: Standard practice
 - id: fir-toy-battery-hissing
@@ -71,10 +71,10 @@
     - Get out, raise the alarm and cut the power remotely
     - Unplug it by hand and carry it to the swim platform
     - Cover it with a fire blanket and stay to watch it
-    - Spray it with carbon dioxide and resume charging
+    - Discharge carbon dioxide on it until the hissing stops
   answers:
     - Get out, raise the alarm and cut the power remotely
-  explanation: This is thermal runaway. The cloud is toxic and may explode, and the battery can erupt in your arms. Smothering does not stop the reaction.
+  explanation: Hissing and white vapour mean thermal runaway, and the cloud is toxic and explosive even without flame. Get out, raise the alarm and cut the charging supply from outside, so that a team can cool it with water. Carrying it outside is tempting, but it can erupt in your arms.
   cardId: fir-battery-fire
   citation: MGN 681
 - id: fir-hose-water-sum
@@ -87,7 +87,7 @@
     - 90 tonnes
   answers:
     - 9 tonnes
-  explanation: 3 × 150 × 20 is 9,000 litres, about 9 tonnes, high up and free to move. One hose alone would give 3.
+  explanation: Three hoses deliver 3 x 150 = 450 litres a minute. In 20 minutes that is 9,000 litres, and 1,000 litres weighs about a tonne, so you have added 9 tonnes. Three tonnes counts only one hose. This weight is high up and free to move, so it must be drained.
   cardId: fir-fire-water-stability
   citation: Standard practice
 - id: fir-officer-goes-to-fire
@@ -100,7 +100,7 @@
     - At the muster station with the guests
   answers:
     - On the bridge until you are relieved
-  explanation: The yacht is still under way, and the fans, pump and radio are worked from the bridge. Go to your muster duty only after handing over.
+  explanation: A fire does not end your watch. The yacht is still moving among traffic, and someone must slow and turn her, stop the ventilation and use the radio. Send others to the fire, and go to your muster duty only after handing over. Running down with an extinguisher risks adding a collision.
   cardId: fir-bridge-fire-actions
   citation: Bridge Procedures Guide
 - id: fir-dryer-drum-smoking
@@ -110,10 +110,10 @@
     - Isolate the power, keeping its door shut
     - Pull the towels out onto the laundry deck
     - Switch it to its cold air cycle to cool them
-    - Open its door and turn up the room's fan
+    - Open its door to see how far it has spread
   answers:
     - Isolate the power, keeping its door shut
-  explanation: Restrict the fire by removing the heat and air. Opening the drum or blowing air through it can turn smouldering into flame.
+  explanation: Restrict the fire before you attack it. Cutting the power stops both the heater and the fan, and the shut door keeps air out until an extinguisher is ready. The cold cycle sounds like cooling, but it blows fresh air through the towels and can turn smouldering into flame.
   cardId: fir-on-discovery
   citation: Standard practice
 - id: fir-small-fire-in-port
@@ -121,7 +121,7 @@
   stem: In port, you call the fire brigade only once the crew's own attack has failed.
   answers:
     - 'false'
-  explanation: Call at once. They take time to arrive, and can easily be sent home if the fire is out.
+  explanation: Call the brigade and the port at once, whatever the size of the fire. A cabin fire can fill the room in about three minutes, and the brigade needs time to arrive. If you wait for your own attack to fail, that time is lost; if it succeeds, they can simply go home.
   cardId: fir-fire-in-port
   citation: Standard practice
 - id: fir-battery-relights
@@ -129,7 +129,7 @@
   stem: A lithium-ion battery that seems to be out can reignite many hours later.
   answers:
     - 'true'
-  explanation: Damaged cells can go into runaway one after another. Keep it cooled, apart from other things and under watch.
+  explanation: A damaged lithium-ion cell makes its own heat and passes it to its neighbours, so cells can go into thermal runaway one after another, hours or days later. The end of the flames does not mean the end of the reaction. Keep cooling the battery with water, and keep it under watch.
   cardId: fir-battery-fire
   citation: MGN 681
 - id: fir-solo-entry
@@ -137,7 +137,7 @@
   stem: One trained person in breathing apparatus may enter a burning cabin alone if they carry a radio.
   answers:
     - 'false'
-  explanation: Wearers work in pairs with a charged hose. A radio cannot drag out someone who has collapsed.
+  explanation: Breathing apparatus wearers always enter as a pair, with a charged hose and an entry controller outside. In smoke, one person can quickly become lost, trapped or short of air. A radio lets you ask for help, but someone who has collapsed cannot use it, and only a partner is close enough to act.
   cardId: fir-entry-control
   citation: Standard practice
 - id: fir-match-fire-roles
@@ -154,7 +154,7 @@
       right: Counting the guests
     - left: Entry controller
       right: Tracking air and time
-  explanation: The jobs happen at the same time, which is why the muster list gives each to a different person.
+  explanation: 'The Master stays on the bridge to direct the whole emergency, while the mate leads only at the fire itself. The engineer knows the machinery, so handles fuel and pumps. Two people keep count: the chief steward of the guests, and the entry controller of the breathing apparatus wearers and their air.'
   cardId: fir-fire-muster
   citation: Standard practice
 - id: fir-match-fire-places
@@ -169,7 +169,7 @@
       right: Petrol vapour
     - left: Guest cabin
       right: Someone asleep inside
-  explanation: The general routine is the same, but each place has a danger that must be dealt with early.
+  explanation: 'Galley and laundry fires both travel unseen along ducts, but the fuel differs: grease from cooking in one, lint from the dryers in the other. The garage holds tenders and toys, so expect petrol. In a cabin, assume that someone is inside until the head count proves otherwise.'
   cardId: fir-on-discovery
   citation: Standard practice
 - id: fir-boundary-count
@@ -178,7 +178,7 @@
   answers:
     - '6'
     - six
-  explanation: There are four sides, the deck above and the deck below.
+  explanation: 'A compartment is a box with six sides: forward, aft, port, starboard, above and below. Heat can pass through any of them and start a new fire. People who answer four have forgotten the deck below and the one above, which is the most important because heat rises.'
   cardId: fir-boundary-cooling
   citation: Standard practice
 - id: fir-backdraught-term
@@ -190,6 +190,6 @@
     - back draught
     - back draft
     - back-draught
-  explanation: Hot unburnt gases ignite as air mixes with them. That is why a hot door is opened only by a protected team.
+  explanation: 'A fire that is short of air fills a closed space with hot, unburnt gas. Opening the door supplies oxygen, and the gas ignites all at once in a backdraught. A quiet space is therefore not a safe one: leave a hot door shut until a team is ready with a charged hose.'
   cardId: fir-hot-door
   citation: Standard practice

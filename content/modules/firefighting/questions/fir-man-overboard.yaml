@@ -9,7 +9,7 @@
     - B, as it keeps the person ahead
   answers:
     - A, as it returns along your track
-  explanation: A is the Williamson turn. B is quicker but depends on seeing the person, and C would rejoin the track beyond someone who has only just fallen.
+  explanation: When you cannot see the person, your own track is the best guide to where they are. A, the Williamson turn, brings you back along it. B, the single turn, is quicker but relies on keeping them in sight. C, the Scharnow turn, rejoins the track beyond someone who has only just fallen.
   cardId: fir-turn-shapes
   citation: IAMSAR Volume III
 - id: fir-williamson-reverse-heading
@@ -22,7 +22,7 @@
     - 200°
   answers:
     - 320°
-  explanation: 'Turn towards the casualty, to port, through 60°: 020° − 60° is 320°. The heading 080° would be right for a fall to starboard.'
+  explanation: "Turn towards the casualty's side, and reverse the helm 60° from the original course. Turning to port reduces the heading, so subtract: 20° takes you from 020° to north, and the remaining 40° takes you to 320°. Adding 60° gives 080°, which is right only for a fall to starboard."
   cardId: fir-williamson-steps
   citation: IAMSAR Volume III
 - id: fir-williamson-midships-heading
@@ -35,7 +35,7 @@
     - 270°
   answers:
     - 290°
-  explanation: After reversing at 150° you swing to port, with the heading decreasing through north. You reach 290° twenty degrees before the reciprocal of 270°. At 250° you would already have overshot.
+  explanation: 'You reverse the helm at 090° + 60° = 150°, then swing to port, so the heading decreases through north. The reciprocal is 270°, and you order midships 20° before reaching it: 270° + 20° = 290°. Subtracting gives 250°, but in a turn to port that is 20° past the reciprocal.'
   cardId: fir-williamson-steps
   citation: IAMSAR Volume III
 - id: fir-daylight-in-sight
@@ -48,7 +48,7 @@
     - An expanding square
   answers:
     - A single turn
-  explanation: With the person in sight you do not need to regain the track, so take the shortest way round. The Williamson first carries you further off.
+  explanation: 'With the person in plain view you do not need to find your old track, so choose the fastest way back. That is the single turn: hard over towards them, then midships after 250°. The Williamson turn is better known, but it first carries you further away and is meant for when sight is lost.'
   cardId: fir-single-turn
   citation: IAMSAR Volume III
 - id: fir-where-to-stop
@@ -62,7 +62,7 @@
     - Position 4
   answers:
     - Position 2
-  explanation: The lee side is sheltered and the yacht drifts towards it. She would blow away from 1, the propellers are at 3, and 4 is hidden under the bow.
+  explanation: Stop to windward, so that the casualty is at 2, in your lee. The hull shelters them, the yacht drifts gently towards them, and the bridge can see them. At 1 she would blow away from them. Position 3 is handy for the swim platform but is beside the propellers, and 4 is hidden.
   cardId: fir-recovery-position
   citation: IAMSAR Volume III
 - id: fir-not-seen-since
@@ -75,7 +75,7 @@
     - 5 miles
   answers:
     - 8 miles
-  explanation: Forty minutes at 12 knots is 8 miles. She could be anywhere along that length, shifted by the drift, so search all of it.
+  explanation: She may have fallen at any time since she was last seen. From 0240 to 0320 is 40 minutes, or two-thirds of an hour, and 12 x 2/3 = 8 miles. Four miles is only the middle of that stretch; you must search all of it, allowing for drift.
   cardId: fir-missing-person
   citation: IAMSAR Volume III
 - id: fir-empty-at-the-mark
@@ -88,7 +88,7 @@
     - Within a length of the mark
   answers:
     - About 4 cables down-current
-  explanation: Two knots for a fifth of an hour is 0.4 mile. The mark is fixed to the ground, while the person and the lifebuoy move with the water.
+  explanation: The GNSS mark is fixed to the ground, but a person moves with the water. Twelve minutes is 0.2 hour, and 2 knots x 0.2 = 0.4 mile, or 4 cables down-current. Searching at the mark finds only where they fell, so look for the lifebuoy, which has drifted with them.
   cardId: fir-overboard-marking
   citation: IAMSAR Volume III
 - id: fir-cold-and-shivering
@@ -98,10 +98,10 @@
     - Lay them down, dry them and wrap them up
     - Stand them under a hot shower straight away
     - Rub their arms and legs hard with towels
-    - Walk them about and give them a brandy
+    - Walk them about to get the blood moving
   answers:
     - Lay them down, dry them and wrap them up
-  explanation: Gentle, gradual warming while lying flat protects the heart. Sudden heat, rubbing, exercise and alcohol all draw blood to the cold skin and can cause collapse.
+  explanation: A chilled body has a weak circulation, so keep the casualty lying down, remove wet clothes and wrap them up to warm gradually. A hot shower seems quicker, but sudden heat draws blood to the skin, and standing adds to the risk of collapse. Rubbing, exercise and alcohol do similar harm.
   cardId: fir-recovery-lift
   citation: IAMSAR Volume III
 - id: fir-why-wheel-towards
@@ -114,7 +114,7 @@
     - It slows the yacht more on that side
   answers:
     - It swings the stern away from them
-  explanation: A yacht steers by pushing her stern sideways. Starboard wheel moves the stern and propellers to port, away from a person on the starboard side.
+  explanation: A rudder turns a yacht by pushing her stern the opposite way. If someone falls to starboard, starboard wheel moves the stern and propellers to port, away from them, and starts your turn back. Steering away feels natural, as in a car, but that is what would swing the stern onto them.
   cardId: fir-overboard-helm
   citation: IAMSAR Volume III
 - id: fir-scharnow-at-once
@@ -122,7 +122,7 @@
   stem: The Scharnow turn is a good choice when you have just seen someone fall.
   answers:
     - 'false'
-  explanation: It rejoins the track astern of where the turn began, so you would steady up with the person behind you.
+  explanation: The Scharnow turn rejoins your track well astern of where the turn began. That saves distance when someone fell a while ago, but a person who has just fallen would be behind you when you steadied. Use a single turn if you can see them, or a Williamson turn if you cannot.
   cardId: fir-scharnow-turn
   citation: IAMSAR Volume III
 - id: fir-mayday-for-one
@@ -130,7 +130,7 @@
   stem: One person lost overboard is enough to justify a Mayday.
   answers:
     - 'true'
-  explanation: Distress covers a person in grave and imminent danger as well as a vessel. An early call brings more eyes and aircraft.
+  explanation: Distress means grave and imminent danger to a vessel or to a person, so the yacht herself need not be at risk. Someone in the sea can drown or be lost from sight in minutes. Send the Mayday without waiting for a first recovery attempt to fail; you can cancel it later.
   cardId: fir-overboard-mayday
   citation: IAMSAR Volume III
 - id: fir-seems-well-after
@@ -138,7 +138,7 @@
   stem: A person who inhaled some sea water but now feels well still needs medical advice.
   answers:
     - 'true'
-  explanation: The lungs can become worse over the following hours, so get advice and keep them under watch.
+  explanation: Water that has reached the lungs can cause breathing trouble hours later, when you may be much further from help. Feeling well now does not show that the danger has passed. Get radio medical advice straight away, and keep the person under observation instead of leaving them alone to sleep.
   cardId: fir-recovery-lift
   citation: IAMSAR Volume III
 - id: fir-match-turn-figures
@@ -153,7 +153,7 @@
       right: 'Single turn: midships'
     - left: 20° before the reciprocal
       right: 'Williamson: midships'
-  explanation: The two turns that regain the track both reverse the helm. The single turn never does.
+  explanation: 'The Williamson turn reverses the helm early, at 60°, and goes to midships 20° before the reciprocal. The easily confused figures are 240° and 250°. At 240° the Scharnow turn reverses the helm to regain the track. The single turn never reverses: at 250° you go to midships and start stopping.'
   cardId: fir-williamson-steps
   citation: IAMSAR Volume III
 - id: fir-match-overboard-tools
@@ -168,7 +168,7 @@
       right: The person's present position
     - left: Flag O
       right: A warning to other vessels
-  explanation: Each does something that the others cannot, so use all that you have.
+  explanation: Ask what moves with the person. The MOB button stores a fixed position, so it shows only where they fell. The buoy drifts with the water and stays near them. A personal AIS beacon is worn, so it shows where they actually are. Flag O locates nobody, but tells other vessels what has happened.
   cardId: fir-overboard-marking
   citation: IAMSAR Volume III
 - id: fir-overboard-blasts
@@ -177,7 +177,7 @@
   answers:
     - three
     - '3'
-  explanation: Three long sounds are the Morse letter O, the same signal as the flag.
+  explanation: Three prolonged blasts are the Morse letter O, which means man overboard, just as flag O does. They alert your own crew and vessels nearby. The length of the blasts matters, because three short ones would say that your engines are going astern.
   cardId: fir-overboard-signals
   citation: IAMSAR Volume III
 - id: fir-initial-breaths
@@ -186,6 +186,6 @@
   answers:
     - '5'
     - five
-  explanation: Their heart has stopped for lack of oxygen, so air comes first. Continue with 30 compressions to 2 breaths.
+  explanation: Drowning stops the heart through lack of oxygen, so give five rescue breaths first to put oxygen back into the blood. Starting with compressions, as you would for a sudden collapse on deck, would only circulate blood that has none. Then continue with 30 compressions to 2 breaths.
   cardId: fir-drowning-first-aid
   citation: Ship Captain's Medical Guide

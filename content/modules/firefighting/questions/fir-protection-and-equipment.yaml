@@ -8,7 +8,7 @@
     - No flame for half an hour, but smoke at once
   answers:
     - No flame for an hour, but great heat very soon
-  explanation: The A gives 60 minutes against smoke and flame. The 0 means no insulation time, so clear and cool your side.
+  explanation: Read the letter and the number separately. A means that the division stops smoke and flame for 60 minutes. The number is the insulation time, so 0 means that your side heats up almost at once and must be cleared and cooled. An hour without dangerous heat would need A-60.
   cardId: fir-division-classes
   citation: SOLAS II-2/3
 - id: fir-where-emergency-pump
@@ -22,7 +22,7 @@
     - Position 1, driven by the other main engine
   answers:
     - Position 2, with its own power and suction
-  explanation: One fire must not disable both pumps. A pump in the lazarette is no use if its power comes from the burning engine room.
+  explanation: The emergency pump exists for the fire that disables the main one, so it must share nothing with the engine room. Position 2 is beyond the A-60 bulkhead, and it needs its own power and sea suction. Being outside is not enough if its electricity comes from the burning space.
   cardId: fir-emergency-pump
   citation: SOLAS II-2/10
 - id: fir-which-part-warns
@@ -36,7 +36,7 @@
     - D
   answers:
     - C
-  explanation: C is the whistle on the gauge line. B, the gauge, shows the pressure but only if you look at it.
+  explanation: 'C is the low-pressure whistle, which sounds by itself, typically at about 55 bar. B is the gauge: it shows how much air is left, but only when you look. A is the demand valve and D the cylinder valve. Read the gauge often, and plan to be outside before the whistle sounds.'
   cardId: fir-breathing-set-parts
   citation: FSS Code
 - id: fir-working-time-sum
@@ -49,7 +49,7 @@
     - 52 minutes
   answers:
     - 32 minutes
-  explanation: 6 × 280 is 1,680 litres, which lasts 42 minutes. Taking off the margin leaves 32.
+  explanation: The cylinder holds 6 litres x 280 bar = 1,680 litres of air. At 40 litres a minute that lasts 42 minutes, and taking off the 10-minute margin leaves 32. Answering 42 forgets the margin and plans to come out with an empty cylinder. Hard work will shorten the time further.
   cardId: fir-air-duration
   citation: Standard practice
 - id: fir-partner-whistle
@@ -59,10 +59,10 @@
     - Both leave at once and tell control
     - Send your partner out and hold the hose
     - Both stay until your own whistle sounds
-    - Share your mask and finish the search
+    - Finish searching this cabin, then both leave
   answers:
     - Both leave at once and tell control
-  explanation: A team enters and leaves together, governed by the lower gauge. Splitting up leaves two people alone in smoke.
+  explanation: "A pair enters and leaves together, and the lower of the two gauges decides when. The whistle is your partner's last warning, so go now and tell the entry controller. Your own 140 bar does not let you stay: that would leave two people alone in smoke, one of them nearly out of air."
   cardId: fir-air-duration
   citation: Standard practice
 - id: fir-third-false-alarm
@@ -75,7 +75,7 @@
     - Wait for a second detector to alarm
   answers:
     - Have the laundry checked at once
-  explanation: Earlier false alarms say nothing about this one, and laundries are a common seat of fire. Waiting gives it minutes to grow.
+  explanation: Treat every alarm as real until someone has looked. Two false alarms tell you nothing about the third, and hot dryers and lint make the laundry a likely place for fire. Resetting the panel to see whether it sounds again gives a real fire the minutes that it needs to grow.
   cardId: fir-alarm-is-real
   citation: Standard practice
 - id: fir-no-pressure-on-deck
@@ -88,7 +88,7 @@
     - Trip the quick-closing fuel valves
   answers:
     - Shut the engine room isolating valve
-  explanation: Water is probably escaping from damaged pipework in the engine room. Opening more hydrants would lower the pressure further.
+  explanation: A pump that runs well without giving pressure is losing its water somewhere, most likely through pipes burst by the fire. The isolating valve shuts off the engine room's part of the main, so that the deck hydrants get the full supply. Opening more hydrants would only lower the pressure further.
   cardId: fir-emergency-pump
   citation: SOLAS II-2/10
 - id: fir-vent-left-open
@@ -96,12 +96,12 @@
   stem: Carbon dioxide is released with one engine room vent still open. What is the main result?
   options:
     - The gas escapes and the fire may survive
-    - The gas works faster with a through draught
+    - The vent shuts by itself under the gas pressure
     - The system shuts off and saves its charge
     - The gas cools the space but cannot smother it
   answers:
     - The gas escapes and the fire may survive
-  explanation: The concentration must be reached and held. The system does not sense the leak, and there is normally no second charge.
+  explanation: Carbon dioxide smothers a fire only if enough of it stays in the space. An open vent lets gas out and air in, so the fire may survive. The system cannot sense the leak and save its charge, and there is normally no second one. That is why you seal everything first.
   cardId: fir-gas-system-danger
   citation: FSS Code
 - id: fir-wedged-pantry-door
@@ -114,7 +114,7 @@
     - Replace the wedge with a hook that lifts off
   answers:
     - Remove the wedge and use an approved hold-back
-  explanation: A magnetic hold-back releases when the alarm sounds or from the bridge. A wedge or hook needs someone to remember it in smoke.
+  explanation: A fire door protects the yacht only if it shuts without anyone having to remember it. An approved magnetic hold-back keeps it open for service and releases on an alarm or from the bridge. A hook looks tidier than a wedge, but someone would still have to reach it through smoke.
   cardId: fir-doors-and-dampers
   citation: SOLAS II-2/9
 - id: fir-all-heads-open
@@ -122,7 +122,7 @@
   stem: When one accommodation sprinkler head operates, all the others on that deck open too.
   answers:
     - 'false'
-  explanation: Each head has its own heat-sensitive bulb. Only those near the fire open, which limits the water taken aboard.
+  explanation: Each sprinkler head is sealed by its own glass bulb, which bursts only when heated. So just the heads over the fire open, and the flow of water raises an alarm. Opening a whole deck would waste pressure and add a weight of loose water that threatens stability.
   cardId: fir-sprinkler-operation
   citation: FSS Code
 - id: fir-fuel-valves-outside
@@ -130,7 +130,7 @@
   stem: The fuel supply to a burning engine room can be shut off without entering it.
   answers:
     - 'true'
-  explanation: Quick-closing valves and pump stops are worked from outside for exactly that reason.
+  explanation: The fuel tanks have quick-closing valves, and the fuel pumps have remote stops, all worked from outside the space. They let you starve the fire when it is too dangerous to go in. Learn which engines and generators each valve will stop, because you may lose propulsion and power.
   cardId: fir-remote-stops
   citation: SOLAS II-2/5
 - id: fir-low-cylinder-entry
@@ -138,7 +138,7 @@
   stem: A 300 bar breathing set that reads 200 bar is fit to start an entry.
   answers:
     - 'false'
-  explanation: A third of its air has gone. The usual minimum for entry is 80% of a full charge, which is 240 bar, so change the cylinder.
+  explanation: A set should be full for an entry, and never below 80%. For a 300 bar cylinder that is 0.8 x 300 = 240 bar. At 200 bar it is only two-thirds full. It is well above the whistle pressure, but that is a last warning, not a starting limit, so change the cylinder.
   cardId: fir-breathing-set-parts
   citation: Standard practice
 - id: fir-match-fire-equipment
@@ -153,7 +153,7 @@
       right: Feeds the fire main
     - left: Call point
       right: Raises the alarm
-  explanation: All of them are marked on the fire control plan, and you should be able to find each in the dark.
+  explanation: 'Dampers and quick-closing valves both cut off something that the fire needs: a damper stops air in a duct, and the valve stops fuel at the tank. The shore connection is a standard flange for taking in water from a brigade or another ship. A call point lets you raise the alarm by hand.'
   cardId: fir-shore-connection
   citation: FSS Code
 - id: fir-match-set-checks
@@ -168,7 +168,7 @@
       right: Bleed the air down slowly
     - left: Face seal
       right: Mask on, listen for escaping air
-  explanation: Do them in that order, and open the cylinder fully again before you put on the mask.
+  explanation: Two checks use the gauge. With the cylinder open it shows the contents; with the cylinder closed, a falling needle shows a leak in the set. Bleeding off that trapped air imitates a cylinder running low, so the whistle should sound. The face seal can only be tested with the mask on.
   cardId: fir-breathing-set-parts
   citation: Standard practice
 - id: fir-escape-device-minutes
@@ -179,7 +179,7 @@
     - ten
     - 10 minutes
     - 10 min
-  explanation: That is enough to get out of a smoke-filled space, and not enough to go in and work.
+  explanation: An emergency escape breathing device holds at least ten minutes of air, enough to get out of a smoke-filled space such as the engine room. Do not confuse it with breathing apparatus, which has a nominal 30 minutes. The escape device is never used to go in, for firefighting or for rescue.
   cardId: fir-escape-device
   citation: FSS Code
 - id: fir-plan-for-brigade
@@ -188,6 +188,6 @@
   answers:
     - plan
     - plans
-  explanation: It shows strangers the layout, divisions and equipment without anyone having to go into the smoke for it.
+  explanation: Shore firefighters do not know your yacht, and the fire control plan shows them her divisions, escape routes and equipment deck by deck. The copy displayed inside may be cut off by smoke, so a duplicate is kept outside in a marked, weathertight container where they can reach it safely.
   cardId: fir-fire-plan
   citation: SOLAS II-2/15

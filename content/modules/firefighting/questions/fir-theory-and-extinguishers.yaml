@@ -9,7 +9,7 @@
     - Number 3
   answers:
     - Number 4
-  explanation: Yellow is wet chemical, which cools and seals hot oil. Foam contains water and may make it erupt, and gas or powder can splash it and leave it hot.
+  explanation: Burning cooking oil is a class F fire, and number 4, with the yellow band, holds the wet chemical made for it. It cools the oil and seals it under a soapy crust. Foam, number 1, suits other burning liquids, but its water would flash into steam and throw the oil about.
   cardId: fir-band-colours
   citation: BS EN 3
 - id: fir-pick-for-console
@@ -23,7 +23,7 @@
     - Number 4
   answers:
     - Number 3
-  explanation: Black is carbon dioxide, which neither conducts nor leaves residue. Powder would work but ruin the electronics. Isolate the supply as well.
+  explanation: Live equipment needs a medium that does not conduct. Number 3, with the black band, is carbon dioxide, which also leaves no mess. Powder, number 2, would put out the flames but ruin the bridge electronics. Foam and wet chemical are water-based and could give you a shock. Isolate the supply as well.
   cardId: fir-electrical-fire
   citation: COSWP
 - id: fir-barbecue-hose
@@ -36,7 +36,7 @@
     - Wrap the hose in a fire blanket
   answers:
     - Close the cylinder valve
-  explanation: Closing the valve starves the fire. Any other method leaves gas escaping, and propane sinks into the yacht, where it may explode.
+  explanation: 'For a gas fire, shut off the supply first: closing the valve starves the flame and stops the leak together. Carbon dioxide might put the flame out, but propane would go on escaping and sink into the yacht. You would have swapped a fire for the risk of an explosion.'
   cardId: fir-gas-fire
   citation: Standard practice
 - id: fir-far-side-ignites
@@ -46,10 +46,10 @@
     - By conduction
     - By convection
     - By direct burning
-    - By self-heating
+    - By radiation
   answers:
     - By conduction
-  explanation: Metal conducts heat without any opening. Convection needs a path for hot gas, such as a duct or stairway.
+  explanation: Conduction is heat passing through a solid, and steel conducts well enough to light whatever touches its far side. The bulkhead is sound, so no flame or gas came through. Convection is heat carried by hot gas, and needs an opening such as a duct or stairway.
   cardId: fir-heat-spread
   citation: Standard practice
 - id: fir-petrol-or-diesel
@@ -62,7 +62,7 @@
     - Petrol ignites with no spark at room temperature
   answers:
     - Petrol is above its flashpoint and diesel is below it
-  explanation: Petrol gives off ignitable vapour down to about minus 40°C, while diesel must be warmed to 60°C. The vapour sinks, and still needs a source of ignition.
+  explanation: 'A liquid gives off enough vapour to ignite only when it is warmer than its flashpoint. At 20°C, petrol is far above its flashpoint of about minus 40°C, while diesel is well below its 60°C. Petrol still needs a spark, and its vapour does not rise: it sinks and creeps into bilges.'
   cardId: fir-flashpoint
   citation: SOLAS II-2/4
 - id: fir-mattress-after-powder
@@ -75,7 +75,7 @@
     - Follow up with a carbon dioxide extinguisher
   answers:
     - Soak it with water and keep watch
-  explanation: The inside is still smouldering and only water cools it. Fresh air would fan it, and carbon dioxide does not cool either.
+  explanation: Powder stops flames by interrupting the chemical reaction, but it hardly cools. The inside of the mattress is still smouldering and can reignite, so soak it with water and keep watch. Carbon dioxide feels cold, but it works by smothering and will not take the heat out of the filling.
   cardId: fir-reignition
   citation: Standard practice
 - id: fir-foam-on-diesel
@@ -88,7 +88,7 @@
     - At the deck in front of the tray
   answers:
     - At the bulkhead, so that it runs down
-  explanation: The foam must spread as an unbroken layer. Driving it into the fuel splashes burning liquid out of the tray.
+  explanation: Foam works by floating on the fuel as an unbroken layer that seals in the vapour. Played against the bulkhead, it runs down and spreads gently across the surface. Aiming at the heart of the fire suits burning solids, but here it would splash burning diesel out of the tray.
   cardId: fir-liquid-fire
   citation: Standard practice
 - id: fir-extinguisher-empty
@@ -98,10 +98,10 @@
     - Leave, shut the door and report
     - Fetch another and go back inside
     - Open a port to let the smoke out
-    - Beat the flames with a wet towel
+    - Leave, with the door open for the team
   answers:
     - Leave, shut the door and report
-  explanation: The fire is beyond first aid, and a few breaths of that smoke can disable you. A shut door holds it for the team in breathing apparatus.
+  explanation: A portable extinguisher is for a small fire, and if one has not done the job it is time to leave. Shutting the door holds back air and smoke until a team arrives in breathing apparatus. Going back with another means entering smoke that can disable you in a few breaths.
   cardId: fir-extinguisher-use
   citation: COSWP
 - id: fir-teak-oil-rags
@@ -110,11 +110,11 @@
   options:
     - In a closed metal bin, to be landed
     - In a plastic sack in the paint store
-    - In a neat pile in a warm deck locker
+    - Folded in a deck locker, to be reused
     - In the tumble dryer after a rinse
   answers:
     - In a closed metal bin, to be landed
-  explanation: The oil gives off heat as it dries, and a pile traps it until the rags ignite. A closed metal bin limits the air and contains any fire.
+  explanation: Teak oil gives off heat as it dries, and rags packed together trap that heat until they ignite by themselves. A closed metal bin keeps air out and contains any fire until they are landed. The paint store seems the place for oily things, but a plastic sack would melt among flammable liquids.
   cardId: fir-self-heating
   citation: COSWP
 - id: fir-class-e-exists
@@ -122,7 +122,7 @@
   stem: In the UK system, a fire in live electrical equipment is class E.
   answers:
     - 'false'
-  explanation: There is no class E. Once the power is isolated, the fire is classed by the material that is burning.
+  explanation: 'The UK classes describe what is burning: A for solids, B for liquids, C for gases, D for metals and F for cooking oils. There is no class E, because electricity is a source of heat and not a fuel. Isolate it, and treat the fire according to the material that is alight.'
   cardId: fir-fire-classes
   citation: BS EN 2
 - id: fir-blanket-stays-on
@@ -130,7 +130,7 @@
   stem: A fire blanket should stay on a pan of oil long after the flames have gone.
   answers:
     - 'true'
-  explanation: The oil is still above the temperature at which it lights by itself. Lifting the blanket lets in air and it reignites.
+  explanation: A blanket smothers the flames but does not cool the oil, which stays hot enough to light again by itself. Lifting it to look lets the air back in. Turn off the heat, leave the pan where it is and keep it covered for at least half an hour.
   cardId: fir-cooking-oil-fire
   citation: COSWP
 - id: fir-gas-on-open-deck
@@ -138,7 +138,7 @@
   stem: Carbon dioxide is a poor choice for burning cushions on a windy deck.
   answers:
     - 'true'
-  explanation: The gas blows away and does not cool the smouldering filling. Water is the right medium.
+  explanation: Carbon dioxide works by keeping air away from the fire, and on an open deck the wind removes it at once. It also leaves the filling hot enough to reignite. Cushions are a class A fire, so use water, which soaks in and cools them right through.
   cardId: fir-reignition
   citation: Standard practice
 - id: fir-match-methods
@@ -153,7 +153,7 @@
       right: Starving
     - left: Applying dry powder
       right: Inhibiting
-  explanation: 'Each removes one face of the tetrahedron: heat, oxygen, fuel or the chain reaction.'
+  explanation: 'Each method removes one thing that fire needs, and water removes heat. Smothering and starving are easily confused: a blanket smothers by keeping out oxygen, while shutting a valve starves by cutting off fuel. Powder looks like a covering, but it mainly inhibits, interrupting the chain reaction in the flame.'
   cardId: fir-tetrahedron-parts
   citation: Standard practice
 - id: fir-match-classes
@@ -168,7 +168,7 @@
       right: Class C
     - left: Fryer oil
       right: Class F
-  explanation: Cooking oil is a liquid, but burns so hot that it has its own class and its own extinguisher.
+  explanation: 'The first three classes run solid, liquid, gas: curtains are A, petrol is B and propane is C. Fryer oil is a liquid too, so B is tempting, but it burns so hot that ordinary foam is unsafe on it. It has its own class, F, and needs wet chemical.'
   cardId: fir-fire-classes
   citation: BS EN 2
 - id: fir-diesel-flashpoint
@@ -180,7 +180,7 @@
     - 60 °C
     - 60 degrees
     - 60°C
-  explanation: That keeps it below its flashpoint in a normal engine room, although a fine spray or a hot surface can still ignite it.
+  explanation: The flashpoint is the lowest temperature at which a liquid gives off enough vapour to flash when a flame is applied. A minimum of 60°C keeps marine diesel below that point in a normal engine room, unlike petrol. It can still ignite if it sprays onto a hot exhaust.
   cardId: fir-flashpoint
   citation: SOLAS II-2/4
 - id: fir-foam-band
@@ -192,6 +192,6 @@
     - cream-coloured
     - cream-colored
     - off-white
-  explanation: Cream marks foam. Do not confuse it with the bright yellow of wet chemical.
+  explanation: UK extinguishers are all red, so the coloured band is what names the contents, and cream means foam. It is used on burning liquids and solids. Do not confuse it with the yellow band of wet chemical, because foam on a burning fryer can throw the oil across the galley.
   cardId: fir-band-colours
   citation: BS EN 3

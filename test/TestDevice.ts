@@ -6,7 +6,7 @@ import { DeviceSimulator, type SimulatedConditions } from '../dev/fakes/DeviceSi
 import { Emitter } from '../dev/fakes/Emitter';
 import { FakeAudioRecorder } from '../dev/fakes/FakeAudioRecorder';
 import { FakeReminders } from '../dev/fakes/FakeReminders';
-import { MapFileSystem } from '../dev/fakes/MapFileSystem';
+import { KeyValueFileSystem } from '../src/storage/KeyValueFileSystem';
 import { InstallCredentials } from '../src/services/credentials/InstallCredentials';
 import { createOralApi } from '../src/services/oralApi/createOralApi';
 import type { Services } from '../src/services/Services';
@@ -44,7 +44,7 @@ export class TestDevice {
       credentials: new InstallCredentials(this.secrets, randomUUID),
       deviceLocale: { getLanguageTags: () => ['en-GB'] },
       filePicker: this.filePicker,
-      fileSystem: new MapFileSystem(this.files),
+      fileSystem: new KeyValueFileSystem(this.files),
       keepAwake: { activate: async () => {}, deactivate: async () => {} },
       keyValueStore: this.keyValues,
       microphonePermission: createFakeMicrophonePermission(this.simulator),

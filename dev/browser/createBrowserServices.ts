@@ -10,7 +10,7 @@ import { createSimulatedServices } from '../fakes/createSimulatedServices';
 import type { DeviceSimulator } from '../fakes/DeviceSimulator';
 import { FakeAudioRecorder } from '../fakes/FakeAudioRecorder';
 import { FakeReminders } from '../fakes/FakeReminders';
-import { MapFileSystem } from '../fakes/MapFileSystem';
+import { KeyValueFileSystem } from '../../src/storage/KeyValueFileSystem';
 import { createLocalOralApi } from '../localServer';
 import { browserAudioPlayer } from './browserAudioPlayer';
 import { browserFilePicker } from './browserFilePicker';
@@ -32,7 +32,7 @@ export function createBrowserServices(simulator: DeviceSimulator): Services {
     credentials: new InstallCredentials(indexedDbStore, () => crypto.randomUUID()),
     deviceLocale: { getLanguageTags: () => [...navigator.languages] },
     filePicker: browserFilePicker,
-    fileSystem: new MapFileSystem(indexedDbStore),
+    fileSystem: new KeyValueFileSystem(indexedDbStore),
     keepAwake: { activate: () => Promise.resolve(), deactivate: () => Promise.resolve() },
     keyValueStore: nativeKeyValueStore,
     microphonePermission: createFakeMicrophonePermission(simulator),

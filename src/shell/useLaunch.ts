@@ -18,7 +18,9 @@ export function useLaunch(services: Services): { launch: Launch; relaunch: () =>
       );
     }
     return () => {
-      if (launch.status === 'ready') void launch.repository.close();
+      if (launch.status !== 'ready') return;
+      const { repository } = launch;
+      void repository.flush().then(() => repository.close());
     };
   }, [launch, services]);
 

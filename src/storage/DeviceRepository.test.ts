@@ -88,10 +88,11 @@ describe('a damaged file', () => {
   });
 });
 
-it('reports a damaged key-value record as lost', async () => {
-  device.keyValues.items.set('counter', '{"formatVers');
+it('recovers a damaged key-value record from its other copy', async () => {
+  await writeValues([1], KEY_VALUE_RECORD);
+  device.keyValues.items.set('state/counter.1.json', '{"formatVers');
 
-  expect(await readAfterRelaunch(KEY_VALUE_RECORD)).toEqual({ value: undefined, damage: 'lost' });
+  expect(await readAfterRelaunch(KEY_VALUE_RECORD)).toEqual({ value: 1, damage: 'recovered' });
 });
 
 describe('a file of a newer format', () => {

@@ -1,15 +1,16 @@
 import type { Services } from '../services/Services';
 import { DATA_ROOT, getDataDirectory, readGeneration, writeGeneration } from './dataDirectory';
-import { FileRecordStore } from './FileRecordStore';
-import { KeyValueRecordStore } from './KeyValueRecordStore';
-import type { RecordStore } from './RecordStore';
+import { KeyValueFileSystem } from './KeyValueFileSystem';
+import { RecordStore } from './RecordStore';
 import type { FileRecord, RecordDefinition, Repository, StorageStatus } from './Repository';
 import { WriteQueue } from './WriteQueue';
+
+const KEY_VALUE_PREFIX = 'state';
 
 export type StorageServices = Pick<Services, 'clock' | 'fileSystem' | 'keyValueStore'>;
 
 export class DeviceRepository implements Repository {
-  private readonly stores: { file: FileRecordStore; keyValue: RecordStore };
+  private readonly stores: { file: RecordStore; keyValue: RecordStore };
   private readonly listeners = new Set<() => void>();
   private readonly writeQueue = new WriteQueue((isSaved) => {
     if (this.status.hasWriteFailure === isSaved) this.updateStatus({ hasWriteFailure: !isSaved });
@@ -18,17 +19,21 @@ export class DeviceRepository implements Repository {
   private isClosed = false;
 
   static async open(services: StorageServices): Promise<DeviceRepository> {
-    const keyValue = new KeyValueRecordStore(services.keyValueStore, services.clock);
-    const generation = await readGeneration(keyValue, services.fileSystem);
-    return new DeviceRepository(services, keyValue, generation);
+    return new DeviceRepository(
+      services,
+      await readGeneration(services.keyValueStore, services.fileSystem),
+    );
   }
 
   private constructor(
     private readonly services: StorageServices,
-    keyValue: RecordStore,
     private readonly generation: number,
   ) {
-    this.stores = { keyValue, file: this.createFileStore(generation) };
+    const keyValueFiles = new KeyValueFileSystem(services.keyValueStore);
+    this.stores = {
+      keyValue: new RecordStore(keyValueFiles, services.clock, KEY_VALUE_PREFIX),
+      file: this.createFileStore(generation),
+    };
   }
 
   async read<T>(record: RecordDefinition<T>): Promise<T | undefined> {
@@ -62,12 +67,12 @@ export class DeviceRepository implements Repository {
   }
 
   async replaceFiles(records: FileRecord[]): Promise<void> {
-    const { fileSystem } = this.services;
+    const { fileSystem, keyValueStore } = this.services;
     const nextStore = this.createFileStore(this.generation + 1);
     try {
       await fileSystem.remove(nextStore.directory);
       for (const { name, value } of records) await nextStore.write(name, value);
-      await writeGeneration(this.stores.keyValue, this.generation + 1);
+      await writeGeneration(keyValueStore, this.generation + 1);
     } catch (error) {
       await fileSystem.remove(nextStore.directory);
       throw error;
@@ -98,9 +103,9 @@ export class DeviceRepository implements Repository {
     return () => this.listeners.delete(listener);
   };
 
-  private createFileStore(generation: number): FileRecordStore {
+  private createFileStore(generation: number): RecordStore {
     const { fileSystem, clock } = this.services;
-    return new FileRecordStore(fileSystem, clock, getDataDirectory(generation));
+    return new RecordStore(fileSystem, clock, getDataDirectory(generation));
   }
 
   private updateStatus(change: Partial<StorageStatus>): void {

@@ -1,10 +1,12 @@
-import { z } from 'zod';
 import type { FileSystem } from '../services/storage/FileSystem';
-import type { RecordStore } from './RecordStore';
+import type { KeyValueStore } from '../services/storage/KeyValueStore';
+import { decodeEnvelope, encodeEnvelope } from './envelope';
 
 /** Holds one numbered directory per generation of the user's files. An import starts a new one. */
 export const DATA_ROOT = 'progress';
-const POINTER_NAME = 'dataGeneration';
+
+/** The pointer has a single copy, so that switching it is one atomic write. */
+const POINTER_KEY = 'dataGeneration';
 
 export function getDataDirectory(generation: number): string {
   return `${DATA_ROOT}/${generation}`;
@@ -12,15 +14,15 @@ export function getDataDirectory(generation: number): string {
 
 /** Without a readable pointer the oldest directory is current: a newer one may be incomplete. */
 export async function readGeneration(
-  pointerStore: RecordStore,
+  keyValueStore: KeyValueStore,
   fileSystem: FileSystem,
 ): Promise<number> {
-  const { value } = await pointerStore.read(POINTER_NAME, z.int());
-  if (value !== undefined) return value;
+  const pointer = decodeEnvelope((await keyValueStore.getItem(POINTER_KEY)) ?? '')?.data;
+  if (typeof pointer === 'number') return pointer;
   const generations = (await fileSystem.listNames(DATA_ROOT)).map(Number).filter(Number.isInteger);
   return generations.length > 0 ? Math.min(...generations) : 1;
 }
 
-export function writeGeneration(pointerStore: RecordStore, generation: number): Promise<void> {
-  return pointerStore.write(POINTER_NAME, generation);
+export function writeGeneration(keyValueStore: KeyValueStore, generation: number): Promise<void> {
+  return keyValueStore.setItem(POINTER_KEY, encodeEnvelope(generation, 0));
 }

@@ -27,6 +27,11 @@ export const SETTINGS_RECORD = defineKeyValue('settings', settingsSchema);
 export const ENTITLEMENT_RECORD = defineKeyValue('entitlement', entitlementSchema.nullable());
 export const MOCK_TIMER_RECORD = defineKeyValue('mockTimer', mockTimerSchema.nullable());
 
+/** Settings that an import has brought, which the next launch moves into `SETTINGS_RECORD`. */
+export const IMPORTED_SETTINGS_RECORD = defineFile(
+  'importedSettings',
+  settingsSchema.pick({ examDate: true }).nullable(),
+);
 export const LESSONS_RECORD = defineFile('lessons', lessonProgressSchema);
 export const ACTIVE_MOCK_RECORD = defineFile('activeMock', activeMockSchema.nullable());
 export const MOCK_HISTORY_RECORD = defineFile('mockHistory', mockHistorySchema);

@@ -1,17 +1,16 @@
-import { matchLanguage } from '../domain/settings/matchLanguage';
-import { createDefaultSettings } from '../domain/settings/settings';
-import { ENTITLEMENT_RECORD, LESSONS_RECORD, SETTINGS_RECORD } from '../storage/records';
+import { ENTITLEMENT_RECORD, LESSONS_RECORD } from '../storage/records';
 import { loadCardsState } from './cards/loadCardsState';
 import type { RootState, ThunkDependencies } from './createStore';
 import { loadMocksState } from './mocks/loadMocksState';
 import { loadOralState } from './oral/loadOralState';
+import { loadSettings } from './settings/loadSettings';
 
 export async function loadStoredState({
   services,
   repository,
 }: ThunkDependencies): Promise<RootState> {
   const [settings, entitlement, lessons, cards, mocks, oral] = await Promise.all([
-    repository.read(SETTINGS_RECORD),
+    loadSettings({ services, repository }),
     repository.read(ENTITLEMENT_RECORD),
     repository.read(LESSONS_RECORD),
     loadCardsState(repository),
@@ -20,8 +19,7 @@ export async function loadStoredState({
   ]);
   return {
     environment: { nowMs: services.clock.now().getTime(), isOnline: true },
-    settings:
-      settings ?? createDefaultSettings(matchLanguage(services.deviceLocale.getLanguageTags())),
+    settings,
     entitlement: { cached: entitlement ?? null },
     lessons: lessons ?? {},
     cards,

@@ -1,17 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { act, screen } from '@testing-library/react-native';
 import { writeSampleHistory } from '../../dev/sampleHistory';
-import { openStore } from '../../src/store/openStore';
 import { selectOverallProgress } from '../../src/store/readiness/selectors';
 import { selectProgressCounts } from '../../src/store/userData/selectors';
 import { advanceTime, LAUNCH_TIME, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
+import { readStoredState } from '../revisionSteps';
 import { SUBSCRIPTION, TestDevice } from '../TestDevice';
 
 const EXPORT_TEXT = readFileSync('test/fixtures/export-v1.json', 'utf8');
-
-async function readStoredState(device) {
-  return (await openStore(device.services)).store.getState();
-}
 
 function copyStorage(device) {
   return [new Map(device.files.items), new Map(device.keyValues.items)];

@@ -6,11 +6,11 @@ import {
   getAttemptRecord,
   getCardsRecord,
   getReportRecord,
+  IMPORTED_SETTINGS_RECORD,
   LESSONS_RECORD,
 } from '../../storage/records';
 import type { FileRecord } from '../../storage/Repository';
 import type { AppThunk } from '../createStore';
-import { updateSettings } from '../settings/slice';
 
 const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1_000_000;
 
@@ -27,7 +27,13 @@ export function pickProgressFile(): AppThunk<Promise<ParsedExport | null>> {
 }
 
 /** The next launch rebuilds the mock and report indexes from these records. */
-function buildFileRecords({ cards, lessons, attempts, oralReports }: ProgressExport): FileRecord[] {
+function buildFileRecords({
+  examDate,
+  cards,
+  lessons,
+  attempts,
+  oralReports,
+}: ProgressExport): FileRecord[] {
   const cardsByModule = new Map<string, ModuleCardProgress>();
   for (const { moduleId, ...card } of cards) {
     const moduleProgress = cardsByModule.get(moduleId) ?? {};
@@ -36,6 +42,7 @@ function buildFileRecords({ cards, lessons, attempts, oralReports }: ProgressExp
   }
   const lessonProgress = Object.fromEntries(lessons.map((lesson) => [lesson.lessonId, lesson]));
   return [
+    { name: IMPORTED_SETTINGS_RECORD.name, value: { examDate } },
     { name: LESSONS_RECORD.name, value: lessonProgress },
     ...[...cardsByModule].map(([moduleId, value]) => ({
       name: getCardsRecord(moduleId).name,
@@ -48,16 +55,6 @@ function buildFileRecords({ cards, lessons, attempts, oralReports }: ProgressExp
 
 /** Replaces the stored progress, or rejects and changes nothing. Relaunch afterwards. */
 export function importProgress(progress: ProgressExport): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { repository }) => {
-    const previousExamDate = getState().settings.examDate;
-    // The exam date is stored first, because `replaceFiles` closes the repository.
-    dispatch(updateSettings({ examDate: progress.examDate }));
-    try {
-      if (!(await repository.flush())) throw new Error('The settings record could not be written');
-      await repository.replaceFiles(buildFileRecords(progress));
-    } catch (error) {
-      dispatch(updateSettings({ examDate: previousExamDate }));
-      throw error;
-    }
-  };
+  return (_dispatch, _getState, { repository }) =>
+    repository.replaceFiles(buildFileRecords(progress));
 }

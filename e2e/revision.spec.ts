@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { listQuestions } from '../src/content/moduleContent';
-import { openFreshInstall } from './previewApp';
+import { navigateTo, openApp, openFreshInstall } from './previewApp';
 
 function press(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -57,4 +57,19 @@ test('a new user revises offline, and finds it all again after a reload', async 
   await press(page, 'Mock history');
   await press(page, /^COLREGs.*100%/);
   await expect(page.getByText('20 of 20 correct')).toBeVisible();
+});
+
+test('a sheet can be reopened after its backdrop dismisses it', async ({ page }) => {
+  await openApp(page);
+  await navigateTo(page, 'Lesson', { moduleId: 'colregs', lessonId: 'col-head-on-and-crossing' });
+  const citation = page.getByRole('link', { name: 'Rule 14(a)' });
+  const sheetTitle = page.getByRole('heading', { name: 'Rule 14(a) · Head-on situation' });
+
+  await citation.click();
+  await sheetTitle.click();
+  await page.mouse.click(195, 150);
+  await expect(sheetTitle).toBeHidden();
+  await citation.click();
+
+  await expect(sheetTitle).toBeVisible();
 });

@@ -55,7 +55,8 @@ export function Sheet({ title, isTitleEnglish, onClose, children }: SheetProps):
       ref={sheetRef}
       accessible={false}
       stackBehavior="push"
-      onDismiss={onClose}
+      // The closing animation outlives an unmounted sheet, and must not close the next one.
+      onDismiss={() => sheetRef.current && onClose()}
       backdropComponent={SheetBackdrop}
       maxDynamicContentSize={window.height * MAX_HEIGHT_SHARE}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.hero }}

@@ -80,7 +80,7 @@ function Paper({ mock }: { mock: ActiveMock }): ReactElement {
           mock={mock}
           onSelect={showQuestion}
           onSubmit={requestSubmit}
-          onClose={() => setOverlay((current) => (current === 'navigator' ? null : current))}
+          onClose={() => setOverlay(null)}
         />
       )}
       {overlay === 'submitDialog' && (

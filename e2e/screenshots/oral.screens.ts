@@ -1,4 +1,5 @@
 import type { WebSocketRoute } from '@playwright/test';
+import sampleReports from '../../dev/sampleReports.json';
 import type { ServerMessage } from '../../src/domain/oral/protocol';
 import { navigateTo, setConditions } from '../previewApp';
 import { matchString, test } from './screenshotTest';
@@ -75,6 +76,37 @@ test('the lobby and history of a free user', async ({ screens }) => {
   await screens.capture('oral-lobby-free');
   await screens.press('oral.lobby.history');
   await screens.capture('oral-history-empty');
+});
+
+test('the lobby of a build with no server address', async ({ screens, page }) => {
+  await screens.open({ isSubscribed: true });
+  await page.evaluate(() => (window.developerTools.services.oralApi = null));
+  await navigateTo(page, 'OralLobby');
+  await screens.capture('oral-lobby-unavailable');
+});
+
+test('a connection lost before the first question', async ({ screens }) => {
+  await (await startScriptedSitting(screens)).drop();
+  await screens.capture('oral-session-uncounted');
+});
+
+test('the report of an interrupted sitting', async ({ screens, page }) => {
+  const [report] = sampleReports;
+  const items = [{ ...report.items[1], status: 'cut_off' }];
+  await page.route('**/report', (route) => {
+    const sittingId = route.request().url().split('/').at(-2);
+    const json = { ...report, sittingId, state: 'failed', items };
+    return route.fulfill({ headers: CORS_HEADERS, json });
+  });
+  const { send, drop } = await startScriptedSitting(screens);
+  send(QUESTION);
+  await screens.press('oral.session.answerNow');
+  await screens.press('oral.session.submit');
+  await drop();
+  await screens.press('oral.session.seeReport');
+  await screens.capture('oral-report-interrupted');
+  await page.getByText(matchString('oral.report.cutOff')).scrollIntoViewIfNeeded();
+  await screens.capture('oral-report-cut-off');
 });
 
 test('a sitting', async ({ screens, page }) => {

@@ -88,6 +88,18 @@ describe('a turn', () => {
     expect(device.audioRecorder.isRecording).toBe(false);
   });
 
+  it('delivers levels to the waveform without notifying the rest of the screen', async () => {
+    const { controller } = await startSitting();
+    const [onLevel, onStateChange] = [jest.fn(), jest.fn()];
+    controller.subscribeToLevels(onLevel);
+    controller.subscribe(onStateChange);
+
+    await advanceTime(10_000);
+
+    expect(onLevel).toHaveBeenCalledTimes(100);
+    expect(onStateChange).not.toHaveBeenCalled();
+  });
+
   it('submits a spoken answer five seconds before the time limit', async () => {
     const { server } = await startSitting();
 

@@ -112,5 +112,5 @@ export function GradeHero({ report }: { report: OralReport }): ReactElement {
 
 const styles = StyleSheet.create({
   spreadRow: { justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });

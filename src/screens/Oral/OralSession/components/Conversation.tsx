@@ -11,6 +11,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Column } from '../../../../components/atoms/Stack';
 import { FigureView } from '../../../../components/figures/FigureView';
 import { StudyText } from '../../../../components/molecules/StudyText';
+import { parseFigure } from '../../../../domain/figures/parseFigure';
 import type { Caption } from '../../../../domain/oral/protocol';
 import type { AnsweredPrompt } from '../../../../domain/oral/sittingState';
 import { useFormatters } from '../../../../i18n/useFormatters';
@@ -21,7 +22,7 @@ import { getModuleLabel } from '../../syllabusLookup';
 
 /** Past either limit, or beside a figure, the prompt is set smaller to fit above the controls. */
 const MAX_HEADLINE_LENGTH = 150;
-const MIN_HEADLINE_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_HEIGHT = 700;
 
 function PromptLabel({ prompt, isCurrent }: { prompt: Caption; isCurrent: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -47,11 +48,10 @@ interface ConversationProps {
 export function Conversation({ prompt, recentAnswers }: ConversationProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const latestBlockY = useRef(0);
-  const { height: windowHeight } = useWindowDimensions();
-  const isHeadline =
-    !prompt.figure &&
-    prompt.text.length <= MAX_HEADLINE_LENGTH &&
-    windowHeight >= MIN_HEADLINE_WINDOW_HEIGHT;
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  // A diagram's labels need the full width.
+  const isFigureReduced = isWindowShort && parseFigure(prompt.figure ?? '')?.kind !== 'diagram';
+  const isHeadline = !prompt.figure && prompt.text.length <= MAX_HEADLINE_LENGTH && !isWindowShort;
   const currentAnswer = recentAnswers.find((answer) => answer.prompt.promptId === prompt.promptId);
   const earlierAnswers = recentAnswers.filter((answer) => answer !== currentAnswer);
 
@@ -87,7 +87,7 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
         <PromptLabel prompt={prompt} isCurrent />
         {prompt.figure && (
           <FigureBoundary>
-            <View style={styles.figure}>
+            <View style={[styles.figure, isFigureReduced && styles.reducedFigure]}>
               <FigureView reference={prompt.figure} moduleId={prompt.moduleId} />
             </View>
           </FigureBoundary>
@@ -113,5 +113,6 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   figure: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  reducedFigure: { width: '62%' },
   prompt: { paddingTop: SPACING.xs },
 });

@@ -9,7 +9,7 @@
     - 5 July
   answers:
     - 5 December
-  explanation: The anniversary is 15 October, so the window runs from 15 July to 15 January. The 5th of July is ten days too early.
+  explanation: The anniversary is the day and month of expiry, here 15 October, and the annual survey may be held three months either side of it. Three months before is 15 July and three months after is 15 January, so 5 December fits. July is tempting, but the 5th is ten days too early.
   cardId: ism-annual-window
   citation: Harmonised surveys
 - id: ism-held-at-350
@@ -22,7 +22,7 @@
     - Ship Security
   answers:
     - Safety Radio
-  explanation: The radio certificate starts at 300 GT. The other three begin at 500 GT.
+  explanation: Certificates are added in steps as tonnage rises. The Safety Radio Certificate starts at 300 GT, so a 350 GT yacht needs it. Safety Construction sounds more basic, but it starts only at 500 GT, with the management and security certificates. Until then her structure is covered by the Yacht Code.
   cardId: ism-certificates-from-24
   citation: Yacht Code
 - id: ism-enclose-sun-deck
@@ -35,7 +35,7 @@
     - Her passenger limit will fall to below twelve
   answers:
     - Her tonnage may pass 500 and bring in more rules
-  explanation: Gross tonnage is enclosed volume, whatever the structure weighs. At 500 GT she would need SOLAS construction and equipment certificates, ISM and ISPS.
+  explanation: Gross tonnage measures enclosed volume, so closing in an open deck increases it. At 498 GT she needs very little to reach 500, which brings SOLAS construction and equipment certificates, ISM and ISPS. The weight of the new structure affects her stability, but it has nothing to do with gross tonnage.
   cardId: ism-tonnage-certificate
   citation: Tonnage Convention
 - id: ism-where-rafts-listed
@@ -48,7 +48,7 @@
     - The conditions printed on the Load Line Certificate
   answers:
     - The record attached to the Safety Equipment Certificate
-  explanation: Life-saving appliances belong to safety equipment. The construction certificate covers the hull and machinery, and the synopsis record is her history.
+  explanation: The Safety Equipment Certificate covers life-saving, fire-fighting and navigation equipment, and its attached record lists what must be carried. Liferafts are therefore found there. The Safety Construction Certificate has a similar name but covers structure and machinery, while the Continuous Synopsis Record is only her history of names, flags and owners.
   cardId: ism-equipment-certificate
   citation: SOLAS I/8
 - id: ism-touched-bottom
@@ -61,7 +61,7 @@
     - Nothing, as the certificates have not yet expired
   answers:
     - Report it to the flag or class, who may survey her
-  explanation: Damage that affects safety must be reported at the earliest opportunity. The certificates assume that she is still as surveyed.
+  explanation: A certificate is valid only while the yacht remains as she was surveyed, whatever its expiry date. A leaking hull affects her safety, so tell the flag or class at the earliest opportunity; they may call an additional survey. Repairing it quietly is not enough, because they must be satisfied with the repair.
   cardId: ism-report-damage
   citation: SOLAS I/11
 - id: ism-drill-goes-badly
@@ -74,7 +74,7 @@
     - Withdraw the Master's certificate of competency
   answers:
     - Go on to a more detailed inspection, with drills
-  explanation: Crew who do not know their duties are clear grounds for looking further. Only the issuing State can cancel a certificate.
+  explanation: An initial inspection becomes a detailed one when there are clear grounds for doubt, and crew who do not know their emergency duties are such grounds. Valid certificates do not protect a yacht that fails to match them. The inspector may order drills or detain her, but cannot cancel another State's certificates.
   cardId: ism-clear-grounds
   citation: Paris MoU
 - id: ism-likely-detention
@@ -87,7 +87,7 @@
     - One chart correction made in pencil
   answers:
     - An emergency fire pump that will not start
-  explanation: Detention is for deficiencies that make it unsafe to sail. The others would be recorded, with a time to put them right.
+  explanation: A yacht is detained when it would be unsafe for her to sail. Without the emergency fire pump she may have no water to fight an engine room fire. The faded lifebuoy, missing placard and pencilled correction are real deficiencies, but none endangers her, so each would be given a deadline for correction.
   cardId: ism-detention
   citation: Paris MoU
 - id: ism-known-defect
@@ -97,10 +97,10 @@
     - Declare it and show the report and repair order
     - Say nothing unless he asks to see it working
     - Switch it off and say that it is not needed in port
-    - Ask him to return when the Master is less busy
+    - Report it to the manager once he has gone ashore
   answers:
     - Declare it and show the report and repair order
-  explanation: A declared defect shows a working safety system. Hiding it suggests the opposite and invites a detailed inspection.
+  explanation: Equipment fails on every yacht, and an inspector wants to see that you notice, report and repair it. Declaring the echo sounder, with the paperwork, shows that your system works. Keeping quiet may seem harmless, but if he finds the fault himself he has clear grounds for a more detailed inspection.
   cardId: ism-receiving-inspector
   citation: Standard practice
 - id: ism-overdue-condition
@@ -113,28 +113,28 @@
     - It becomes a matter for the port State alone
   answers:
     - Class is suspended, putting the insurance at risk
-  explanation: The date is a condition of staying in class. Any extension must be agreed with the society beforehand.
+  explanation: A condition of class is a repair that must be made by a set date if the yacht is to stay in class. Miss it and class may be suspended, which usually invalidates the insurance. It does not roll forward to the special survey by itself; any extension must be agreed with the society beforehand.
   cardId: ism-condition-of-class
   citation: Class rules
 - id: ism-missed-annual
   type: tf
   stem: A five-year certificate stays valid until its expiry date even if an annual survey is missed.
-  answers: ['false']
-  explanation: It ceases to be valid when the survey window closes without an endorsement.
+  answers: [ 'false' ]
+  explanation: A five-year certificate depends on annual surveys to show that the yacht is still being kept in order. If the window closes, three months after the anniversary, without an endorsement, the certificate ceases to be valid. The expiry date on the front can mislead you, so check the endorsements too.
   cardId: ism-annual-window
   citation: Harmonised surveys
 - id: ism-inspect-without-notice
   type: tf
   stem: A port State may inspect a visiting commercial yacht without giving notice.
-  answers: ['true']
-  explanation: By entering the port she accepts its jurisdiction. The yacht should be ready on any day.
+  answers: [ 'true' ]
+  explanation: A foreign yacht that enters a port comes under that State's authority, and may be inspected without notice. The purpose is to see her as she is normally run, not as she looks after a week of preparation. Valid flag State certificates do not exempt her, so keep her ready every day.
   cardId: ism-clear-grounds
   citation: Paris MoU
 - id: ism-registry-proves-title
   type: tf
   stem: The Certificate of Registry is legal proof of who owns the yacht.
-  answers: ['false']
-  explanation: It proves nationality and identity. Title is shown by documents such as the bill of sale.
+  answers: [ 'false' ]
+  explanation: The Certificate of Registry proves the yacht's nationality and identity, giving her name, official number and port. It works like a passport, which is why the original stays on board. It may name the owner, but it is not proof of ownership; that comes from documents such as the bill of sale.
   cardId: ism-registry
   citation: Merchant Shipping Act
 - id: ism-match-thresholds
@@ -149,7 +149,7 @@
       right: 400 GT
     - left: Safety construction
       right: 500 GT
-  explanation: Load line goes by length and the others by tonnage. Radio comes in earlier than the rest of SOLAS.
+  explanation: 'The load line certificate goes by length, from 24 m, and the others climb by tonnage: radio at 300 GT, pollution at 400 and construction at 500. Radio and construction are easily confused because both are SOLAS certificates, but the radio chapter starts earlier than most of that convention.'
   cardId: ism-certificates-from-500
   citation: SOLAS; MLC
 - id: ism-match-surveys
@@ -166,7 +166,7 @@
       right: Just before expiry
     - left: Additional
       right: After damage
-  explanation: The first four make up the planned cycle. An additional survey is called whenever damage or alteration makes it necessary.
+  explanation: 'The initial survey opens the five-year cycle and the renewal survey closes it. Between them, an annual survey falls around each anniversary, and the fuller intermediate survey replaces the second or third of those. An additional survey is different because it is unplanned: damage, a major repair or an alteration brings it about.'
   cardId: ism-five-year-cycle
   citation: Harmonised surveys
 - id: ism-window-months
@@ -176,7 +176,7 @@
     - "3"
     - three
     - 3 months
-  explanation: That gives a six-month window. The renewal survey has no such allowance after the expiry date.
+  explanation: The window opens three months before the anniversary and closes three months after it, so it is six months long in all. That lets a yacht fit the survey round her season. Do not apply it to the renewal survey, because there is no automatic grace after the final expiry date.
   cardId: ism-annual-window
   citation: Harmonised surveys
 - id: ism-tonnage-measures
@@ -189,6 +189,6 @@
     - internal volume
     - volumes
     - capacity
-  explanation: It has no unit of weight. What she weighs is her displacement.
+  explanation: Despite its name, gross tonnage measures the volume of the yacht's enclosed spaces and is not a weight. Enclosing a deck increases it, while loading fuel does not. What the yacht weighs is her displacement. The difference matters because most certificate thresholds are set in gross tonnage.
   cardId: ism-tonnage-certificate
   citation: Tonnage Convention

@@ -9,7 +9,7 @@
     - B or C
   answers:
     - B only
-  explanation: The original must stay readable and the change must show who made it. Blotting out or overwriting looks like concealment.
+  explanation: A log is evidence, so a reader must be able to see what was first written and who changed it. B does both, with a single line and initials. Blocking out the figure, as in A, looks tidy, but it hides the original and suggests concealment. Overwriting, as in C, leaves both figures in doubt.
   cardId: ism-log-correction
   citation: Standard practice
 - id: ism-which-book
@@ -22,7 +22,7 @@
     - A weekly DSC test call
   answers:
     - An abandon ship drill
-  explanation: Musters and drills are statutory entries. The others go in the deck log, the Garbage Record Book and the radio log.
+  explanation: The Official Log Book is the legal record of the ship and her people, and musters and drills must be entered in it. It is separate from the deck log, which records navigation such as an alteration of course. Garbage landings go in the Garbage Record Book, and DSC tests in the radio log.
   cardId: ism-official-log
   citation: Official Log Books Regs
 - id: ism-broken-ankle
@@ -35,7 +35,7 @@
     - Not reportable, as she is not crew
   answers:
     - A marine casualty
-  explanation: Incapacity for more than 72 hours is a serious injury, which makes it a marine casualty. Guests count, and very serious is kept for a death, total loss or severe pollution.
+  explanation: An injury that stops someone functioning normally for more than 72 hours is a serious injury, for guests as well as crew, and that makes the event a marine casualty. A marine incident involves danger without such harm. Very serious is kept for a death, the total loss of the ship or severe pollution.
   cardId: ism-serious-injury
   citation: SI 2026/430
 - id: ism-uk-yacht-aground-abroad
@@ -48,7 +48,7 @@
     - Only if the Croatian authorities ask for it
   answers:
     - As soon as practicable, by the quickest means
-  explanation: The duty follows a UK ship worldwide and begins as soon as the emergency allows. The written report comes afterwards.
+  explanation: Stranding is a marine casualty, and the MAIB investigates accidents on UK ships anywhere in the world. Deal with the emergency, then notify it as soon as practicable by the quickest means, while the evidence is fresh. A written report is needed too, but it follows that first notification and does not replace it.
   cardId: ism-notify-maib
   citation: SI 2026/430
 - id: ism-after-collision-records
@@ -61,7 +61,7 @@
     - Adding the missing fixes to the chart
   answers:
     - Saving the ECDIS and CCTV data
-  explanation: Recordings may be overwritten within hours. Rewriting, adding fixes or agreeing a story is tampering with evidence.
+  explanation: Electronic recordings are the evidence that disappears by itself, because new data overwrites them, so save them first. Paper records will keep, and must not be altered. Adding fixes that you did not plot may feel like completing the record, but it falsifies it. Witnesses write separate accounts instead of agreeing one.
   cardId: ism-preserve-evidence
   citation: SI 2026/430
 - id: ism-off-duty-drink
@@ -74,7 +74,7 @@
     - Yes, but at the higher limit used for car drivers
   answers:
     - Yes, as you may be needed to protect passengers
-  explanation: The law covers off-duty seafarers whose job would require them to act for passengers' safety in an emergency. The limit is the same.
+  explanation: The limit applies on duty, and also off duty if you might be needed to protect passengers in an emergency. A fire can start at anchor, and you would then have to lead guests to the rafts. Being off watch therefore makes no difference, and the same seafarers' limit applies.
   cardId: ism-alcohol-limits
   citation: Railways and Transport Safety Act 2003
 - id: ism-empty-bridge
@@ -87,7 +87,7 @@
     - It is a matter for his employer alone
   answers:
     - He may be prosecuted for endangering the ship
-  explanation: Neglect of duty that is likely to cause serious damage or injury is enough. The offence is the seafarer's own.
+  explanation: It is an offence for a seafarer to neglect a duty in a way that is likely to cause serious damage, death or injury. Leaving the bridge empty in a busy strait does exactly that. No accident has to follow, so a lucky escape is no defence, and the officer is personally liable.
   cardId: ism-endangering-conduct
   citation: Merchant Shipping Act s.58
 - id: ism-guests-want-ashore
@@ -100,7 +100,7 @@
     - They may land once flag Q is hoisted
   answers:
     - Nobody may land until clearance is given
-  explanation: Customs, immigration and health clearance come first, for everyone. Flag Q only asks for health clearance.
+  explanation: A yacht arriving from abroad must be cleared by customs, immigration and health before anyone lands, guest or crew. Carrying a passport is not the same as having been admitted. Hoisting flag Q only asks for health clearance and does not grant it, so the guests wait until the agent confirms.
   cardId: ism-port-clearance
   citation: FAL Convention
 - id: ism-who-pays-for-spill
@@ -109,32 +109,32 @@
   options:
     - Protection and indemnity
     - Hull and machinery
-    - The crew's medical policy
-    - The charterer's cancellation cover
+    - The fuel supplier's liability policy
+    - The marina's own insurance
   answers:
     - Protection and indemnity
-  explanation: Pollution is a liability to others, which is what P&I covers. Hull insurance pays for damage to the yacht herself.
+  explanation: Protection and indemnity (P&I) insurance covers the yacht's liabilities to other people, and a spill is harm done to others. Hull and machinery insurance covers damage to the yacht herself. So if a split tank caused the spill, the hull policy would repair the tank and P&I would pay for the clean-up.
   cardId: ism-insurance
   citation: Standard practice
 - id: ism-maib-prosecutes
   type: tf
   stem: The MAIB decides who was to blame for an accident and prosecutes them.
-  answers: ['false']
-  explanation: It looks only for causes and safety lessons. Enforcement is for the MCA and the police.
+  answers: [ 'false' ]
+  explanation: The Marine Accident Investigation Branch has one purpose, which is to prevent future accidents. It finds the causes and publishes the lessons without apportioning blame, so that people can speak openly to it. Do not confuse it with the MCA, a separate body that enforces the law and can prosecute.
   cardId: ism-maib-purpose
   citation: SI 2026/430
 - id: ism-near-collision-reportable
   type: tf
   stem: A near collision that was avoided only by emergency action is reportable, although nothing was damaged.
-  answers: ['true']
-  explanation: It endangered the ship, so it is a marine incident, which is one of the grades of accident.
+  answers: [ 'true' ]
+  explanation: An event that endangered the ship, or would have done if not corrected, is a marine incident. That is one of the three grades of accident that a commercial yacht reports to the MAIB. No damage is needed, because a near collision has the same causes and lessons as a real one.
   cardId: ism-accident-grades
   citation: SI 2026/430
 - id: ism-crew-list-ashore
   type: tf
   stem: An up-to-date copy of the crew list must be held ashore as well as on board.
-  answers: ['true']
-  explanation: If the yacht is lost, the list on board goes with her. Rescuers and families depend on the copy.
+  answers: [ 'true' ]
+  explanation: If the yacht is lost, the list on board is lost with her. The copy ashore tells rescuers how many people to look for and whose families to contact. It is useful only if it is correct, so update both copies at every crew change.
   cardId: ism-crew-list
   citation: Merchant Shipping Act
 - id: ism-match-accident-grades
@@ -147,7 +147,7 @@
       right: Marine casualty
     - left: A falling tender just misses the crew
       right: Marine incident
-  explanation: The grade follows the outcome. Death is very serious, a collision is a casualty, and danger without harm is an incident.
+  explanation: The grade follows what actually happened, not how frightening it was. A death makes a casualty very serious. A collision is a marine casualty even when the damage is modest. The falling tender could have killed someone, but it caused danger without injury, so it is a marine incident.
   cardId: ism-accident-grades
   citation: SI 2026/430
 - id: ism-match-bodies
@@ -162,7 +162,7 @@
       right: Meets claims by others
     - left: Class society
       right: Surveys the hull repair
-  explanation: Each has a different purpose and is told separately. Informing one does not inform the rest.
+  explanation: 'The MAIB and the MCA are the pair most often confused: the MAIB investigates only to prevent another accident, while the MCA enforces the law. The P&I insurer pays for harm done to others, and the class society checks that the hull is properly repaired. Telling one does not tell the rest.'
   cardId: ism-maib-purpose
   citation: SI 2026/430
 - id: ism-injury-hours
@@ -174,7 +174,7 @@
     - seventy two
     - 72 hours
     - 72 h
-  explanation: That is three days, beginning within seven days of the injury. It makes the event a marine casualty.
+  explanation: An injury is serious when the person cannot function normally for more than 72 hours, which is three days, starting within seven days of the injury. The test is the time lost, not how bad the wound looks. It covers guests as well as crew, and makes the event a marine casualty.
   cardId: ism-serious-injury
   citation: SI 2026/430
 - id: ism-breath-limit
@@ -185,6 +185,6 @@
     - twenty-five
     - twenty five
     - 25 micrograms
-  explanation: The blood equivalent is 50 milligrams. The figures of 35 and 80 in older notes no longer apply at sea.
+  explanation: The limit is 25 micrograms in 100 ml of breath, lower than the driving limit in England. Do not confuse it with 50, which is the figure in milligrams for blood. Being under the limit is not always enough, because it is also an offence to be impaired by drink at any reading.
   cardId: ism-alcohol-limits
   citation: Railways and Transport Safety Act 2003

@@ -9,7 +9,7 @@
     - Nothing, as the rest totals ten hours
   answers:
     - Neither rest period is long enough
-  explanation: The two periods of five hours do total ten, but one of them must be at least six hours long.
+  explanation: Daily rest must total ten hours in no more than two periods, and one period must last at least six hours so that you can sleep properly. Here 0100 to 0600 is five hours, and 1300 to 1800 is five. The total of ten looks correct, but neither period reaches six.
   cardId: ism-rest-division
   citation: MSN 1877
 - id: ism-ten-every-day
@@ -22,7 +22,7 @@
     - Yes, provided that she signs the record
   answers:
     - No, she is 7 hours short over the week
-  explanation: Seven tens make 70, and the weekly minimum is 77. Both tests must be met, and a signature waives nothing.
+  explanation: 'There are two separate tests: 10 hours of rest in any 24, and 77 hours in any seven days. She passes the daily one, but 7 x 10 = 70 hours, which is 7 short of 77. Meeting the daily minimum is therefore not enough; she needs an average of 11 hours.'
   cardId: ism-rest-minimum
   citation: MSN 1877
 - id: ism-latest-finish
@@ -35,7 +35,7 @@
     - "0100"
   answers:
     - "2100"
-  explanation: No more than 14 hours may pass between rest periods, and 0700 plus 14 hours is 2100. Short breaks are not rest.
+  explanation: No more than 14 hours may pass between one rest period and the next. He started at 0700, and 0700 plus 14 hours is 2100, which also leaves ten hours for rest in that 24. Short meal breaks do not count as rest, so they cannot push the limit back to 2300.
   cardId: ism-rest-division
   citation: MSN 1877
 - id: ism-reason-to-suspend
@@ -45,10 +45,10 @@
     - Going to the help of a sinking boat
     - A guest party that runs until dawn
     - A quick turnaround between charters
-    - Finishing the varnish before a show
+    - A long passage to meet the owner on time
   answers:
     - Going to the help of a sinking boat
-  explanation: Only immediate safety or a distress qualifies. Commercial pressure is foreseeable and must be met by planning or more crew.
+  explanation: The Master may suspend the schedule only for the immediate safety of the ship or people, or to help others in distress, and must give compensating rest afterwards. A sinking boat qualifies. A quick turnaround may feel urgent, but it can be foreseen and must be met by planning or extra crew.
   cardId: ism-rest-suspension
   citation: MLC 2.3
 - id: ism-mlc-at-350
@@ -61,7 +61,7 @@
     - It does not apply until she reaches 500 GT
   answers:
     - It applies, but she needs no certificate
-  explanation: The standards cover every seafarer on a commercial yacht. Only the certificate depends on being 500 GT or more.
+  explanation: The Maritime Labour Convention applies to commercial yachts of any size, and protects everyone working on board, including the interior crew. The 500 GT threshold decides only whether she must hold a Maritime Labour Certificate. At 350 GT she needs no certificate, but must meet the standards and can be inspected.
   cardId: ism-mlc-application
   citation: MLC 5.1.3
 - id: ism-seventeen-year-old
@@ -70,11 +70,11 @@
   options:
     - Washing down the decks in the morning
     - Keeping the anchor watch from 0000 to 0400
-    - Cleaning the inside of a fuel tank
-    - Working aloft alone on the mast
+    - Cleaning inside a fuel tank, under a permit
+    - Working up the mast, wearing a harness
   answers:
     - Washing down the decks in the morning
-  explanation: Under 18, night work and hazardous work are prohibited. Ordinary daytime duties are allowed from 16.
+  explanation: A seafarer may work from 16, but until 18 must not do hazardous work or normally work at night. A morning wash-down is neither. The anchor watch seems light work, but 0000 to 0400 is night work, which is allowed only within approved training. Tanks and masts are hazardous at any hour.
   cardId: ism-young-seafarers
   citation: MLC 1.1
 - id: ism-watchkeeper-leaves
@@ -87,7 +87,7 @@
     - The written consent of the yacht's owner
   answers:
     - A qualified relief, or the flag's permission
-  explanation: The document is the legal minimum set by the flag State, and only the flag can vary it.
+  explanation: The safe manning document states the least crew that the yacht may sail with, and the certificates that they must hold. The flag State sets it, so only the flag can allow less. An experienced bosun cannot fill the post without the certificate, and a log entry only records the breach.
   cardId: ism-safe-manning
   citation: SOLAS V/14
 - id: ism-harassment-report
@@ -96,11 +96,11 @@
   options:
     - Record what she says and help her go to the Master
     - Tell her that she must first raise it with that person
-    - Advise her to wait until the charter season is over
+    - Advise her to collect proof before she tells anyone else
     - Arrange for her to be moved to another yacht quietly
   answers:
     - Record what she says and help her go to the Master
-  explanation: She has the right to go directly to the Master or ashore, and to be accompanied. Moving her against her wishes would be victimisation.
+  explanation: A seafarer may always go straight to the Master, and may bring someone with her. Make sure that she is safe, write down what she says and support her. Complaints are often settled at the lowest level, but she need not face the person she is accusing. Moving her away could be victimisation.
   cardId: ism-complaints
   citation: MLC 5.1.5
 - id: ism-agency-fee
@@ -113,21 +113,21 @@
     - A fee is allowed only for officers' posts
   answers:
     - The seafarer may not be charged a fee
-  explanation: Recruitment costs fall on the owner. You pay only for your own passport, medical certificate and similar personal documents.
+  explanation: Under the MLC a crew agency may not charge a seafarer for finding a job; the owner pays for recruitment. The rule stops people having to buy their work, and it protects every rank. Writing the fee into an agreement does not make it lawful, because you cannot sign the right away.
   cardId: ism-employment-agreement
   citation: MLC 1.4
 - id: ism-rest-resets-at-midnight
   type: tf
   stem: Hours of rest comply as long as each calendar day shows ten hours.
-  answers: ['false']
-  explanation: The test is any 24-hour period. A long stretch of work across midnight can fail it while both calendar days look correct.
+  answers: [ 'false' ]
+  explanation: The rule is ten hours in any 24-hour period, starting at any moment. Suppose you rest until 1000 on Monday, work until 0400 on Tuesday and then rest until 1400. Each calendar day can show ten hours, yet the 24 hours from 1000 on Monday contain only six.
   cardId: ism-rest-minimum
   citation: MSN 1877
 - id: ism-complain-ashore
   type: tf
   stem: A seafarer may complain to a port State officer without first using the procedure on board.
-  answers: ['true']
-  explanation: Settling things on board is encouraged, but the right to go to the authorities is always there.
+  answers: [ 'true' ]
+  explanation: Seafarers are encouraged to settle a complaint on board, at the lowest level, but they never have to. The complaint may be about the very people who run that procedure. So the right to go directly to the Master or the authorities ashore always remains, and victimising someone who uses it is prohibited.
   cardId: ism-complaints
   citation: MLC 5.1.5
 - id: ism-match-titles
@@ -144,7 +144,7 @@
       right: Title 4
     - left: Inspections
       right: Title 5
-  explanation: "The titles follow a seafarer's path: qualifying, being hired, living aboard and being cared for. The last enforces the other four."
+  explanation: "The titles follow a seafarer's path: qualifying for the job (1), its terms (2), living on board (3) and being cared for (4), with enforcement last (5). Take care with medical matters. Being fit to start work belongs with minimum age in Title 1, but medical care afterwards is Title 4."
   cardId: ism-mlc-titles
   citation: MLC
 - id: ism-match-periods
@@ -159,7 +159,7 @@
       right: 5 years
     - left: Longest gap between wage payments
       right: 1 month
-  explanation: The medical expires well before the certificate of competency, and you may not serve without both in date.
+  explanation: Health changes faster than competence, so an adult's ENG1 medical lasts up to two years while a certificate of competency lasts five. Under 18 the medical lasts only one year. You need both documents in date to serve as an officer. Wages must be paid at least monthly, with an account.
   cardId: ism-eng1
   citation: MSN 1886
 - id: ism-leave-earned
@@ -169,7 +169,7 @@
     - "15"
     - fifteen
     - 15 days
-  explanation: Leave builds up at 2.5 days a month, and 6 × 2.5 = 15. A flag may add more, as the UK does for public holidays.
+  explanation: The MLC gives at least 2.5 days of paid leave for each month worked, so six months earn 6 x 2.5 = 15 days. This is the international minimum. UK yachts add eight days a year for public holidays, but those come on top and are not part of the MLC figure.
   cardId: ism-leave-and-repatriation
   citation: MLC 2.4; MLC 2.5
 - id: ism-weekly-rest
@@ -181,7 +181,7 @@
     - seventy seven
     - 77 hours
     - 77 h
-  explanation: That averages 11 hours a day. The figure of 70 is only a temporary exception that has to be authorised.
+  explanation: The weekly minimum is 77 hours, and it is a separate test from the daily one. Multiplying the daily ten hours by seven gives only 70, which is the common mistake. Tiredness builds up over several days, so across the week you need an average of 11 hours a day.
   cardId: ism-rest-minimum
   citation: MSN 1877
 - id: ism-refresher-years
@@ -191,6 +191,6 @@
     - "5"
     - five
     - 5 years
-  explanation: In-date refresher certificates are also needed to revalidate your certificate of competency.
+  explanation: Fire fighting and survival skills are rarely used for real and fade without practice, so the training is refreshed every five years. That matches the period of a certificate of competency, and you need the refreshers in order to revalidate it. The two-year period belongs to the ENG1 medical.
   cardId: ism-revalidation
   citation: STCW I/11; STCW VI/1

@@ -9,7 +9,7 @@
     - Within three months of every May
   answers:
     - Between May 2028 and May 2029
-  explanation: The SMC is verified once, between its second and third anniversaries. Yearly verification applies to the Company's DOC.
+  explanation: A Safety Management Certificate is verified once in its five years, between the second and third anniversaries. Counting from May 2026, the first anniversary is in 2027, the second in 2028 and the third in 2029. Verification around every anniversary applies to the Company's Document of Compliance, not to the yacht's certificate.
   cardId: ism-smc
   citation: ISM Code 13
 - id: ism-concern-ignored
@@ -18,11 +18,11 @@
   options:
     - The designated person ashore
     - The company security officer
-    - The yacht's charter broker
-    - The crane's manufacturer
+    - The flag State's duty surveyor
+    - The owner's representative
   answers:
     - The designated person ashore
-  explanation: The DPA exists so that a safety concern can reach top management when the normal chain fails. The security officer deals with the ISPS Code.
+  explanation: The designated person ashore links the crew directly with the highest level of management, and anyone on board may call. That is the route when a safety concern is not dealt with on the yacht. The company security officer is also ashore, but deals with security threats, not with unsafe equipment.
   cardId: ism-designated-person
   citation: ISM Code 4
 - id: ism-owner-insists
@@ -35,7 +35,7 @@
     - The flag State
   answers:
     - The Master
-  explanation: The Master has overriding authority on safety and pollution prevention. The DPA should support that decision and cannot overrule it.
+  explanation: The ISM Code gives the Master overriding authority on safety and pollution prevention, so that commercial pressure cannot force a yacht to sea. Neither the owner nor the manager can overrule that decision. The designated person is there to give support and reach top management, but does not command the yacht.
   cardId: ism-overriding-authority
   citation: ISM Code 5.2
 - id: ism-yacht-of-420
@@ -48,7 +48,7 @@
     - None, until she reaches a size of 500 GT
   answers:
     - A simple system, with no ISM certificates
-  explanation: Below 500 GT the ISM Code does not apply, but the Yacht Code requires mini-ISM.
+  explanation: The full ISM Code, with its Document of Compliance and Safety Management Certificate, starts at 500 GT. That does not leave a 420 GT charter yacht with nothing to do. The Yacht Code requires a simpler system, called mini-ISM, which has no certificates of its own but must be seen in use.
   cardId: ism-code-application
   citation: SOLAS IX; Yacht Code
 - id: ism-grade-the-finding
@@ -61,7 +61,7 @@
     - A minor non-conformity
   answers:
     - A major non-conformity
-  explanation: Whole parts of the system are not being implemented, and that is a serious threat. One late drill would be an ordinary non-conformity.
+  explanation: A non-conformity is major when it is a serious threat needing immediate action, or when part of the Code is not being implemented at all. Eight months without drills or maintenance is both, and could stop the yacht sailing. One late drill would be a minor finding, because the system would still be working.
   cardId: ism-non-conformity
   citation: ISM Code 1.1
 - id: ism-real-corrective-action
@@ -74,7 +74,7 @@
     - Replace it and land the old one for proper disposal
   answers:
     - Replace it and add expiry dates to the maintenance plan
-  explanation: Each replaces the flare, but only a change to the system stops the next one expiring unnoticed.
+  explanation: Corrective action removes the cause, so that the problem does not return. The flare expired because nothing tracked its date, and adding dates to the maintenance plan cures that. Warning the bosun may look firm, but it leaves the same gap in the system and discourages people from reporting the next fault.
   cardId: ism-corrective-action
   citation: ISM Code 9
 - id: ism-new-deckhand-sailing
@@ -87,7 +87,7 @@
     - Nothing, if he holds basic safety training
   answers:
     - Essential safety instructions before sailing
-  explanation: Instructions that are essential must be given before the yacht sails. Basic training says nothing about this yacht's alarms, exits or his duties.
+  explanation: The ISM Code requires essential instructions to be given before sailing, because an emergency can come in the first hour. The deckhand must know this yacht's alarms, escape routes and his own emergency duties. A basic training certificate shows general skills, but tells him nothing about the yacht that he has just joined.
   cardId: ism-officer-duties
   citation: ISM Code 6; ISM Code 7
 - id: ism-procedure-does-not-fit
@@ -97,10 +97,10 @@
     - Report it, so that the procedure is revised
     - Tick it as usual, since it is the approved form
     - Stop using a checklist for tender launches
-    - Write your own and keep it in your cabin
+    - Write your own version and use that instead
   answers:
     - Report it, so that the procedure is revised
-  explanation: The SMS must match the yacht, and it has a process for change. Ticking steps that you did not do makes a false record, and private versions escape control.
+  explanation: A safety management system must describe the yacht as she really is, so report a procedure that no longer fits and have it revised. Ticking the old form because it is approved makes a false record and checks nothing on the new crane. A private version leaves everyone else using the wrong one.
   cardId: ism-officer-duties
   citation: ISM Code 6; ISM Code 7
 - id: ism-doc-withdrawn
@@ -110,31 +110,31 @@
     - It ceases to be valid as well
     - It runs on to its expiry date
     - It becomes an interim certificate
-    - It passes into the Master's name
+    - It stays valid until the next audit
   answers:
     - It ceases to be valid as well
-  explanation: An SMC shows that the yacht is run under a certified company's system, so it cannot stand without the DOC.
+  explanation: "The Document of Compliance approves the Company's system, and the yacht's Safety Management Certificate (SMC) shows that she is run under that system. If the first is withdrawn, the second falls with it, whatever expiry date it shows. An interim SMC is not automatic: she would need a manager that holds a DOC."
   cardId: ism-doc
   citation: ISM Code 13
 - id: ism-no-harm-no-report
   type: tf
   stem: A dropped shackle that just misses a deckhand need not be reported, since nobody was hurt.
-  answers: ['false']
-  explanation: It is a near miss. The same cause could kill next time, and the report is the chance to remove it.
+  answers: [ 'false' ]
+  explanation: 'This is a near miss: an event that could have caused harm but did not. Only luck separated it from a serious injury, and the cause is still there. Reporting it lets the yacht find out why the shackle fell and put that right, without blame, before the next one hits someone.'
   cardId: ism-near-miss
   citation: ISM Code 9
 - id: ism-code-covers-pollution
   type: tf
   stem: The ISM Code covers protection of the environment as well as safety.
-  answers: ['true']
-  explanation: Its objectives include avoiding damage to the environment, and the Company's policy must cover both.
+  answers: [ 'true' ]
+  explanation: The name mentions only safety, but the Code's objectives include avoiding damage to the environment. The Company must have a safety and environmental protection policy, and the Master's overriding authority covers pollution prevention too. That is why routines such as bunkering belong in the safety management system.
   cardId: ism-code-objectives
   citation: ISM Code 1.2
 - id: ism-emergencies-in-sms
   type: tf
   stem: A safety management system must include procedures for responding to emergencies.
-  answers: ['true']
-  explanation: Emergency preparedness is one of the six functional requirements, and is why the SMS contains a drill programme.
+  answers: [ 'true' ]
+  explanation: Preparing for and responding to emergencies is one of the six things that every safety management system must contain. Procedures for routine work cannot prevent every accident, and there is no time to invent a plan during one. This is where the yacht's emergency checklists and programme of drills come from.
   cardId: ism-sms-contents
   citation: ISM Code 1.4
 - id: ism-match-ism-terms
@@ -149,7 +149,7 @@
       right: The link to top management
     - left: SMS
       right: The procedures in use
-  explanation: The SMS is the system itself. The DOC certifies it ashore and the SMC on board, and the DPA monitors it.
+  explanation: 'The Document of Compliance (DOC) is issued to the Company, and the Safety Management Certificate (SMC) to the yacht. Do not confuse the SMC with the SMS, the safety management system, which is the set of procedures that you actually follow. The DPA is a person: the designated person ashore.'
   cardId: ism-doc
   citation: ISM Code 13
 - id: ism-match-findings
@@ -164,7 +164,7 @@
       right: Major non-conformity
     - left: The procedure is changed to stop a repeat
       right: Corrective action
-  explanation: A near miss is an event, while a non-conformity is a failure to meet a requirement. It becomes major when the threat is serious and immediate.
+  explanation: A near miss is an event that could have hurt someone, whereas a non-conformity is a requirement that was not met, such as a missed test. It becomes major when the threat is serious and needs immediate action, as with no fire pump. Corrective action is the response that removes the cause.
   cardId: ism-non-conformity
   citation: ISM Code 1.1
 - id: ism-audit-months
@@ -174,7 +174,7 @@
     - "12"
     - twelve
     - 12 months
-  explanation: The Company audits both the yacht and its own office every year, in addition to the flag's audits.
+  explanation: The Company audits its own system, on board and ashore, at intervals of no more than 12 months, so that it finds weaknesses before an accident does. These internal audits are additional to the flag State's external ones, which verify the yacht's certificate only between its second and third anniversaries.
   cardId: ism-internal-audit
   citation: ISM Code 12
 - id: ism-ism-tonnage
@@ -184,6 +184,6 @@
     - "500"
     - five hundred
     - 500 GT
-  explanation: This is the general SOLAS threshold, and one reason why so many yachts are built to 499 GT.
+  explanation: SOLAS makes the ISM Code compulsory for commercial yachts of 500 GT and over, and the Safety Management Certificate shows that a yacht complies. This is one reason why so many are built to 499 GT. A smaller commercial yacht still needs a simpler system, mini-ISM, but holds no certificate for it.
   cardId: ism-code-application
   citation: SOLAS IX; Yacht Code

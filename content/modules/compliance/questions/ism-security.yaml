@@ -9,7 +9,7 @@
     - To wait outside until the port returns to level 1
   answers:
     - To apply her level 2 measures before she enters
-  explanation: She must at least match the port's level, using the measures in her own plan. She needs no order from her flag to do so.
+  explanation: A yacht must never be at a lower security level than the port that she is in. This port is at level 2, so she applies the level 2 measures in her own plan before entering. She does not wait for her flag's order, because the port State sets the level in its own ports.
   cardId: ism-match-port-level
   citation: SOLAS XI-2/4
 - id: ism-who-sets-level
@@ -22,7 +22,7 @@
     - Her company security officer
   answers:
     - Her flag State
-  explanation: Levels are set by governments. The Master and security officers apply the measures, and may add precautions of their own.
+  explanation: Security levels are set by governments, because they hold the intelligence about threats. At sea that means the flag State, and in port the yacht must also meet the port's level. The Master may take extra precautions at any time, but that is not setting the level; the security officers only apply it.
   cardId: ism-security-levels
   citation: ISPS Code
 - id: ism-refuses-bag-search
@@ -35,7 +35,7 @@
     - Take the bag from him and search it anyway
   answers:
     - Refuse him entry and call the security officer
-  explanation: Agreeing to a search is a condition of boarding. You have no power to search by force, and an escort does not make the bag safe.
+  explanation: Agreeing to a search is a condition of coming aboard, so refuse him politely and call the ship security officer. His identification tells you who he is, but not what he is carrying. An escort does not make an unsearched bag safe, and you have no right to search it by force.
   cardId: ism-gangway-routine
   citation: ISPS Code
 - id: ism-unknown-parcel
@@ -48,7 +48,7 @@
     - Open it a little to check before raising an alarm
   answers:
     - Leave it, move people away and report from a distance
-  explanation: Moving or opening it could set it off, and so could a radio transmission close by.
+  explanation: Treat a suspicious package as if it could explode. Moving or opening it could set it off, so leave it and clear the area. Calling the bridge at once is the natural reaction, but a radio or phone used close by might also trigger it. Move well away first, then report.
   cardId: ism-suspicious-package
   citation: Standard practice
 - id: ism-after-pressing-alert
@@ -61,7 +61,7 @@
     - An AIS message that shows you as under attack
   answers:
     - No sign on board, while the shore is alerted
-  explanation: The alert is covert and goes only to the authority that the flag has chosen. To warn nearby ships you must make a separate call.
+  explanation: The ship security alert is silent, so that attackers do not know that it has been used. It sends the yacht's identity and position only to the authority chosen by her flag. Unlike a DSC distress alert, it does not reach nearby ships, so send a Mayday as well if you want their help.
   cardId: ism-security-alert
   citation: SOLAS XI-2/6
 - id: ism-marina-outside-code
@@ -74,7 +74,7 @@
     - A Document of Compliance
   answers:
     - A Declaration of Security
-  explanation: The declaration shares out the measures for that visit, and is kept for later ports to see. The synopsis record is the yacht's history of flags and owners.
+  explanation: A Declaration of Security is a signed agreement stating which security measures the yacht will take and which the other party will. A marina outside the ISPS Code is a typical reason to ask for one. The Document of Compliance has a similar name, but it certifies the Company under the ISM Code.
   cardId: ism-declaration-of-security
   citation: ISPS Code
 - id: ism-stowaway-found
@@ -83,11 +83,11 @@
   options:
     - Keep him secure, feed him and inform the authorities
     - Sign him on as a deckhand to work his passage
-    - Land him quietly by tender at the nearest beach
-    - Lock him in the garage and tell nobody until port
+    - Hand him to the next vessel bound for his country
+    - Keep him fed and secure, and report only on arrival
   answers:
     - Keep him secure, feed him and inform the authorities
-  explanation: He must be treated humanely and reported to the flag and ports concerned. Putting him to work or landing him secretly is unlawful.
+  explanation: A stowaway must be kept secure and treated humanely, with food, water and medical care. The Master informs the Company, the flag State and the last and next ports, so that he can be landed lawfully. Letting him work his passage may seem kind, but a stowaway must not be put to work.
   cardId: ism-stowaways
   citation: FAL Convention
 - id: ism-phone-in-ecdis
@@ -96,11 +96,11 @@
   options:
     - It could put malware on the navigation system
     - It would drain the reserve battery of the ECDIS
-    - It could cause deviation of the gyro compass
+    - It could interfere with the GNSS position
     - It would cancel the licence for the charts
   answers:
     - It could put malware on the navigation system
-  explanation: A phone is a storage device and may carry malicious software. Only checked, dedicated media go into bridge equipment.
+  explanation: A USB port carries data as well as power, and a phone can pass on malicious software without its owner knowing. That could corrupt or stop the system that you navigate by. The small charging current is not the danger. Only checked devices go into the ECDIS, even for a few minutes.
   cardId: ism-cyber-hygiene
   citation: MSC.428(98)
 - id: ism-skiffs-closing
@@ -109,25 +109,25 @@
   options:
     - Raise the alarm, go to full speed and send alerts
     - Slow down to show them that you are no threat
-    - Stop and send the crew on deck to repel them
-    - Hold your speed and wait for them to open fire
+    - Keep your speed and send crew aft to repel them
+    - Watch them, and send alerts only if they open fire
   answers:
     - Raise the alarm, go to full speed and send alerts
-  explanation: Speed and wash make boarding hard, and early alerts bring help sooner. The crew muster inside, away from gunfire.
+  explanation: Fast skiffs with ladders show an intention to board, so act at once. Full speed makes boarding difficult, the alarm gets everyone to the secure muster point, and early alerts bring help sooner. Waiting for shots to confirm the attack gives away the time and distance that are your best defence.
   cardId: ism-piracy-response
   citation: Best Management Practices
 - id: ism-inspector-reads-plan
   type: tf
   stem: A port State inspector is entitled to read the whole ship security plan on request.
-  answers: ['false']
-  explanation: The plan is confidential. With clear grounds he may see limited parts, and the most sensitive only if the flag State agrees.
+  answers: [ 'false' ]
+  explanation: The ship security plan describes how the yacht is defended, so it would help an attacker and is kept confidential. Even a port State inspector has no general right to read it. The International Ship Security Certificate is what shows him that the flag State has approved the plan and that it is in use.
   cardId: ism-security-plan
   citation: ISPS Code
 - id: ism-level-one-has-measures
   type: tf
   stem: At security level 1, access to the yacht must still be controlled.
-  answers: ['true']
-  explanation: Level 1 is the minimum that is kept at all times. It includes checking identity and securing restricted areas.
+  answers: [ 'true' ]
+  explanation: 'Level 1 means normal, which is not the same as no security. It is the minimum kept at all times: the access is watched, identities are checked and restricted areas are locked. Levels 2 and 3 add to these measures when the risk rises, but they do not introduce access control.'
   cardId: ism-security-levels
   citation: ISPS Code
 - id: ism-match-security-roles
@@ -142,7 +142,7 @@
       right: Trains the crew on board
     - left: Port facility security officer
       right: Runs security on the quay
-  explanation: The plan is prepared by the Company, approved by the flag and carried out on board, in cooperation with the port.
+  explanation: 'The three officers are named for where they work. The company officer, ashore, arranges the assessment and has the plan written. The ship security officer puts it into practice and trains the crew. The port facility officer is the contact on the quay. None of them approves the plan: only the flag State does.'
   cardId: ism-security-officers
   citation: ISPS Code
 - id: ism-match-levels
@@ -155,7 +155,7 @@
       right: Heightened risk
     - left: Level 3
       right: Incident probable or imminent
-  explanation: The measures build up with each level. Level 3 is exceptional and is kept only for a limited time.
+  explanation: 'The number rises with the threat. Level 1 is the everyday minimum. The difference between the other two is how definite the danger is: at level 2 the general risk is higher, so you add patrols and searches, while at level 3 an incident is probable or imminent and operations may stop.'
   cardId: ism-security-levels
   citation: ISPS Code
 - id: ism-drill-months
@@ -165,7 +165,7 @@
     - "3"
     - three
     - 3 months
-  explanation: An extra drill is due within a week when more than a quarter of the crew are new to the yacht's drills.
+  explanation: Security drills are held at least every three months, so that the crew can carry out the plan without reading it. One is also due within a week if over a quarter of the crew change to people who have not recently drilled on board. The wider exercise with the Company is yearly.
   cardId: ism-security-drills
   citation: ISPS Code
 - id: ism-isps-tonnage
@@ -175,7 +175,7 @@
     - "500"
     - five hundred
     - 500 GT
-  explanation: It shares this threshold with the ISM Code. Ports may still impose their own measures on smaller yachts.
+  explanation: SOLAS applies the ISPS Code to commercial yachts of 500 GT and over on international voyages, the same threshold as for the ISM Code. Smaller and private yachts need no security certificate, but they face the same thieves and stowaways and do well to follow the same practices.
   cardId: ism-isps-application
   citation: SOLAS XI-2
 - id: ism-alert-points
@@ -184,6 +184,6 @@
   answers:
     - "2"
     - two
-  explanation: One is on the bridge and another elsewhere, so that the alert can be sent even if the bridge is seized.
+  explanation: There must be at least two activation points, one of them on the bridge. Attackers are likely to go for the bridge first, and with only one button you might be unable to reach it. The second lets someone send the silent alert from another part of the yacht.
   cardId: ism-security-alert
   citation: SOLAS XI-2/6

@@ -8,7 +8,7 @@
     - A new test once clear of the harbour
   answers:
     - A new test before sailing
-  explanation: By 2100 the test is 14 hours old, outside the 12-hour limit. Testing after leaving defeats the purpose of finding faults alongside.
+  explanation: Steering must be tested within 12 hours before departure, so that the proof is recent. From 0700 to 2100 is 14 hours, so you test again. The calendar day makes no difference, and a test outside the harbour comes after the narrow water where you most need the rudder.
   cardId: brm-steering-test-window
   citation: SOLAS V/26
 - id: brm-why-person-aft
@@ -17,11 +17,11 @@
   options:
     - To confirm the rudder's real angle and look for leaks
     - To hold the bypass valve open while the pumps run
-    - To reset the autopilot after each full movement
-    - To push the tiller over if the pump runs too slowly
+    - To work the local valves while the bridge times the rudder
+    - To bleed air from the rams at each hard-over position
   answers:
     - To confirm the rudder's real angle and look for leaks
-  explanation: The bridge indicator may be wrong, so someone must see the gear itself. An open bypass would stop the rams from moving the rudder.
+  explanation: The bridge indicator shows only what its sensor tells it, so it can be wrong. Someone must watch the gear itself, read the real angle and look for oil leaks. Nobody holds the bypass open, because oil would then flow round the rams and the rudder would not move.
   cardId: brm-steering-test-indicator
   citation: SOLAS V/26
 - id: brm-slow-rudder
@@ -34,7 +34,7 @@
     - It will speed up once you have headway
   answers:
     - It is too slow and must be reported
-  explanation: The standard is 28 seconds, even with the load of full speed on the rudder. Water flow makes the work harder. Sixty seconds is the figure for auxiliary gear over a smaller arc.
+  explanation: 'Main gear must make this movement in 28 seconds, even at full ahead and deepest draught. Alongside there is no water flowing past, so the work is easier, and 41 seconds points to a fault. Headway will not help: it adds load to the rudder. Tell the Master before sailing.'
   cardId: brm-rudder-timing
   citation: SOLAS II-1/29
 - id: brm-diver-under-stern
@@ -47,7 +47,7 @@
     - Sound the whistle as a warning and then test
   answers:
     - Test nothing until the diver is seen to be out
-  explanation: Any propeller, thruster or rudder movement can kill a diver. A whistle may not be heard under water and is no proof that the water is clear.
+  explanation: Any movement of a propeller, thruster or rudder can kill a diver, and you do not know where this one is. Only seeing the diver out of the water proves that it is safe. A whistle may not be heard below the surface, and even the shortest kick turns the blades.
   cardId: brm-engine-test-precautions
   citation: Standard practice
 - id: brm-most-dangerous-opening
@@ -61,7 +61,7 @@
     - D, the pool
   answers:
     - A, the side door
-  explanation: The shell door is large and barely above the waterline, so a small roll puts it under. The hatch matters too, but only takes water that comes on deck.
+  explanation: An opening floods fastest when it is large and low. The side door is both, so a small roll puts it under and the sea pours straight into the hull. The foredeck hatch must be shut too, but it takes only the water that comes on deck.
   cardId: brm-shell-door-check
   citation: Yacht Code
 - id: brm-pool-before-sea
@@ -75,7 +75,7 @@
     - It lowers the centre of gravity too far
   answers:
     - It is high weight with a free surface
-  explanation: Water on the top deck raises the centre of gravity, and its movement reduces stability further. That makes the yacht more tender, the opposite of stiff.
+  explanation: Water on the top deck is a heavy weight high up, so it raises the centre of gravity. It also runs to the low side as she rolls, which reduces stability further. Both effects make the yacht more tender. A stiff yacht is the opposite case, with her weight low down.
   cardId: brm-departure-stability
   citation: Yacht Code
 - id: brm-count-one-short
@@ -88,7 +88,7 @@
     - Nine guests, with a check to follow at sea
   answers:
     - That the count is open until the guest is seen
-  explanation: Only a sighting counts. The guest may be ashore, and a wrong number would later send rescuers looking for someone who was never aboard.
+  explanation: People are counted by sight, because rescuers will rely on that number. Until someone sees the ninth guest, you do not know whether they are in bed or ashore. Accepting the steward's guess could leave a guest behind, and later send rescuers searching for someone who was never aboard.
   cardId: brm-head-count
   citation: Standard practice
 - id: brm-when-test-astern
@@ -101,7 +101,7 @@
     - Once the first line is ashore
   answers:
     - In open water before the approach
-  explanation: Test where a failure does no harm. Off the berth is where you depend on astern power, so it is too late to learn that you have none.
+  explanation: After days of running ahead, you have no recent proof that the engines will go astern. Test them in open water, where a failure does no harm and the engineer has time. When swinging off the berth you already depend on astern power, so it is too late to find a fault.
   cardId: brm-arrival-astern-test
   citation: Bridge Procedures Guide
 - id: brm-checklist-interrupted
@@ -114,7 +114,7 @@
     - Finish the remaining items after letting go
   answers:
     - Go back to the last item that you are sure of
-  explanation: The item in hand when you were interrupted is the one most likely to be missed. Yesterday's result proves nothing about today.
+  explanation: A checklist works only if every tick means that you saw the item done. The item in hand when the telephone rang may be unfinished, so go back to the last one that you are sure of. Starting at the next line is exactly how a check gets skipped.
   cardId: brm-bridge-gear-test
   citation: Bridge Procedures Guide
 - id: brm-test-one-pump
@@ -122,7 +122,7 @@
   stem: If the first steering pump works correctly, the second need not be tested before departure.
   answers:
     - 'false'
-  explanation: The test covers the main and auxiliary arrangements and their alarms. A back-up that has not been tried cannot be relied on.
+  explanation: The departure test covers the main and auxiliary gear, using each pump, as well as the alarms. The second pump is what you will turn to if the first stops between the breakwaters. A good result from one pump tells you nothing about the other.
   cardId: brm-steering-test-backups
   citation: SOLAS V/26
 - id: brm-report-minor-defect
@@ -130,7 +130,7 @@
   stem: You should tell the Master about a failed wing control even if you expect the other wing to be used.
   answers:
     - 'true'
-  explanation: The Master may need to change sides in a hurry. Every defect is reported before letting go so that the plan can allow for it.
+  explanation: The Master plans the manoeuvre around the equipment that works, so every defect is reported before letting go. The defect may seem unimportant today, but wind or traffic can force a quick change of side. That is the worst moment to discover that the levers are dead.
   cardId: brm-departure-report
   citation: Bridge Procedures Guide
 - id: brm-match-departure-checks
@@ -145,7 +145,7 @@
       right: Repeaters aligned
     - left: Radar
       right: Nobody aloft before it turns
-  explanation: "Each check deals with that equipment's usual trap: stale voyage data, old settings, a repeater out of step and a scanner that can injure."
+  explanation: AIS and ECDIS both keep the last voyage's data. AIS tells others your draught and destination, while ECDIS needs the route and safety contour to warn you of shallow water. Gyro repeaters can fall out of step with the compass, and a turning radar scanner can injure someone on the mast.
   cardId: brm-bridge-gear-test
   citation: Bridge Procedures Guide
 - id: brm-match-departure-contacts
@@ -160,7 +160,7 @@
       right: Master
     - left: Order of letting go
       right: Mooring party
-  explanation: Departure depends on several people acting together, and each needs their information before the first line is slackened.
+  explanation: Each message goes to the person who must act on it. Port control manages traffic, so it gives permission to leave. The Master decides whether the yacht is ready, so needs your checks and defects. The engineer needs time to warm through, and the mooring party must know which line goes first.
   cardId: brm-departure-report
   citation: Bridge Procedures Guide
 - id: brm-rudder-seconds
@@ -172,7 +172,7 @@
     - twenty eight
     - 28 seconds
     - 28 s
-  explanation: That is 65° of travel in 28 seconds. Timing it at every test shows up a failing pump.
+  explanation: The SOLAS standard is 28 seconds for this 65° of travel, with the yacht at full ahead and deepest draught. Time the rudder at each departure test. Alongside it has no water flow to push against, so a slower time there points to a fault.
   cardId: brm-rudder-timing
   citation: SOLAS II-1/29
 - id: brm-early-navtex
@@ -180,7 +180,7 @@
   stem: Switch on the ____ receiver hours before sailing, so that it collects the coastal warnings broadcast on 518 kHz.
   answers:
     - NAVTEX
-  explanation: Stations transmit in turn at set times. A receiver switched on at departure may show nothing for hours.
+  explanation: NAVTEX receives navigational and weather warnings in English on 518 kHz. Stations broadcast in turn at set times, and the receiver collects only what is sent while it is on. If you switch on at departure, an empty screen may just mean that you have missed the broadcast.
   cardId: brm-departure-information
   citation: SOLAS V/34
 - id: brm-indicator-panel-enough
@@ -188,6 +188,6 @@
   stem: A green light on the bridge panel is enough to confirm that a shell door is ready for sea.
   answers:
     - 'false'
-  explanation: A sensor can stick, or show closed when the locking pins are not home. Have someone see the door closed and locked as well.
+  explanation: The panel reports only what a sensor tells it. A sensor can stick, or show closed when the locking pins are not home. A shell door is large and close to the water, so a mistake can flood the yacht quickly. Have someone see it closed and locked as well.
   cardId: brm-shell-door-check
   citation: Yacht Code

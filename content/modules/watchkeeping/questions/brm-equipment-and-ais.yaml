@@ -8,7 +8,7 @@
     - 180 m
   answers:
     - 45 m
-  explanation: 1,500 × 0.06 is 90 m there and back, so the depth is 45 m. Forgetting to halve gives 90 m.
+  explanation: The sounder times a pulse that travels down to the seabed and back, at about 1,500 metres a second. The whole path is 1,500 x 0.06 = 90 m. The depth is half of that, 45 m. If you chose 90 m, you counted the return journey as well.
   cardId: brm-sounder-principle
   citation: Standard practice
 - id: brm-charted-depth-sum
@@ -22,7 +22,7 @@
     - 11.5 m
   answers:
     - 9.5 m
-  explanation: The water is 3.0 + 8.5 = 11.5 m deep. Chart datum is 2.0 m below the surface, so the charted depth is 9.5 m. Adding the tide gives the false 13.5 m.
+  explanation: 'First find the depth from the surface: draught 3.0 + sounding 8.5 = 11.5 m. Charted depths are measured from chart datum, which is now 2.0 m below the surface, so 11.5 - 2.0 = 9.5 m. Adding the tide, to get 13.5 m, counts that water twice.'
   cardId: brm-sounding-to-chart
   citation: Standard practice
 - id: brm-two-bottom-traces
@@ -35,7 +35,7 @@
     - 24 m, and the other is air bubbles
   answers:
     - 12 m, and the other is a double echo
-  explanation: A trace at exactly twice the depth is sound that has made the trip twice. The shallower reading is also the safe one to assume.
+  explanation: A hard seabed reflects sound so well that the pulse can bounce back down and make the trip again. That gives a weaker trace at exactly twice the depth, here 24 m. Fish would be unlikely to give the stronger trace at exactly half. Believe the shallower reading until you prove it false.
   cardId: brm-sounder-errors
   citation: Standard practice
 - id: brm-log-and-gnss-differ
@@ -48,7 +48,7 @@
     - The log tracking the seabed in shoal water
   answers:
     - About 2 knots of current against you
-  explanation: You move at 12 knots through water that is moving the other way at 2. A headwind would lower both readings, and this type of log cannot track the bottom.
+  explanation: 'This log measures speed through the water, and GNSS measures speed over the ground. The difference is the movement of the water itself: 12 - 10 = 2 knots, against you because the ground speed is lower. A headwind slows you through the water, so it would lower both readings together.'
   cardId: brm-log-types
   citation: MGN 379
 - id: brm-turn-rate-sum
@@ -61,7 +61,7 @@
     - 48° a minute
   answers:
     - 30° a minute
-  explanation: 'Divide speed by radius: 12 ÷ 0.4 is about 30° a minute. Multiplying gives about 5°, which would run far wide.'
+  explanation: The rate of turn in degrees a minute is roughly the speed in knots divided by the radius in miles. Here 12 / 0.4 = 30° a minute. A tighter turn must need a faster swing. Multiplying instead gives about 5°, which would carry you far outside the planned curve.
   cardId: brm-rate-of-turn
   citation: Standard practice
 - id: brm-ais-disagrees
@@ -70,11 +70,11 @@
   options:
     - Risk of collision exists and the Rules apply
     - She will pass clear, as AIS uses satellite data
-    - The compass is in error and should be checked
+    - There is no risk unless she confirms it by VHF
     - The CPA is about half the AIS figure, so is safe
   answers:
     - Risk of collision exists and the Rules apply
-  explanation: A steady bearing with a closing range is your own direct evidence. AIS depends on her sensors and may be wrong.
+  explanation: Under the Rules, a steady compass bearing with a closing range means risk of collision. That is your own direct observation. The AIS figure is calculated from data that her sensors send, which may be wrong even though it comes from satellites. Act on the bearing.
   cardId: brm-ais-limits
   citation: MGN 324
 - id: brm-owner-wants-privacy
@@ -84,10 +84,10 @@
     - Leave it on and refer the request to the Master
     - Switch it off and record the reason in the log
     - Switch it off but keep the LRIT transmitting
-    - Leave it on but enter another vessel's name
+    - Set it to receive only until clear of the coast
   answers:
     - Leave it on and refer the request to the Master
-  explanation: It may be turned off only when the Master judges that it threatens safety or security. Logging does not make privacy a valid reason, and LRIT is invisible to other vessels.
+  explanation: AIS stays on so that other vessels can detect and identify you. Only the Master may switch it off, and only when it threatens safety or security. Privacy is not such a reason, and a log entry does not make it one. LRIT is no substitute, because other vessels cannot see it.
   cardId: brm-ais-switch-off
   citation: MGN 324
 - id: brm-alarm-flood
@@ -97,10 +97,10 @@
     - Loss of the GNSS position
     - Loss of the echo sounder signal
     - A fouled speed log sensor
-    - A new NAVTEX message
+    - Loss of the gyro heading
   answers:
     - Loss of the GNSS position
-  explanation: All four take their position from GNSS. The radio has no use for depth or log speed. Check the steering and look-out, then fix by other means.
+  explanation: When many alarms sound together, look for the one sensor that feeds them all. These four all take their position from GNSS. A log or sounder fault could not upset the radio, which uses neither speed nor depth. Check the look-out and steering first, then fix by other means.
   cardId: brm-alarm-handling
   citation: Bridge Procedures Guide
 - id: brm-unrecognised-warning
@@ -113,7 +113,7 @@
     - Watch for its symbol on the AIS display
   answers:
     - Plot it, tell the Master and hand it over
-  explanation: The warning affects the route, so act on it now. A drifting object will not wait for a printed notice, and it carries no AIS.
+  explanation: The officer who receives a warning acts on it, because a filed message may never be read. Plotting shows how close the danger lies, the Master can change the route, and the handover warns your relief. A drifting container carries no AIS, and will not wait for Notices to Mariners.
   cardId: brm-navtex-on-watch
   citation: Bridge Procedures Guide
 - id: brm-lrit-for-traffic
@@ -121,7 +121,7 @@
   stem: LRIT lets you see other ships that are beyond AIS range.
   answers:
     - 'false'
-  explanation: LRIT reports go by satellite to authorities only. It is a tracking system and gives the watchkeeper no picture of traffic.
+  explanation: LRIT sends your identity, position and time by satellite to the flag State's data centre, normally every six hours. It lets authorities track vessels, and shows nothing on your bridge. Do not confuse it with AIS, which passes directly between vessels by VHF and so has a limited range.
   cardId: brm-lrit-purpose
   citation: SOLAS V/19-1
 - id: brm-class-b-lag
@@ -129,7 +129,7 @@
   stem: A fast tender with Class B AIS may be well away from the position shown on your display.
   answers:
     - 'true'
-  explanation: At 30 knots she covers a quarter of a mile in the 30 seconds between typical reports.
+  explanation: An AIS symbol is based on the last report received, and Class B commonly reports only every 30 seconds. At 30 knots a tender covers half a mile a minute, so a quarter of a mile between reports. She may also have turned. Follow her by eye and radar.
   cardId: brm-ais-limits
   citation: MGN 324
 - id: brm-match-carriage
@@ -144,7 +144,7 @@
       right: Gyro compass
     - left: 3000 GT
       right: Voyage data recorder
-  explanation: Each step adds to the one before. The Yacht Code may ask for an item earlier or accept an alternative.
+  explanation: The SOLAS list grows with tonnage, and each step keeps everything below it. The lamp comes first, at 150 GT. Radar arrives at 300 GT, with the sounder, log and AIS, but the gyro waits until 500 GT. The voyage data recorder comes with the second radar at 3000 GT.
   cardId: brm-carriage-thresholds
   citation: SOLAS V/19
 - id: brm-match-ais-data
@@ -157,7 +157,7 @@
       right: Dynamic
     - left: Destination
       right: Voyage
-  explanation: Static data is set once, dynamic data comes from sensors, and voyage data is only right if someone updates it.
+  explanation: Ask how often the item changes. A call sign is set once, at installation, so it is static. Course changes constantly and comes from a sensor, so it is dynamic. The destination changes with each trip and is typed in, so voyage data is right only if you update it.
   cardId: brm-ais-data
   citation: MGN 324
 - id: brm-radar-speed-input
@@ -165,7 +165,7 @@
   stem: For collision avoidance, feed the radar with speed through the ____.
   answers:
     - water
-  explanation: Water speed gives vectors that show each vessel's heading and aspect, which are what the Rules work on.
+  explanation: The Rules depend on which way each vessel is pointing. With speed through the water, the radar's true vectors show the other vessel's heading and aspect. Ground speed from GNSS includes the current, so it shows her track instead, and a crossing vessel may look like a head-on one.
   cardId: brm-log-types
   citation: MGN 379
 - id: brm-sound-speed
@@ -177,7 +177,7 @@
     - fifteen hundred
     - 1500 m/s
     - one thousand five hundred
-  explanation: The true speed changes a little with temperature and salinity, which gives a small error in depth.
+  explanation: A sounder measures only time. It turns that into depth by assuming 1,500 metres a second, then halving the distance because the pulse goes down and back. The true speed changes a little with temperature and salinity, which causes a small error in the reading.
   cardId: brm-sounder-principle
   citation: Standard practice
 - id: brm-ais-status-manual
@@ -185,6 +185,6 @@
   stem: After weighing anchor, you must change the AIS navigational status yourself.
   answers:
     - 'true'
-  explanation: Position and speed update from sensors, but status is a manual entry. Left unchanged, it tells other vessels that you are still at anchor.
+  explanation: Position, course and speed update themselves from sensors, but no sensor tells the AIS that the anchor is up. Navigational status is entered by hand. If you forget it, other vessels see you described as at anchor while you are under way, and may misjudge what you will do.
   cardId: brm-ais-data
   citation: MGN 324

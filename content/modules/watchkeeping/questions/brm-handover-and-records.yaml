@@ -8,7 +8,7 @@
     - Stay an extra hour while the relief has coffee
   answers:
     - Keep the watch and call the Master
-  explanation: You must not hand over, and the Master must be told. Quietly covering for an hour hides the problem and will not make the relief fit.
+  explanation: You must not hand over to someone who you believe cannot keep a proper watch, and the Master must be told so that a fit relief can be found. A log entry protects nobody on board. Covering for an hour feels kind, but it hides the problem, and coffee does not remove alcohol.
   cardId: brm-unfit-relief
   citation: MGN 315
 - id: brm-relief-arrives-mid-turn
@@ -21,7 +21,7 @@
     - Both of you, sharing the watch until she is clear
   answers:
     - You, handing over once the action is complete
-  explanation: The relief is deferred until avoiding action is finished. A briefing does not alter that, and shared control leaves nobody clearly in charge.
+  explanation: The officer who begins avoiding action finishes it, and the handover waits, whatever the clock says. You know the plan and have watched how the trawler is moving. Explaining it would take your attention at the worst moment, and leave the relief completing a manoeuvre that they never planned.
   cardId: brm-handover-in-manoeuvre
   citation: STCW A-VIII/2
 - id: brm-master-present-silent
@@ -34,7 +34,7 @@
     - You, but only once the Master has agreed
   answers:
     - You, as the con has not been transferred
-  explanation: You remain responsible until the Master expressly takes over and you both understand it. Assuming that the senior person has it is how two officers watch a collision develop.
+  explanation: The OOW stays responsible until the Master says "I have the con" and the OOW acknowledges it. Nothing has been said, so you deal with this vessel and need no permission. If you assume that the senior officer has taken over, each of you may wait for the other to act.
   cardId: brm-transfer-of-con
   citation: STCW A-VIII/2
 - id: brm-sounder-shoals
@@ -47,7 +47,7 @@
     - Change the sounder range and check again in ten minutes
   answers:
     - Take the way off, call the Master and fix the position
-  explanation: An unexpected sounding requires a call, but the yacht may ground before the Master arrives. Stop first and find out afterwards. The GNSS or the chart may be the thing that is wrong.
+  explanation: An unexpected sounding means that the position or the chart is wrong, and you must call the Master. Calling does not move the responsibility, and the yacht could ground before the Master arrives, so take the way off now. A GNSS position on the track proves nothing if the chart is wrong.
   cardId: brm-act-while-waiting
   citation: STCW A-VIII/2
 - id: brm-fog-bank-ahead
@@ -60,7 +60,7 @@
     - When you first hear a fog signal
   answers:
     - Now, because fog is expected
-  explanation: The duty covers restricted visibility that is met or expected. Waiting until you are in it removes the time needed to prepare.
+  explanation: The Master is called when restricted visibility is met or expected, and you can already see it coming. Calling now gives 20 minutes to reach the bridge, post a look-out and ready the engines. If you wait until the bow enters the fog, you do all that while unable to see.
   cardId: brm-call-master-conditions
   citation: STCW A-VIII/2
 - id: brm-read-log-correction
@@ -74,7 +74,7 @@
     - To show the compass course beside the true
   answers:
     - To show that nothing has been concealed
-  explanation: The log is evidence, so a mistake is ruled through once and initialled. Nobody may erase an entry, including the Master.
+  explanation: The deck log is legal evidence, and a hidden entry looks like a false one. The officer has therefore ruled one line through 254, written 245 and initialled it, so anyone can see what changed and who changed it. Nobody may erase an entry, not even the Master.
   cardId: brm-log-correction
   citation: Standard practice
 - id: brm-call-at-the-cape
@@ -87,7 +87,7 @@
     - In the bell book
   answers:
     - In the night orders
-  explanation: It concerns one particular night. Standing orders hold permanent rules, such as the minimum CPA.
+  explanation: Night orders are written for one night or one leg, so they hold particular times and places such as these. Standing orders also say when to call the Master, but they are permanent rules for every passage, such as the minimum CPA. You read and sign both.
   cardId: brm-orders-compared
   citation: Bridge Procedures Guide
 - id: brm-told-on-track
@@ -100,7 +100,7 @@
     - Accept it and fix at the next full hour
   answers:
     - Confirm it with a fix of your own
-  explanation: The relieving officer must be personally satisfied. The log was written by the same person and would repeat the same mistake.
+  explanation: Once you accept the watch, any error in the position becomes your responsibility, so you must check it personally first. Your own fix is independent evidence. The last log entry is not, because the same officer wrote it and it would repeat the same mistake.
   cardId: brm-verify-position
   citation: STCW A-VIII/2
 - id: brm-light-not-raised
@@ -113,7 +113,7 @@
     - Wait until it is abeam before calling anyone
   answers:
     - Cross-check the position and call the Master
-  explanation: Failing to sight a mark on time is a listed reason to call. You may be out of position or in poor visibility, so closing the coast would be dangerous.
+  explanation: Failing to sight a mark when expected is one of the STCW reasons to call the Master. The position may be wrong, the visibility may have closed in, or the light may be out. Logging it as unlit assumes the most comfortable answer, so check by another method first.
   cardId: brm-call-master-navigation
   citation: STCW A-VIII/2
 - id: brm-orders-override-rules
@@ -121,7 +121,7 @@
   stem: If the night orders say "stay on the track", you need the Master's permission before leaving it to give way.
   answers:
     - 'false'
-  explanation: No order excuses you from the COLREGs. Give way in good time and inform the Master as the orders require.
+  explanation: Neither standing orders nor night orders can excuse you from the COLREGs, and the helm and engines are always at your disposal. Waiting for permission would turn an early, safe alteration into a late one. Give way in good time, inform the Master as ordered, then return to the track.
   cardId: brm-orders-compared
   citation: Bridge Procedures Guide
 - id: brm-radio-failure-call
@@ -129,7 +129,7 @@
   stem: Failure of the radio equipment is a reason to call the Master immediately, even in clear, empty water.
   answers:
     - 'true'
-  explanation: STCW lists it. Without the radio you can neither send nor hear a distress call, whatever the weather.
+  explanation: Radio failure is on the STCW list of reasons to call the Master immediately. Without the radio you can neither send nor hear a distress call, and you may miss warnings. Clear, empty water does not make it less urgent, because the radio is then your way of reaching help.
   cardId: brm-call-master-conditions
   citation: STCW A-VIII/2
 - id: brm-wait-for-night-vision
@@ -137,7 +137,7 @@
   stem: You should delay taking over at night if your eyes have not yet adjusted, even when the hour has struck.
   answers:
     - 'true'
-  explanation: You cannot check the traffic until you can see it. Arriving early avoids keeping the other officer waiting.
+  explanation: You cannot keep a look-out, or check the traffic being handed over, until your eyes have adjusted to the dark. The watch changes when you are ready to keep it, whatever the clock says. Come up about 15 minutes early so that the other officer is not kept waiting.
   cardId: brm-night-vision
   citation: MGN 315
 - id: brm-match-bridge-records
@@ -152,7 +152,7 @@
       right: Compass error book
     - left: Distress call heard
       right: Radio log
-  explanation: Together these records let someone reconstruct the voyage. Each has its own subject, though a serious event appears in the deck log as well.
+  explanation: The deck log tells the general story of the voyage, including positions and weather. The other books each hold one kind of detail. The bell book is named after the engine telegraph's bell and records engine movements. Deviation is a compass error, and a distress call heard is radio traffic.
   cardId: brm-log-purpose
   citation: SOLAS V/28
 - id: brm-match-handover-checks
@@ -167,7 +167,7 @@
       right: Barograph
     - left: Time to call the Master
       right: Night orders
-  explanation: Go to the source of each fact instead of relying on the spoken summary of a tired colleague.
+  explanation: Check each fact at its source, because a tired colleague's summary may be incomplete. Radar plotting predicts a ship's closest approach. NAVTEX brings warnings from ashore, while the barograph records the pressure on board. A particular time to call the Master belongs to that night, so it is in the night orders.
   cardId: brm-handover-picture
   citation: STCW A-VIII/2
 - id: brm-con-phrase
@@ -176,7 +176,7 @@
   answers:
     - con
     - conn
-  explanation: You reply "You have the con" and log the time. Until that exchange the responsibility is yours.
+  explanation: The con is the control of the yacht's course and speed. It passes only by clear words, so that two people never each think that the other has it. You reply "You have the con" and log the time. Until then you remain responsible, even with the Master beside you.
   cardId: brm-transfer-of-con
   citation: STCW A-VIII/2
 - id: brm-call-in-any-doubt
@@ -184,6 +184,6 @@
   stem: The STCW list of times to call the Master ends with any other emergency, or if in any ____.
   answers:
     - doubt
-  explanation: This last case covers everything that the list leaves out. If you are wondering whether to call, it already applies.
+  explanation: No list can cover every situation, so STCW ends with any doubt. You do not need to be sure that something is wrong. If you are wondering whether to call, this case already applies, and waiting for certainty uses up the time that the Master needs to help.
   cardId: brm-call-master-conditions
   citation: STCW A-VIII/2

@@ -8,7 +8,7 @@
     - Wait, as the pilot has local knowledge
   answers:
     - Ask the pilot what is intended
-  explanation: Seek clarification at once, since the pilot may have a reason or may be distracted. If doubt remains, call the Master and act. Silence protects nobody.
+  explanation: "When you doubt a pilot's action, ask first: there may be a good reason, or the pilot may be distracted. If doubt remains, call the Master and act as needed. Local knowledge does not prevent mistakes, so waiting is wrong, and turning without speaking leaves two people conning the yacht."
   cardId: brm-doubt-about-pilot
   citation: STCW A-VIII/2
 - id: brm-air-draught-from-card
@@ -22,7 +22,7 @@
     - 11.6 m
   answers:
     - 18.0 m
-  explanation: 'Air draught is measured from the waterline: 21.2 − 3.2 = 18.0 m. The 21.2 m figure includes the part under water.'
+  explanation: 'Air draught is the height from the waterline to the highest point, and it decides whether you can pass under a bridge. Subtract the draught from the keel-to-masthead height: 21.2 - 3.2 = 18.0 m. The 21.2 m on the card includes the part of the hull that is under water.'
   cardId: brm-pilot-card-content
   citation: Bridge Procedures Guide
 - id: brm-swing-radius-sum
@@ -35,7 +35,7 @@
     - 285 m
   answers:
     - 225 m
-  explanation: Six shackles of 27.5 m make 165 m, and her length adds 60 m. The cable alone would leave the stern outside your circle.
+  explanation: The yacht swings round her anchor, and her stern reaches furthest, so the radius is the cable out plus her length. The cable is 6 x 27.5 = 165 m, and 165 + 60 = 225 m. Using 165 m allows only for the bow and leaves the stern outside your circle.
   cardId: brm-swinging-radius
   citation: Standard practice
 - id: brm-read-anchor-fixes
@@ -49,7 +49,7 @@
     - Both show that the anchor is dragging
   answers:
     - A is yawing on her cable and B is dragging
-  explanation: The A fixes keep the same distance from the anchor. The B fixes move steadily downwind and leave the circle, which swinging cannot do.
+  explanation: While the anchor holds, the cable keeps the yacht inside her swinging circle. The A fixes move from side to side but stay the same distance from the anchor, so that movement is only yawing. The B fixes run downwind and leave the circle, which is possible only if the anchor is moving.
   cardId: brm-dragging-signs
   citation: Standard practice
 - id: brm-best-anchor-mark
@@ -62,7 +62,7 @@
     - The bearing of a mooring buoy, right astern
   answers:
     - A chimney in line with a tower, abeam
-  explanation: Moving astern opens a beam transit at once, while a transit ahead stays in line. Floating objects move and prove nothing.
+  explanation: A transit opens when you move across its line. Dragging astern takes you across a beam transit, so the two marks separate at once. You would move along a transit right ahead, and it would stay in line. Yachts and buoys swing and drift themselves, so their bearings prove nothing.
   cardId: brm-anchor-position-checks
   citation: STCW A-VIII/2
 - id: brm-dragging-rocks-astern
@@ -71,11 +71,11 @@
   options:
     - Using the engines to hold her off
     - Veering three more shackles of cable
-    - Resetting the anchor alarm radius
+    - Weighing anchor with the windlass alone
     - Taking more bearings to be certain
   answers:
     - Using the engines to hold her off
-  explanation: Engines stop the drift. Three shackles is over 80 m, so veering would itself put the stern on the rocks.
+  explanation: Engines stop the drift and take the weight off the cable without using any room astern. Veering is the usual cure for dragging, but only where there is space. Three shackles is 3 x 27.5 = 82.5 m, so with rocks 60 m away it would put the stern on them.
   cardId: brm-dragging-actions
   citation: STCW A-VIII/2
 - id: brm-daytime-fog-omission
@@ -84,11 +84,11 @@
   options:
     - Switching on the navigation lights
     - Switching on the deck floodlights
-    - Hoisting two black balls
+    - Changing the AIS status to restricted
     - Broadcasting an urgency message
   answers:
     - Switching on the navigation lights
-  explanation: Navigation lights are required in restricted visibility by day too. Floodlights would dazzle your own look-out.
+  explanation: 'Navigation lights must be shown in restricted visibility, by day as well as by night, because another vessel may see them before she sees your hull. Floodlights are no substitute: they do not show your aspect, and their glare in the fog would dazzle your own look-out.'
   cardId: brm-fog-watch
   citation: Rule 20(c); STCW A-VIII/2
 - id: brm-slamming-at-night
@@ -97,11 +97,11 @@
   options:
     - Ease the speed and call the Master
     - Hold the speed and log the weather hourly
-    - Send a deckhand forward alone to inspect
+    - Hold the speed until the Master agrees to slow
     - Increase speed to lift the bow clear
   answers:
     - Ease the speed and call the Master
-  explanation: Slamming can damage the hull and injure people, and possible weather damage is a reason to call. An ETA never outranks that. The foredeck is unsafe at this speed.
+  explanation: Slamming can damage the hull and injure people, and slowing down reduces it at once. Possible weather damage is also a listed reason to call the Master. The ETA was set before the sea rose and never outranks safety, so holding your speed just to obey the night orders is wrong.
   cardId: brm-heavy-weather-watch
   citation: Bridge Procedures Guide
 - id: brm-port-wind-forecast
@@ -110,11 +110,11 @@
   options:
     - Tell the Master, recall crew and add lines now
     - Wait to see whether the wind really arrives
-    - Slack all lines so that they cannot part
+    - Ease all the lines to reduce the strain on them
     - Log the forecast for the morning handover
   answers:
     - Tell the Master, recall crew and add lines now
-  explanation: Extra lines are easy to run in calm weather with enough hands. Once the wind arrives it may be too late, and slack lines let her surge and snatch.
+  explanation: A port watch must act on a forecast while there is still time. Extra lines are easy to run in calm weather with enough hands, and two hours lets the crew return. If you wait to see the wind, you will face heavily loaded lines with too few people to handle them.
   cardId: brm-port-rounds
   citation: STCW A-VIII/2
 - id: brm-pilot-takes-responsibility
@@ -122,7 +122,7 @@
   stem: Once a compulsory pilot has the con, the OOW may stop fixing the position.
   answers:
     - 'false'
-  explanation: The OOW must keep an accurate check on position and movement. It is the only way to notice a pilot's mistake.
+  explanation: A pilot's presence does not relieve the Master or the OOW of their duty for the yacht's safety, even where pilotage is compulsory. The pilot knows the port but may not know your yacht, and can make mistakes. You will notice one only if you keep checking position, depth and traffic.
   cardId: brm-pilot-responsibility
   citation: STCW A-VIII/2
 - id: brm-look-out-at-anchor
@@ -130,7 +130,7 @@
   stem: A proper look-out is part of an anchor watch.
   answers:
     - 'true'
-  explanation: Other vessels may drag or steer into you, and tenders and swimmers need watching. An anchor alarm detects none of these.
+  explanation: Anchoring stops your own movement, but other vessels can still drag or steer into you, and tenders and swimmers need watching. The anchor watch therefore includes a look-out and a VHF watch. An anchor alarm monitors only your own position, so it detects none of these dangers.
   cardId: brm-anchor-watch-duties
   citation: STCW A-VIII/2
 - id: brm-match-pilot-exchange
@@ -145,7 +145,7 @@
       right: Passage plan
     - left: Actual depth under the keel
       right: Echo sounder
-  explanation: The exchange joins what the yacht knows with what the pilot knows, and your own instruments check both.
+  explanation: The pilot card describes the yacht as she is today, while the passage plan describes where she should and should not go. The pilot adds local knowledge that neither document holds, such as today's traffic and berth. Only the echo sounder measures the depth that is really under you.
   cardId: brm-pilot-card-content
   citation: Bridge Procedures Guide
 - id: brm-match-watch-precautions
@@ -162,7 +162,7 @@
       right: Watch a beam transit
     - left: Alongside
       right: Tend the moorings
-  explanation: The principles stay the same in every watch, but the nearest danger changes, and your routine changes with it.
+  explanation: Each precaution answers the nearest danger. On the coast that is grounding, so you fix more often. In fog others cannot see you, and in heavy weather people can be swept off the deck. At anchor a beam transit reveals dragging, while alongside the tide and wind change the load on your lines.
   cardId: brm-coastal-watch
   citation: STCW A-VIII/2
 - id: brm-circle-centre
@@ -170,7 +170,7 @@
   stem: The swinging circle is centred on the position of the ____.
   answers:
     - anchor
-  explanation: The yacht swings round her anchor. A circle drawn round her own position after bringing up would be in the wrong place.
+  explanation: The anchor is the fixed point that the yacht swings round, so plot where it lies and draw the circle from there. After bringing up, the yacht herself is already near the edge. A circle centred on her would give false alarms as she swings, and a late warning of dragging.
   cardId: brm-swinging-radius
   citation: Standard practice
 - id: brm-coastal-chart-scale
@@ -181,7 +181,7 @@
     - large
     - larger
     - biggest
-  explanation: The largest scale shows the most detail. Small-scale charts leave out inshore dangers.
+  explanation: A large-scale chart covers a small area in great detail, so it shows the rocks, depths and marks that matter near the coast. The name is easy to reverse. A small-scale chart covers a large area, and leaves out inshore dangers to stay readable.
   cardId: brm-coastal-watch
   citation: STCW A-VIII/2
 - id: brm-anchor-alarm-alone
@@ -189,6 +189,6 @@
   stem: With the GNSS anchor alarm set, there is no need to take bearings or radar ranges.
   answers:
     - 'false'
-  explanation: The alarm may have the wrong centre or radius, or lose its position. Fixed marks give an independent check and often an earlier warning.
+  explanation: The alarm depends on one position source and on the settings that someone entered. It may have the wrong centre or radius, or lose its position. Bearings, transits and radar ranges of fixed marks are independent of all that, and often show dragging before the alarm would sound.
   cardId: brm-anchor-position-checks
   citation: STCW A-VIII/2

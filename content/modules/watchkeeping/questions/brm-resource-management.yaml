@@ -8,7 +8,7 @@
     - '"Roger, all gone forward"'
   answers:
     - '"Let go the forward spring"'
-  explanation: Only a read-back reveals which line the deckhand heard. "Letting go" sounds helpful, but could be said while casting off the wrong one.
+  explanation: A closed loop is an order, a read-back and a confirmation. Only by repeating the name of the line does the deckhand show what was heard, so that you can correct a mistake in time. "Understood, letting go" sounds complete, but could be said while casting off the wrong line.
   cardId: brm-closed-loop
   citation: Bridge Procedures Guide
 - id: brm-steep-gradient-risk
@@ -22,7 +22,7 @@
     - The senior delegates too much work
   answers:
     - Juniors see a danger and stay silent
-  explanation: A steep gradient blocks information from travelling upwards. Unclear leadership and endless debate belong to the flat gradient, C.
+  explanation: The slope shows the difference in felt authority between senior and junior. At A it is so steep that juniors are afraid to speak, so nobody catches the senior's mistakes. Unclear leadership and long debate are the dangers of the opposite case, the flat gradient at C.
   cardId: brm-gradient-best
   citation: Standard practice
 - id: brm-challenge-ignored
@@ -35,7 +35,7 @@
     - '"It does seem to be getting a little shallow here."'
   answers:
     - '"We will ground on this heading. Turn to port now."'
-  explanation: A question has already failed and time is short. State the consequence and the action. Hints and log entries do not turn the yacht.
+  explanation: When a challenge is ignored, you make the next one stronger. A question has already failed and only a minute remains, so state what will happen and what must be done. Asking again whether the Master is happy is polite, but it names no danger and is just as easy to ignore.
   cardId: brm-graded-challenge
   citation: Standard practice
 - id: brm-explaining-away
@@ -43,12 +43,12 @@
   stem: Sure that a light is the harbour entrance, an officer dismisses its wrong rhythm and an odd sounding as faults. What is this?
   options:
     - Confirmation bias
-    - A flat authority gradient
-    - Closed-loop communication
+    - Overload from too many tasks
+    - Over-reliance on electronics
     - Independent cross-checking
   answers:
     - Confirmation bias
-  explanation: The officer is bending the evidence to fit a belief. A real cross-check would treat two disagreements as a reason to stop and think again.
+  explanation: Confirmation bias is accepting the evidence that fits your belief and explaining away the rest. This officer has two separate warnings and has called both of them faults. Looking at the rhythm and the sounder is cross-checking only if you let a disagreement change your mind, then slow down and fix again.
   cardId: brm-confirmation-bias
   citation: Standard practice
 - id: brm-overloaded-approach
@@ -57,11 +57,11 @@
   options:
     - Altering for the ferry
     - Answering the marina
-    - Seeing the guest below
+    - Calling the ferry on VHF
     - Plotting a fresh fix
   answers:
     - Altering for the ferry
-  explanation: Immediate safety comes before navigation and talk. The radio feels urgent because it is noisy, but it can wait.
+  explanation: When overloaded, keep the yacht safe first, navigate second and talk third. The ferry is the only one of these that can hit you, and your action must be early. The marina's call feels urgent because someone is waiting for a reply, but nothing is lost by answering later.
   cardId: brm-workload-priority
   citation: Standard practice
 - id: brm-charterer-short-cut
@@ -74,7 +74,7 @@
     - Check the plotter and take it if it looks clear
   answers:
     - Hold the planned track and call the Master
-  explanation: Only the Master can approve a new route, after proper appraisal. A signature moves no responsibility, and a glance at a plotter is not a plan.
+  explanation: The OOW acts for the Master and keeps to the approved plan, so a charterer's request is passed on politely to the Master. A new route through a reef needs proper appraisal first. Slow speed and an extra look-out sound careful, but they do not make an unchecked route safe or authorised.
   cardId: brm-owner-pressure
   citation: SOLAS V/34-1
 - id: brm-new-deckhand-says-yes
@@ -83,11 +83,11 @@
   options:
     - Have them explain their task back to you
     - Ask whether they have understood it all
-    - Repeat the briefing in a louder voice
+    - Repeat the whole briefing more slowly
     - Have them sign the toolbox talk record
   answers:
     - Have them explain their task back to you
-  explanation: Explaining it back shows what was understood. A yes or a signature may only show politeness.
+  explanation: A message has been passed only when you know that it arrived correctly. Hearing the task in the deckhand's own words shows what was understood and what was missed. Asking "Do you understand?" is not enough, because an embarrassed or polite person will say yes either way.
   cardId: brm-check-understanding
   citation: SOLAS V/14; Standard practice
 - id: brm-false-report-response
@@ -100,7 +100,7 @@
     - Tell them to check the AIS first
   answers:
     - Thank them and explain what it is
-  explanation: You want the next doubtful light reported too. Asking for certainty delays reports, and silence leaves the look-out wondering whether you heard.
+  explanation: How you answer one report decides whether you get the next. Thanking the look-out keeps reports coming, and explaining helps them to learn. Telling them to report only when sure seems efficient, but a real ship also begins as a faint, doubtful light, and you would hear of her late.
   cardId: brm-graded-challenge
   citation: Standard practice
 - id: brm-radar-and-chart-disagree
@@ -113,7 +113,7 @@
     - Steer midway between the two positions
   answers:
     - Slow down, call the Master and fix visually
-  explanation: An unexplained disagreement means that you have lost awareness. Slowing buys time. Hiding the overlay only removes the warning.
+  explanation: When two sources disagree and you do not know why, you have lost awareness of where you are. Slowing buys time, the Master adds help, and a visual fix is independent evidence. Turning off the overlay only hides the warning, and it may be the ECDIS position that is wrong.
   cardId: brm-regain-awareness
   citation: Bridge Procedures Guide
 - id: brm-one-link-enough
@@ -121,7 +121,7 @@
   stem: Correcting one small failure in an error chain can prevent the accident, even if the others remain.
   answers:
     - 'true'
-  explanation: The accident needs every link. That is why a small thing, such as keeping the look-out on the bridge, is worth insisting on.
+  explanation: An accident is usually the last of several small failures, and it needs every link in that chain. Break any one and the sequence stops, so you do not have to cure them all at once. That is why a small thing, such as keeping the look-out on the bridge, is worth insisting on.
   cardId: brm-break-error-chain
   citation: Bridge Procedures Guide
 - id: brm-brm-large-teams-only
@@ -129,7 +129,7 @@
   stem: Bridge resource management does not apply when the watch is just one officer and a look-out.
   answers:
     - 'false'
-  explanation: The look-out, the instruments, the plan and the sleeping Master are all resources. A small team has fewer chances to catch an error, so needs each one more.
+  explanation: Bridge resource management means using all the people, equipment and information available, whatever the size of the team. The look-out, the instruments, the plan and the sleeping Master are all resources. Two people have fewer chances to catch a mistake than a large team, so each check matters more.
   cardId: brm-brm-purpose
   citation: STCW A-VIII/2
 - id: brm-match-awareness
@@ -142,7 +142,7 @@
       right: Understanding
     - left: '"We will meet in ten minutes"'
       right: Predicting
-  explanation: Each level builds on the last, and only prediction gives you time to act early.
+  explanation: 'Noticing is only seeing the fact: a red light. Understanding gives it a meaning in the present: a vessel is crossing. Predicting carries that into the future: you will meet in ten minutes. Each level builds on the one before, and only prediction gives you time to act early.'
   cardId: brm-awareness-levels
   citation: Standard practice
 - id: brm-match-challenge-steps
@@ -157,7 +157,7 @@
       right: '"This is unsafe, come to port"'
     - left: Emergency
       right: '"Full astern!"'
-  explanation: The steps move from a question to a fact, then to a proposal and finally to a demand. Skip steps when time is short.
+  explanation: Each step is stronger than the last. A probe asks a question, and an alert states a fact without proposing anything. A challenge names the danger and proposes an action, while the emergency step is a bare command. When time is short, go straight to the stronger steps.
   cardId: brm-graded-challenge
   citation: Standard practice
 - id: brm-gradient-term
@@ -165,7 +165,7 @@
   stem: The difference in felt authority between a leader and the team is called the authority ____.
   answers:
     - gradient
-  explanation: It should slope enough to show who decides, but not so much that juniors fear to speak.
+  explanation: The authority gradient is pictured as a slope from the leader down to the team. If it is too steep, juniors are afraid to report danger. A flat one is no better, because everyone has an opinion and nobody decides. Aim for a clear leader who invites people to speak.
   cardId: brm-gradient-best
   citation: Standard practice
 - id: brm-shared-plan
@@ -177,7 +177,7 @@
     - toolbox talk
     - meeting
     - talk
-  explanation: People who do not know what should happen cannot tell when it is going wrong.
+  explanation: 'People who do not know what should happen cannot tell when it is going wrong. A briefing gives them the route, hazards, limits and their own roles beforehand, so that each can spot a mistake and speak up. A debrief is different: it comes afterwards and draws the lessons.'
   cardId: brm-briefing-content
   citation: Bridge Procedures Guide
 - id: brm-near-miss-worth-reporting
@@ -185,6 +185,6 @@
   stem: A close pass that caused no damage is still worth reporting through the safety management system.
   answers:
     - 'true'
-  explanation: The same links were present as in a collision, and only luck differed. A report lets them be removed before the next time.
+  explanation: A near miss has the same causes as an accident, and often only luck separates the two. Reporting it lets those causes be found and removed before the next time. The lack of damage is no reason to stay quiet, because the same chain of errors is still in place.
   cardId: brm-break-error-chain
   citation: Bridge Procedures Guide

@@ -8,7 +8,7 @@
     - Returns to the last autopilot heading
   answers:
     - Keeps turning with 20° of rudder on
-  explanation: The lever springs back but the rudder does not. It stays at 20° until you drive it to port. Self-centring belongs to a follow-up wheel put amidships.
+  explanation: A non-follow-up lever moves the rudder only while you hold it over. When you let go, the lever centres but the rudder stays at 20°, so she keeps turning until you drive it back to port. Expecting the rudder to centre itself confuses this with follow-up, where it copies the wheel.
   cardId: brm-nfu-mode
   citation: Standard practice
 - id: brm-control-unit-dead
@@ -22,7 +22,7 @@
     - The autopilot in track mode
   answers:
     - The NFU lever
-  explanation: The lever is wired straight to the valve. The wheel and both autopilot modes all depend on the control unit.
+  explanation: Trace each line in the diagram to the valve. The NFU lever has its own connection, so it can still send oil from the pumps to the ram. The wheel feels like direct hand steering, but its signal passes through the failed control unit, as do both autopilot modes.
   cardId: brm-steering-failure-backups
   citation: Bridge Procedures Guide
 - id: brm-autopilot-overshoots
@@ -35,7 +35,7 @@
     - A wider off-course alarm
   answers:
     - More counter rudder
-  explanation: Counter rudder checks the swing as the heading approaches. The weather setting only changes how much wander is ignored.
+  explanation: A turning yacht keeps swinging after the rudder is centred. Counter rudder is the opposite helm that the autopilot applies to stop that swing, so overshooting means that there is too little. The weather setting only decides how much wander is ignored, and a higher rudder limit would allow an even faster swing.
   cardId: brm-autopilot-settings
   citation: Standard practice
 - id: brm-autopilot-rough-sea
@@ -48,7 +48,7 @@
     - Narrow the off-course alarm
   answers:
     - Widen the weather setting
-  explanation: A wider setting lets the yacht yaw and return naturally. Narrowing it or raising the gain makes the gear work even harder.
+  explanation: The weather setting decides how far the heading may wander before the autopilot responds. Each wave pushes the bow off and she mostly returns by herself, so a wider setting saves useless rudder movement. Narrowing it sounds more accurate, but it makes the gear fight every wave even harder.
   cardId: brm-autopilot-settings
   citation: Standard practice
 - id: brm-gyro-wander-clue
@@ -61,7 +61,7 @@
     - Leeway has increased as the wind has freshened
   answers:
     - The gyro is drifting and the yacht is turning with it
-  explanation: The autopilot keeps the gyro reading constant even when the gyro is wrong. Current and leeway alter the track and not the heading. Take hand steering and check both compasses.
+  explanation: The autopilot steers to keep the gyro reading constant, so if the gyro drifts it turns the yacht and sees no error. The independent magnetic compass reveals that turn. Current and leeway change your track but not your heading, so neither would move the compass. Take hand steering and check both compasses.
   cardId: brm-off-course-trap
   citation: Standard practice
 - id: brm-jammed-near-rocks
@@ -70,11 +70,11 @@
   options:
     - Taking the way off with the engines
     - Hoisting two balls on the foremast
-    - Changing the status shown on the AIS
+    - Warning other vessels on VHF channel 16
     - Sending a deckhand to the steering flat
   answers:
     - Taking the way off with the engines
-  explanation: The yacht is turning into danger and only the engines can help at once. Signals and local steering follow, but they take minutes.
+  explanation: When steering fails near danger, make the yacht safe first. The jammed rudder is turning her towards the rocks at 13 knots, and only the engines can act at once. Local steering may be the cure, but reaching the steering flat and changing over takes minutes. Signals come afterwards too.
   cardId: brm-steering-failure-backups
   citation: Bridge Procedures Guide
 - id: brm-wing-no-response
@@ -83,11 +83,11 @@
   options:
     - At once, as a test, while still clear of the berth
     - When the first movement is needed off the berth
-    - After the centre levers have been put to full ahead
-    - Only when the engineer has taken local control
+    - Only after the first line has been passed ashore
+    - Not until needed, if the control lamp shows that it worked
   answers:
     - At once, as a test, while still clear of the berth
-  explanation: A small test proves that the transfer worked while there is room to recover. Waiting until you need astern power leaves no time.
+  explanation: Only one station has control at a time, and a transfer can fail without your noticing. A small test movement straight away proves it while there is still room to recover. If your first movement is the one needed off the berth, you may find the levers dead with the quay seconds away.
   cardId: brm-station-transfer
   citation: Standard practice
 - id: brm-stuck-in-gear
@@ -97,10 +97,10 @@
     - The port engine's emergency stop
     - The telegraph to the engine room
     - The levers on the other wing
-    - The autopilot's rudder limit
+    - The bow thruster at full power
   answers:
     - The port engine's emergency stop
-  explanation: The emergency stop works independently of the lever and removes the thrust at once. The telegraph or another station would be reasonable only with time in hand.
+  explanation: The emergency stop works independently of the lever, so it stops the engine and removes the thrust at once. The telegraph is the right back-up when there is time, but the engineer must hear, answer and act. With seconds left, neither that nor a transfer to the other wing is quick enough.
   cardId: brm-engine-control-failure
   citation: Bridge Procedures Guide
 - id: brm-two-reds-after-failure
@@ -114,7 +114,7 @@
     - Aground, with the anchor down
   answers:
     - Not under command, and not making way
-  explanation: Two all-round reds alone mean not under command and stopped. Making way would add sidelights and a sternlight, and aground would add anchor lights.
+  explanation: Two all-round red lights in a vertical line mean not under command. Such a vessel adds sidelights and a sternlight only while making way, so the reds alone say that she is stopped in the water. A vessel aground also shows two reds, but with anchor lights as well.
   cardId: brm-steering-failure-signals
   citation: Rule 27(a)
 - id: brm-wheel-centres-rudder
@@ -122,7 +122,7 @@
   stem: In follow-up mode, putting the wheel amidships brings the rudder amidships.
   answers:
     - 'true'
-  explanation: The rudder follows the wheel's angle, using feedback to stop in the right place. In non-follow-up it has to be driven back.
+  explanation: 'In follow-up mode the rudder copies the angle set on the wheel, and a feedback unit stops it in the right place. Centring the wheel therefore centres the rudder. Non-follow-up is different: releasing the lever leaves the rudder where it is, and you must drive it back while watching the indicator.'
   cardId: brm-follow-up-mode
   citation: Standard practice
 - id: brm-changeover-last-moment
@@ -130,7 +130,7 @@
   stem: In a busy strait it is good practice to stay on autopilot until avoiding action is actually needed.
   answers:
     - 'false'
-  explanation: Change over early, so that the helmsman is settled and the steering proved. The autopilot's rudder limit may also prevent a hard turn.
+  explanation: In heavy traffic you change to hand steering in good time, so that the helmsman is settled and the rudder is proved before you need it. A last-moment change costs seconds and may reveal a fault too late. Turning on autopilot is no answer, as its rudder limit may prevent a hard turn.
   cardId: brm-hand-steering-when
   citation: SOLAS V/24
 - id: brm-match-helm-orders
@@ -145,7 +145,7 @@
       right: Reduce the rudder angle
     - left: Steady as she goes
       right: Hold the present heading
-  explanation: Midships only centres the rudder, and the yacht may go on swinging. Meeting her uses opposite helm to check that swing.
+  explanation: '"Midships" and "ease to five" are about the rudder: one centres it and the other reduces its angle, and the yacht may go on swinging. The other two are about her heading. "Meet her" uses opposite helm to check the swing, and "steady as she goes" means steer the heading shown at that moment.'
   cardId: brm-helm-orders
   citation: SMCP
 - id: brm-match-control-failures
@@ -160,7 +160,7 @@
       right: Local valves aft
     - left: No power to either pump
       right: Hand pump
-  explanation: Each back-up replaces the part that has failed. Local valves still need oil pressure, so without power you must pump by hand.
+  explanation: Each back-up replaces only the part that has failed. Hand steering replaces the autopilot, and the second pump replaces the first. Local valves replace the signal from the bridge, but still need a running pump for oil pressure. With no power to either pump, you must make that pressure by hand.
   cardId: brm-emergency-steering-method
   citation: SOLAS V/26
 - id: brm-emergency-steering-months
@@ -170,7 +170,7 @@
     - "3"
     - three
     - 3 months
-  explanation: The drill is three-monthly and is separate from the steering test before each departure.
+  explanation: SOLAS requires the drill at least every three months, so that the crew can change over quickly when it matters. It covers direct control in the steering flat, communication with the bridge and any alternative power. It is separate from the steering test made within 12 hours before departure.
   cardId: brm-emergency-steering-drill
   citation: SOLAS V/26
 - id: brm-nfu-name
@@ -182,7 +182,7 @@
     - NFU
     - non follow-up
     - non-followup
-  explanation: In non-follow-up the lever opens the valve directly, so the rudder indicator is your only guide to the angle.
+  explanation: In non-follow-up the lever works the valve directly, so the rudder moves while you hold it and stays there when you let go. You must watch the indicator to know the angle. In follow-up, by contrast, the rudder goes to the angle set on the wheel and stops by itself.
   cardId: brm-nfu-mode
   citation: Standard practice
 - id: brm-rudder-orders-aft
@@ -190,6 +190,6 @@
   stem: With no compass repeater in the steering flat, the bridge should give the emergency helmsman rudder angles instead of courses.
   answers:
     - 'true'
-  explanation: The person aft cannot see out or read a heading, but can set an angle against the scale on the rudder stock. The bridge watches the heading.
+  explanation: An order is useful only if the helmsman can see how to obey it. The person aft has no view and no compass, so cannot steer a course, but can set an angle against the scale on the rudder stock. The bridge watches the heading and gives each rudder order.
   cardId: brm-emergency-steering-method
   citation: SOLAS V/26

@@ -5,12 +5,12 @@ import { Button } from '../components/atoms/Button';
 import { EmptyState } from '../components/molecules/EmptyState';
 import { Screen } from '../components/organisms/Screen';
 import { matchLanguage } from '../domain/settings/matchLanguage';
-import { useSystemTheme } from '../hooks/useAppTheme';
 import { LanguageProvider } from '../i18n/LanguageProvider';
 import { useServices } from '../services/ServicesContext';
 import { NewerFormatError } from '../storage/envelope';
 import { ThemeContext } from '../theme/theme';
 import { useRelaunch } from './RelaunchContext';
+import { useSystemTheme } from './useSystemTheme';
 
 function FailureMessage({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();

@@ -25,6 +25,9 @@ export const THEMES = {
 
 export const ThemeContext = createContext<Theme>(THEMES.light);
 
+/** The theme that the settings select, which a navy hero or screen does not override. */
+export const AppThemeContext = createContext<Theme>(THEMES.light);
+
 /** The font size setting. */
 export const FontScaleContext = createContext<number>(1);
 

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { BRAND_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { ThemeContext } from '../../theme/theme';
+import { AppThemeContext, ThemeContext } from '../../theme/theme';
 import { AppText } from '../atoms/AppText';
 import { DirectionView } from '../atoms/DirectionView';
 import { Column } from '../atoms/Stack';
@@ -20,7 +19,7 @@ interface DialogProps {
 
 /** A modal question that is open for as long as it is mounted. */
 export function Dialog({ title, message, onCancel, children }: DialogProps): ReactElement {
-  const theme = useAppTheme();
+  const theme = useContext(AppThemeContext);
   const { direction } = useLanguage();
   return (
     <Modal

@@ -5,12 +5,12 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { GUTTER, RADIUS, SPACING } from '../../theme/metrics';
+import { AppThemeContext } from '../../theme/theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Stack';
@@ -35,7 +35,7 @@ interface SheetProps {
 export function Sheet({ title, isTitleEnglish, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   // The sheet renders at the root, outside any navy hero or screen that opened it.
-  const { colors } = useAppTheme();
+  const { colors } = useContext(AppThemeContext);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);

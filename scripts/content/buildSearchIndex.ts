@@ -15,7 +15,7 @@ const OPEN_RANGE_MAX = 999;
 /** Words that people add to a query to say which set they mean. */
 const CONTEXT_BY_SET: Record<ReferenceSet, string> = {
   colregs: 'colregs rule regulations irpcs',
-  lights: 'vessel navigation lights day shapes night',
+  lights: 'vessel navigation lights day shapes signal night',
   buoyage: 'iala buoyage mark topmark light',
   sound: 'sound signal whistle blast vessel',
   code: 'international code signal flag ics phonetic alphabet',

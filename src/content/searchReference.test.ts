@@ -15,6 +15,14 @@ describe('searchReference', () => {
     ['force six', 'Beaufort force 6 · Strong breeze'],
     ['flag q', 'Flag Q · Request free pratique'],
     ['25 kts', 'Beaufort force 6 · Strong breeze'],
+    ['21.5 knots', 'Beaufort force 6 · Strong breeze'],
+    ['wind 38', 'Beaufort force 8 · Gale'],
+    ['40 mph', 'Beaufort force 8 · Gale'],
+    ['65 km/h', 'Beaufort force 8 · Gale'],
+    ['10 m/s', 'Beaufort force 5 · Fresh breeze'],
+    ['10 ft waves', 'Douglas sea state 5 · Rough'],
+    ['ch 16,13', 'Channel 16 · Distress, safety and calling'],
+    ['rule ١٩', 'Rule 19 · Conduct of vessels in restricted visibility'],
   ])('resolves the reference "%s" first', (query, expectedTitle) => {
     expect(searchReference(query)[0]?.title).toBe(expectedTitle);
   });
@@ -23,6 +31,12 @@ describe('searchReference', () => {
     ['a title', 'restricted visibility', 'rule-19'],
     ['an abbreviation', 'tss', 'rule-10'],
     ['a misspelling', 'wreck bouy', 'buoyage-emergency-wreck'],
+    ['a dotted abbreviation', 't.s.s.', 'rule-10'],
+    ['a phonetic spelling', 'kebec', 'code-q'],
+    ['a decimal comma', '156,8', 'vhf-16'],
+    ['a vessel length', 'lights for 72 m motor yacht', 'lights-power-50m-or-more'],
+    ['a white light character with a period', 'Fl(2) 10s', 'buoyage-isolated-danger'],
+    ['a coloured light character', 'Fl(3)G.10s', 'buoyage-starboard-hand-a'],
     ['an unfinished word', 'narrow cha', 'rule-9'],
     ['colours in order', 'yellow black yellow', 'buoyage-west-cardinal'],
     ['a light character', 'VQ(6)+LFl.10s', 'buoyage-south-cardinal'],
@@ -32,7 +46,11 @@ describe('searchReference', () => {
     expect(searchReference(query)[0]?.id).toBe(expectedId);
   });
 
-  it.each(['', '   ', 'zzzzqqq', '(((', 'constructor'.repeat(500), '雾'])(
+  it('reads "red under white" as "white over red"', () => {
+    expect(searchReference('red under white')).toEqual(searchReference('white over red'));
+  });
+
+  it.each(['', '   ', 'zzzzqqq', '(((', 'constructor'.repeat(500), '雾', '⚓🚢', '.*[\\'])(
     'returns nothing for unmatched input %#',
     (query) => {
       expect(searchReference(query)).toEqual([]);

@@ -58,7 +58,7 @@
   waveMetres: 3.0
   maxWaveMetres: 4.0
   appearance: Large waves start to form. White crests are everywhere, and spray is likely.
-  keywords: [f6, bft 6, wind speed, strong wind warning, small craft warning]
+  keywords: [f6, bft 6, wind speed, strong wind warning, small craft warning, yachtsmans gale]
 
 - id: 7
   term: Near gale
@@ -110,4 +110,4 @@
   minKnots: 64
   waveMetres: 14.0
   appearance: The air is full of foam and spray. The sea is completely white and visibility is very poor.
-  keywords: [f12, bft 12, wind speed, hurricane, typhoon, cyclone]
+  keywords: [f12, bft 12, wind speed, hurricane, typhoon, cyclone, maximum]

@@ -15,7 +15,7 @@
   topmarkText: One red can, if fitted
   lightText: Red, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [red can, red buoy, port lateral, port marker, channel marker, fl r, iala a, region a, europe, mediterranean, uk, lateral marks, buoyage, red to port, is there any red port left]
+  keywords: [red can, red buoy, port lateral, port marker, channel marker, fl r, iala a, region a, europe, mediterranean, uk, lateral marks, buoyage, red to port, is there any red port left, system a, red and green buoys]
 
 - id: starboard-hand-a
   name: Starboard-hand mark
@@ -34,7 +34,7 @@
   topmarkText: One green cone, point up, if fitted
   lightText: Green, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [green cone, green buoy, conical, starboard lateral, stbd marker, channel marker, fl g, iala a, region a, europe, mediterranean, uk, lateral marks, buoyage, green to starboard]
+  keywords: [green cone, green buoy, conical, starboard lateral, stbd marker, channel marker, fl g, iala a, region a, europe, mediterranean, uk, lateral marks, buoyage, green to starboard, system a, red and green buoys]
 
 - id: preferred-channel-to-starboard-a
   name: Preferred channel to starboard
@@ -53,7 +53,7 @@
   topmarkText: One red can, if fitted
   lightText: Red, two flashes and then one
   note: Treat it as the lateral mark of its main colour and shape to follow the main channel.
-  keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala a, region a, europe, mediterranean, uk, channel splits, channel divides, red with green band]
+  keywords: [red green red, modified lateral, junction buoy, bifurcation, fl 2+1 r, iala a, region a, europe, mediterranean, uk, channel splits, channel divides, red with green band, composite group flashing, fork]
 
 - id: preferred-channel-to-port-a
   name: Preferred channel to port
@@ -72,7 +72,7 @@
   topmarkText: One green cone, point up, if fitted
   lightText: Green, two flashes and then one
   note: Treat it as the lateral mark of its main colour and shape to follow the main channel.
-  keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala a, region a, europe, mediterranean, uk, channel splits, channel divides, green with red band]
+  keywords: [green red green, modified lateral, junction buoy, bifurcation, fl 2+1 g, iala a, region a, europe, mediterranean, uk, channel splits, channel divides, green with red band, composite group flashing, fork]
 
 - id: port-hand-b
   name: Port-hand mark
@@ -91,7 +91,7 @@
   topmarkText: One green can, if fitted
   lightText: Green, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [green can, green buoy, port lateral, port marker, channel marker, fl g, iala b, region b, usa, america, caribbean, japan, lateral marks]
+  keywords: [green can, green buoy, port lateral, port marker, channel marker, fl g, iala b, region b, usa, america, caribbean, japan, lateral marks, system b, antigua, bahamas, florida]
 
 - id: starboard-hand-b
   name: Starboard-hand mark
@@ -110,7 +110,7 @@
   topmarkText: One red cone, point up, if fitted
   lightText: Red, in any rhythm except two flashes and then one
   note: The direction of buoyage runs in from seaward, or clockwise round a land mass. The chart shows it with an arrow where there is doubt.
-  keywords: [red right returning, red cone, red nun, red buoy, conical, starboard lateral, stbd marker, fl r, iala b, region b, usa, america, caribbean, japan, lateral marks]
+  keywords: [red right returning, red cone, red nun, red buoy, conical, starboard lateral, stbd marker, fl r, iala b, region b, usa, america, caribbean, japan, lateral marks, system b, antigua, bahamas, florida]
 
 - id: preferred-channel-to-starboard-b
   name: Preferred channel to starboard
@@ -224,7 +224,7 @@
   topmarkText: Two black cones, point to point
   lightText: White, nine quick or very quick flashes
   note: "The topmark looks like a wine glass: W for west. Nine flashes for 9 o'clock."
-  keywords: [west cardinal buoy, yellow black yellow, yby, cones point to point, wine glass, wineglass, 9 flashes, nine flashes, q9, vq9, wcm, w cardinal, cones pointing together, cones pointing inwards, yellow with black band]
+  keywords: [west cardinal buoy, yellow black yellow, yby, cones point to point, wine glass, wineglass, 9 flashes, nine flashes, q9, vq9, wcm, w cardinal, cones pointing together, cones pointing inwards, yellow with black band, cones pointing at each other, hourglass buoy, bobbin]
 
 - id: isolated-danger
   name: Isolated danger mark
@@ -262,7 +262,7 @@
   topmarkText: One red sphere
   lightText: "White: one long flash every 10 s, isophase, occulting or Morse A"
   note: It marks a landfall, the start of a channel or its centreline.
-  keywords: [fairway buoy, landfall buoy, sea buoy, mid channel, red and white stripes, rw, red ball, iso, isophase, occulting, lfl 10s, mo a, morse a]
+  keywords: [fairway buoy, landfall buoy, sea buoy, mid channel, red and white stripes, rw, red ball, iso, isophase, occulting, lfl 10s, mo a, morse a, equal light and dark]
 
 - id: special
   name: Special mark
@@ -281,7 +281,7 @@
   topmarkText: One yellow X, if fitted
   lightText: Yellow, in any rhythm not used by cardinal, isolated danger or safe water marks
   note: Typical uses are cables, outfalls, spoil grounds, exercise areas and swimming zones.
-  keywords: [yellow buoy, yellow x, yellow cross, fl y, spoil ground, outfall, fish farm, swim area, odas]
+  keywords: [yellow buoy, yellow x, yellow cross, fl y, spoil ground, outfall, fish farm, swim area, odas, data buoy]
 
 - id: emergency-wreck
   name: Emergency wreck marking buoy

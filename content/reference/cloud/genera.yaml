@@ -5,7 +5,7 @@
   level: high
   appearance: Thin white wisps, often hooked at one end, high in a blue sky
   weather: Fair for now. If it thickens while the barometer falls, a warm front is about a day away.
-  keywords: [mares tails, wispy, feathery, streaks, ice crystals]
+  keywords: [mares tails, wispy, feathery, streaks, ice crystals, hair]
 
 - id: cirrocumulus
   name: Cirrocumulus
@@ -50,7 +50,7 @@
   level: medium
   appearance: A thick, dark layer that hides the sun, with steady rain and ragged scraps below
   weather: The front is here, with continuous rain or snow and poor visibility. Its base is often much lower than its class suggests.
-  keywords: [rain cloud, continuous rain, steady rain, dark, scud]
+  keywords: [rain cloud, continuous rain, steady rain, dark, scud, nimbus]
 
 - id: stratocumulus
   name: Stratocumulus
@@ -68,7 +68,7 @@
   level: low
   appearance: A flat, even grey layer, low enough to hide the top of a headland
   weather: Drizzle and poor visibility. At the surface it is fog.
-  keywords: [low cloud, drizzle, hill fog, grey layer, gray]
+  keywords: [low cloud, drizzle, hill fog, grey layer, gray, overcast]
 
 - id: cumulus
   name: Cumulus
@@ -77,7 +77,7 @@
   level: low
   appearance: Separate white heaps with flat bases in a blue sky
   weather: Fair weather while they stay small. Showers if they tower.
-  keywords: [fluffy, puffy, cotton wool, cauliflower, fair weather cloud]
+  keywords: [fluffy, puffy, cotton wool, cauliflower, fair weather cloud, sunny]
 
 - id: cumulonimbus
   name: Cumulonimbus
@@ -86,4 +86,4 @@
   level: low
   appearance: A huge tower with a flat, spreading top, a dark base and heavy rain below
   weather: Squalls, heavy showers, hail and lightning. Secure the deck and recover the toys early.
-  keywords: [thundercloud, thunderstorm, anvil, storm cloud, squall, lightning, cunim]
+  keywords: [thundercloud, thunderstorm, anvil, storm cloud, squall, lightning, cunim, thunderhead, thunder, black cloud, nimbus, cold front, waterspout]

@@ -17,7 +17,7 @@
   meaning: I am loading, discharging or carrying dangerous goods.
   appearance: A plain red swallowtail
   isSoundRestricted: true
-  keywords: [bravo flag, red flag, bunkering, fuelling, refueling, dangerous cargo]
+  keywords: [bravo flag, red flag, bunkering, fuelling, refueling, dangerous cargo, diesel, explosives, petrol]
 
 - id: C
   category: Letters
@@ -60,7 +60,7 @@
   morse: ..-.
   meaning: I am disabled. Communicate with me.
   appearance: A red diamond on white
-  keywords: [foxtrot flag, red diamond, broken down]
+  keywords: [foxtrot flag, red diamond, broken down, disabled]
 
 - id: G
   category: Letters
@@ -71,7 +71,7 @@
   meaning: "I require a pilot. From a fishing vessel close to others: I am hauling nets."
   appearance: Six vertical stripes, yellow and blue in turn
   isSoundRestricted: true
-  keywords: [golf flag, pilot required, request pilot, yellow and blue stripes, hauling nets]
+  keywords: [golf flag, pilot required, request pilot, yellow and blue stripes, hauling nets, calling for a pilot]
 
 - id: H
   category: Letters
@@ -153,7 +153,7 @@
   morse: "---"
   meaning: Man overboard.
   appearance: Split diagonally, red above yellow
-  keywords: [oscar flag, mob flag, person overboard, red and yellow diagonal]
+  keywords: [oscar flag, mob flag, person overboard, red and yellow diagonal, red and yellow triangles, person in the sea]
 
 - id: P
   category: Letters
@@ -163,7 +163,7 @@
   morse: .--.
   meaning: "In harbour: everyone should report on board, as we are about to sail. From a fishing vessel at sea: my nets are fast on an obstruction. By sound: I require a pilot."
   appearance: A white square in a blue border
-  keywords: [papa flag, blue peter, departure, leaving port, blue with white square]
+  keywords: [papa flag, blue peter, departure, leaving port, blue with white square, all aboard]
 
 - id: Q
   category: Letters
@@ -173,7 +173,7 @@
   morse: "--.-"
   meaning: My vessel is healthy and I request free pratique.
   appearance: Plain yellow
-  keywords: [quebec flag, yellow flag, quarantine flag, customs, clearing in, clearance]
+  keywords: [quebec flag, yellow flag, quarantine flag, customs, clearing in, clearance, immigration, new country, foreign port, arrival]
 
 - id: R
   category: Letters
@@ -255,7 +255,7 @@
   morse: "-.--"
   meaning: I am dragging my anchor.
   appearance: Diagonal stripes of yellow and red
-  keywords: [yankee flag, anchor dragging, red and yellow stripes]
+  keywords: [yankee flag, anchor dragging, red and yellow stripes, anchor not holding]
 
 - id: Z
   category: Letters

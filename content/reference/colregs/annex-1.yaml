@@ -2,7 +2,7 @@ ref: Annex I
 part: Annexes
 title: Positioning and technical details of lights and shapes
 summary: Heights, spacing, colours, intensity and sectors of lights, and the sizes of shapes.
-keywords: [height of masthead light, spacing of lights, size of day shapes, ball diameter, light positions, technical details]
+keywords: [height of masthead light, spacing of lights, size of day shapes, ball diameter, light positions, technical details, how high, how large, distance between lights]
 paragraphs:
   - ref: Annex I 1
     heading: Definition

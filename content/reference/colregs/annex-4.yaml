@@ -2,7 +2,7 @@ ref: Annex IV
 part: Annexes
 title: Distress signals
 summary: Every recognised signal of distress, and the ban on using them otherwise.
-keywords: [list of distress signals, mayday, sos, flares, red flare, square flag and ball, orange smoke, parachute rocket, epirb, sart, dsc alert, waving arms, dye marker, call for help]
+keywords: [list of distress signals, mayday, sos, flares, red flare, square flag and ball, orange smoke, parachute rocket, epirb, sart, dsc alert, waving arms, dye marker, call for help, gun every minute, emergency signals, ensign, rescue]
 paragraphs:
   - ref: Annex IV 1
     text: 'Used or shown together or on their own, these signals mean distress and need of assistance:'

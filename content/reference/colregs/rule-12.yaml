@@ -3,7 +3,7 @@ part: B
 section: II
 title: Sailing vessels
 summary: Port tack keeps clear of starboard tack, and windward keeps clear of leeward.
-keywords: [port tack, starboard tack, same tack, opposite tacks, windward boat, leeward boat, two sailing boats meeting, sail v sail, sailing right of way, who gives way under sail]
+keywords: [port tack, starboard tack, same tack, opposite tacks, windward boat, leeward boat, two sailing boats meeting, sail v sail, sailing right of way, who gives way under sail, upwind, downwind]
 paragraphs:
   - ref: Rule 12(a)
     text: "When two sailing vessels approach so as to involve risk of collision, one shall keep out of the other's way:"

@@ -3,7 +3,7 @@ part: B
 section: II
 title: Overtaking
 summary: Any vessel overtaking keeps out of the way until finally past and clear.
-keywords: [overtaking vessel, being overtaken, passing from astern, coming up from behind, 22.5 degrees abaft the beam, two points abaft the beam, past and clear, only her sternlight, sail overtaking power, who gives way]
+keywords: [overtaking vessel, being overtaken, passing from astern, coming up from behind, 22.5 degrees abaft the beam, two points abaft the beam, past and clear, only her sternlight, sail overtaking power, who gives way, passing a slower vessel, being passed, catching up, take over, faster vessel, following, from the stern]
 paragraphs:
   - ref: Rule 13(a)
     text: Any vessel that is overtaking shall keep out of the way of the one she overtakes. This holds whatever else Sections I and II of Part B say.

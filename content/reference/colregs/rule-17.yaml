@@ -3,7 +3,7 @@ part: B
 section: II
 title: Action by stand-on vessel
 summary: Keep your course and speed, and know when you may act and when you must.
-keywords: [stand on, standon, privileged vessel, keep course and speed, maintain course and speed, other vessel not giving way, last moment action, in extremis, do not alter to port, may act must act]
+keywords: [stand on, standon, privileged vessel, keep course and speed, maintain course and speed, other vessel not giving way, last moment action, in extremis, do not alter to port, may act must act, not moving, not turning, not keeping clear, last second, stages of collision avoidance]
 paragraphs:
   - ref: Rule 17(a)(i)
     text: When one of two vessels has to keep out of the way, the other is the stand-on vessel. She shall keep her course and speed.

@@ -3,7 +3,7 @@ part: B
 section: II
 title: Responsibilities between vessels
 summary: Which kind of vessel keeps out of the way of which.
-keywords: [pecking order, precedence, hampered vessel, hierarchy, order of priority, right of way, who gives way, power gives way to sail, steam gives way to sail, power v sail, sail v fishing, new reels catch fish so purchase some]
+keywords: [pecking order, precedence, hampered vessel, hierarchy, order of priority, right of way, who gives way, power gives way to sail, steam gives way to sail, power v sail, sail v fishing, new reels catch fish so purchase some, sail vs motor, nuc vs ram, higher priority, ferry, top of the list, ranking]
 paragraphs:
   - ref: Rule 18
     text: 'Unless Rule 9, Rule 10 or Rule 13 requires otherwise:'

@@ -3,7 +3,7 @@ part: B
 section: III
 title: Conduct of vessels in restricted visibility
 summary: What to do in or near fog when you cannot see the other vessel. Nobody stands on.
-keywords: [restricted visibility, fog, fog rule, what to do in fog, poor visibility, reduced visibility, low vis, res vis, speed in fog, radar in fog, navigating in fog, mist, not in sight, radar alone, radar contact, fog signal forward of the beam, fog signal ahead, do not alter to port in fog, steerage way, nobody stands on]
+keywords: [restricted visibility, fog, fog rule, what to do in fog, poor visibility, reduced visibility, low vis, res vis, speed in fog, radar in fog, navigating in fog, mist, not in sight, radar alone, radar contact, fog signal forward of the beam, fog signal ahead, do not alter to port in fog, steerage way, nobody stands on, haze, zero visibility, heavy rain, lost sight, cannot see each other, only on radar, no visual, snow, sandstorm, cannot see, visibility under 1 mile, bad visibility, blind]
 paragraphs:
   - ref: Rule 19(a)
     text: This Rule governs vessels that are not in sight of one another and are navigating in or near an area of restricted visibility.

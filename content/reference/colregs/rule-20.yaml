@@ -2,7 +2,7 @@ ref: Rule 20
 part: C
 title: Application of lights and shapes
 summary: When lights and shapes are shown, and what other lights are allowed.
-keywords: [part c, when to show navigation lights, when are lights required, sunset to sunrise, when to turn on nav lights, deck lights, underwater lights, lights by day]
+keywords: [part c, when to show navigation lights, when are lights required, sunset to sunrise, when to turn on nav lights, deck lights, underwater lights, lights by day, switch on lights, lights, confusing lights, dusk, dawn]
 paragraphs:
   - ref: Rule 20(a)
     text: Vessels shall follow the Rules of this Part in all weathers.

@@ -2,7 +2,7 @@ ref: Rule 21
 part: C
 title: Definitions of lights
 summary: The colour, position and arc of each navigation light.
-keywords: [arcs of visibility, light arcs, light sectors, light angles, '225', '112.5', '135', navigation lights, nav lights]
+keywords: [arcs of visibility, light arcs, light sectors, light angles, '225', '112.5', '135', navigation lights, nav lights, lights]
 paragraphs:
   - ref: Rule 21(a)
     heading: Masthead light

@@ -7,6 +7,7 @@ paragraphs:
   - ref: Rule 22
     text: 'The prescribed lights shall have the intensity given in section 8 of Annex I, so that they can be seen at these minimum ranges:'
   - ref: Rule 22(a)
+    keywords: [light range over 50m]
     text: |-
       Vessels 50 metres long or more:
       • masthead light: 6 miles
@@ -15,6 +16,7 @@ paragraphs:
       • towing light: 3 miles
       • all-round light (white, red, green or yellow): 3 miles
   - ref: Rule 22(b)
+    keywords: [light range under 50m]
     text: |-
       Vessels 12 metres long or more, but under 50 metres:
       • masthead light: 5 miles, or 3 miles if she is under 20 metres
@@ -23,6 +25,7 @@ paragraphs:
       • towing light: 2 miles
       • all-round light (white, red, green or yellow): 2 miles
   - ref: Rule 22(c)
+    keywords: [light range under 12m]
     text: |-
       Vessels under 12 metres long:
       • masthead light: 2 miles

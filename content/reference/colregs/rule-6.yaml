@@ -3,7 +3,7 @@ part: B
 section: I
 title: Safe speed
 summary: A speed at which you can avoid collision and stop in time, and the twelve factors that set it.
-keywords: [safe speed factors, how fast, speed limit, stopping distance, vd makes little willy drip, too fast]
+keywords: [safe speed factors, how fast, speed limit, stopping distance, vd makes little willy drip, too fast, maximum speed, slow down, shallow water, reduce speed, traffic density]
 paragraphs:
   - ref: Rule 6
     text: |-

@@ -3,7 +3,7 @@ part: B
 section: I
 title: Risk of collision
 summary: How to tell whether risk of collision exists. If in doubt, it does.
-keywords: [roc, steady bearing, constant bearing decreasing range, cbdr, compass bearing not changing, scanty information, radar plotting, arpa, cpa, collision course]
+keywords: [roc, steady bearing, constant bearing decreasing range, cbdr, compass bearing not changing, scanty information, radar plotting, arpa, cpa, collision course, bearing stays the same, getting closer, closest point of approach, going to collide, ais, ebl, vrm, hand bearing compass]
 paragraphs:
   - ref: Rule 7(a)
     text: To determine whether risk of collision exists, every vessel shall use all available means that suit the prevailing circumstances and conditions. If there is any doubt, the risk shall be deemed to exist.

@@ -3,7 +3,7 @@ part: B
 section: I
 title: Action to avoid collision
 summary: Act positively and in ample time, pass at a safe distance, and know what "not impede" asks.
-keywords: [avoiding action, collision avoidance, bold alteration, ample time, readily apparent, small alterations, safe distance, not impede, slow down, take all way off]
+keywords: [avoiding action, collision avoidance, bold alteration, ample time, readily apparent, small alterations, safe distance, not impede, slow down, take all way off, how much to alter, evasive action, dodge, large alteration, small course changes, near miss, close quarters]
 paragraphs:
   - ref: Rule 8(a)
     text: Action to avoid collision shall follow the Rules of this Part. If the circumstances of the case admit, it shall be positive, made in ample time, and made with due regard to good seamanship.

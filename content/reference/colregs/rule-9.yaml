@@ -3,7 +3,7 @@ part: B
 section: I
 title: Narrow channels
 summary: Keep to starboard, do not impede vessels that need the channel, and signal to overtake or round a bend.
-keywords: [fairway, river, keep to starboard, keep right, which side of the channel, crossing a channel, blind bend, overtaking in a narrow channel, anchoring in a channel]
+keywords: [fairway, river, keep to starboard, keep right, which side of the channel, crossing a channel, blind bend, overtaking in a narrow channel, anchoring in a channel, canal, strait, entering port, harbour entrance, buoyed channel]
 paragraphs:
   - ref: Rule 9(a)
     text: A vessel following a narrow channel or fairway shall keep to the outer limit on her starboard side, as near to it as is safe and practicable.

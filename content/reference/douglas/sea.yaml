@@ -2,7 +2,7 @@
   term: Calm (glassy)
   minMetres: 0
   maxMetres: 0
-  keywords: [calm sea, wave height, ss0]
+  keywords: [calm sea, wave height, ss0, flat sea, mirror]
 
 - id: 1
   term: Calm (rippled)
@@ -20,7 +20,7 @@
   term: Slight
   minMetres: 0.5
   maxMetres: 1.25
-  keywords: [slight sea, wave height, ss3]
+  keywords: [slight sea, wave height, ss3, choppy]
 
 - id: 4
   term: Moderate
@@ -38,7 +38,7 @@
   term: Very rough
   minMetres: 4
   maxMetres: 6
-  keywords: [very rough sea, wave height, ss6]
+  keywords: [very rough sea, wave height, ss6, v rough]
 
 - id: 7
   term: High

@@ -8,7 +8,7 @@
   optionalLights: [after-masthead]
   fogSignalIds: [fog-making-way]
   note: One masthead light tells you that she is under 50 m. Two do not prove that she is longer.
-  keywords: [motor yacht, motorboat, pdv, steaming light, nav lights, navigation lights, running lights, less than 50m, one masthead light]
+  keywords: [motor yacht, motorboat, pdv, steaming light, nav lights, navigation lights, running lights, less than 50m, one masthead light, lights, under engine]
 
 - id: power-50m-or-more
   title: Power-driven vessel of 50 m or more, underway
@@ -145,7 +145,7 @@
   lights: [torch]
   fogSignalIds: [fog-small-vessel]
   note: She may show the lights of a sailing vessel instead.
-  keywords: [rowing boat, rowboat, kayak, canoe, torch, flashlight]
+  keywords: [rowing boat, rowboat, kayak, canoe, torch, flashlight, paddleboard, paddle]
 
 - id: motor-sailing
   title: Vessel motor-sailing
@@ -185,7 +185,7 @@
   shapes: [towing-diamond]
   fogSignalIds: [fog-hampered]
   note: The length of the tow runs from the tug's stern to the far end of the tow.
-  keywords: [tug, long tow, three white lights, 3 masthead lights, white white white, yellow over white, diamond, towing a barge, black diamond]
+  keywords: [tug, long tow, three white lights, 3 masthead lights, white white white, yellow over white, diamond, towing a barge, black diamond, 3 white in a line]
 
 - id: towing-50m-or-more-tow-200m-or-less
   title: Towing vessel of 50 m or more, tow of 200 m or less
@@ -480,7 +480,7 @@
   shapes: [fishing-cones]
   fogSignalIds: [fog-hampered]
   note: She shows no masthead light, whatever her length.
-  keywords: [red over white fishing at night, red over white frying tonight, red white, fishing boat, other than trawling, longliner, two cones apexes together, hourglass, fishing, fishing lights]
+  keywords: [red over white fishing at night, red over white frying tonight, red white, fishing boat, other than trawling, longliner, two cones apexes together, hourglass, fishing, fishing lights, basket, diabolo, pots]
 
 - id: fishing-not-making-way
   title: Fishing vessel, not making way
@@ -540,7 +540,7 @@
   shapes: [two-balls]
   fogSignalIds: [fog-hampered]
   note: She switches off her masthead lights. Sidelights and a sternlight show that she is making way.
-  keywords: [nuc, red over red captain is dead, two red lights, 2 reds, red red, two black balls, 2 balls, broken down, steering failure, nuc lights, two all round reds, the captain is dead]
+  keywords: [nuc, red over red captain is dead, two red lights, 2 reds, red red, two black balls, 2 balls, broken down, steering failure, nuc lights, two all round reds, the captain is dead, out of control, no steering, lost engines, steering jammed, blackout, dead ship, disabled]
 
 - id: nuc-stopped
   title: Vessel not under command, not making way
@@ -577,7 +577,7 @@
   shapes: [restricted]
   fogSignalIds: [fog-hampered]
   note: "The nature of her work restricts her: laying cable, servicing marks or replenishing underway, for example."
-  keywords: [ram, red white red, ball diamond ball, cable layer, survey ship, over 50m, maneuver, red over white over red]
+  keywords: [ram, red white red, ball diamond ball, cable layer, survey ship, over 50m, maneuver, red over white over red, laying pipe, replenishment, aircraft carrier]
 
 - id: ram-stopped
   title: Vessel restricted in her ability to manoeuvre, not making way
@@ -644,7 +644,7 @@
   shapes: [restricted, obstructed-side, clear-side]
   fogSignalIds: [fog-hampered]
   note: Pass on the side with the greens or diamonds. The obstruction can be on either side; here it is to starboard.
-  keywords: [dredging, dredge, underwater operations, two greens two reds, green over green, two diamonds, safe side to pass]
+  keywords: [dredging, dredge, underwater operations, two greens two reds, green over green, two diamonds, safe side to pass, red red green green]
 
 - id: dredging-not-making-way
   title: Dredger with an obstruction, stopped or at anchor
@@ -706,7 +706,7 @@
   shapes: [cylinder]
   fogSignalIds: [fog-hampered]
   note: The Rule says that she may show the reds or the cylinder. Others must avoid impeding her only while she does.
-  keywords: [cbd, constrained by draft, deep draft, three red lights, 3 reds, red red red, red over red over red, black cylinder, tanker]
+  keywords: [cbd, constrained by draft, deep draft, three red lights, 3 reds, red red red, red over red over red, black cylinder, tanker, vlcc]
 
 - id: pilot-underway
   title: Pilot vessel on duty, underway
@@ -745,7 +745,7 @@
   shapes: [anchor-ball]
   fogSignalIds: [fog-anchored, fog-anchor-warning]
   note: She may show two anchor lights instead, like a larger vessel.
-  keywords: [anchored, anchor light, riding light, anchor ball, one black ball, 1 ball, single white light, anchor, at anchor, black ball]
+  keywords: [anchored, anchor light, riding light, anchor ball, one black ball, 1 ball, single white light, anchor, at anchor, black ball, on the hook, moored]
 
 - id: anchored-50m-to-100m
   title: Vessel at anchor, 50 m to under 100 m
@@ -759,7 +759,7 @@
   shapes: [anchor-ball]
   fogSignalIds: [fog-anchored, fog-anchor-warning]
   note: "The higher light is forward: the opposite of masthead lights."
-  keywords: [anchored over 50m, two anchor lights, anchor ball, superyacht at anchor]
+  keywords: [anchored over 50m, two anchor lights, anchor ball, superyacht at anchor, forward light higher]
 
 - id: anchored-100m-or-more
   title: Vessel at anchor, 100 m or more
@@ -785,7 +785,7 @@
   shapes: [three-balls]
   fogSignalIds: [fog-aground]
   note: Three balls replace the anchor ball. In fog she may add a whistle signal, commonly U. Under 12 m she need not show the reds or the balls.
-  keywords: [grounded, run aground, three black balls, 3 balls, ball ball ball, two reds and anchor light, aground]
+  keywords: [grounded, run aground, three black balls, 3 balls, ball ball ball, two reds and anchor light, aground, stuck, on the rocks, sandbank]
 
 - id: aground-50m-to-100m
   title: Vessel aground, 50 m to under 100 m

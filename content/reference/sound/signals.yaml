@@ -33,7 +33,7 @@
   gapSeconds: 0.4
   citation: Rule 34(d)
   meaning: She does not understand what you intend, or doubts that you are doing enough to avoid collision. The blasts are rapid.
-  keywords: [5 short blasts, five blasts, danger signal, wake up signal, doubt signal, horn]
+  keywords: [5 short blasts, five blasts, danger signal, wake up signal, doubt signal, horn, 6 short blasts, 7 short blasts, many short blasts, lots of blasts, warning blasts]
 
 - id: overtake-starboard
   summary: Overtaking on your starboard side
@@ -60,7 +60,7 @@
   sequence: [prolonged, short, prolonged, short]
   citation: Rule 34(c)(ii)
   meaning: The vessel ahead agrees, and will act to let the other pass safely. If in doubt, she may sound five short blasts instead.
-  keywords: [long short long short, agreement, morse c, charlie, overtake reply]
+  keywords: [long short long short, agreement, morse c, charlie, overtake reply, ok to overtake, yes overtake, permission to pass]
 
 - id: bend
   summary: Nearing a blind bend
@@ -123,7 +123,7 @@
   maxIntervalSeconds: 120
   citation: Rule 35(e)
   meaning: The last vessel of a tow sounds this if she is manned, straight after the tug's signal when practicable.
-  keywords: [1 long 3 short, one long three short, long short short short, fog signal, manned tow, morse b]
+  keywords: [1 long 3 short, one long three short, long short short short, fog signal, manned tow, morse b, barge fog signal]
 
 - id: fog-anchored
   summary: At anchor in fog, under 100 m
@@ -133,7 +133,7 @@
   maxIntervalSeconds: 60
   citation: Rule 35(g)
   meaning: She rings her bell rapidly for about 5 seconds. From 12 m to under 20 m she may make another efficient sound at least every 2 minutes instead.
-  keywords: [anchor bell, ringing bell, fog signal, anchored, every minute]
+  keywords: [anchor bell, ringing bell, fog signal, anchored, every minute, ding]
 
 - id: fog-anchored-100m
   summary: At anchor in fog, 100 m or more

@@ -4,7 +4,7 @@
   shipMhz: 156.800
   coastMhz: 156.800
   usage: Use it for MAYDAY, PAN-PAN and SÉCURITÉ, and for a brief first call. Move routine traffic to a working channel.
-  keywords: [mayday, pan pan, securite, emergency channel, calling channel, hailing, coastguard, listening watch, sixteen, vhf, vhf channels, distress channel, distress frequency]
+  keywords: [mayday, pan pan, securite, emergency channel, calling channel, hailing, coastguard, listening watch, sixteen, vhf, vhf channels, distress channel, distress frequency, sos, main channel, help]
 
 - id: 70
   category: Distress and safety
@@ -12,7 +12,7 @@
   shipMhz: 156.525
   coastMhz: 156.525
   usage: It carries DSC alerts and calls only. Never speak on it.
-  keywords: [dsc, distress alert, red button, gmdss, no voice]
+  keywords: [dsc, distress alert, red button, gmdss, no voice, mmsi]
 
 - id: 13
   category: Distress and safety
@@ -20,14 +20,14 @@
   shipMhz: 156.650
   coastMhz: 156.650
   usage: Ships use it between bridges for the safety of navigation.
-  keywords: [navigation safety, ship to ship, collision avoidance, thirteen]
+  keywords: [navigation safety, ship to ship, collision avoidance, thirteen, call a ship, passing arrangements, cpa]
 
 - id: 6
   category: Distress and safety
   summary: Intership and search and rescue
   shipMhz: 156.300
   usage: The first choice between ships, and between ships and aircraft on scene in a search and rescue.
-  keywords: [sar, on scene, helicopter, primary intership, ship to ship, working channel]
+  keywords: [sar, on scene, helicopter, primary intership, ship to ship, working channel, ship 2 ship]
 
 - id: 67
   category: Distress and safety
@@ -82,7 +82,7 @@
   summary: Intership
   shipMhz: 156.400
   usage: A working channel between vessels. Agree it on 16 or by DSC, then move here.
-  keywords: [ship to ship, boat to boat, working channel, chat, tender]
+  keywords: [ship to ship, boat to boat, working channel, chat, tender, ship 2 ship]
 
 - id: 15
   category: Ship to ship
@@ -90,7 +90,7 @@
   shipMhz: 156.750
   coastMhz: 156.750
   usage: It may be used within your own vessel, at no more than 1 W.
-  keywords: [handheld, deck radio, low power, 1 watt]
+  keywords: [handheld, deck radio, low power, 1 watt, walkie talkie]
 
 - id: 17
   category: Ship to ship
@@ -98,21 +98,21 @@
   shipMhz: 156.850
   coastMhz: 156.850
   usage: It may be used within your own vessel, at no more than 1 W.
-  keywords: [handheld, deck radio, low power, 1 watt]
+  keywords: [handheld, deck radio, low power, 1 watt, walkie talkie]
 
 - id: 72
   category: Ship to ship
   summary: Intership
   shipMhz: 156.625
   usage: A working channel between vessels. Agree it on 16 or by DSC, then move here.
-  keywords: [ship to ship, boat to boat, working channel, chat, tender]
+  keywords: [ship to ship, boat to boat, working channel, chat, tender, ship 2 ship]
 
 - id: 77
   category: Ship to ship
   summary: Intership
   shipMhz: 156.875
   usage: A working channel between vessels. Agree it on 16 or by DSC, then move here.
-  keywords: [ship to ship, boat to boat, working channel, chat, tender]
+  keywords: [ship to ship, boat to boat, working channel, chat, tender, ship 2 ship]
 
 - id: 11
   category: Ports and marinas

@@ -1,3 +1,4 @@
+import { classifyVesselLength } from './classifyVesselLength';
 import { correctSpelling } from './correctSpelling';
 import { getTermFeature, listBigramFeatures } from './features';
 import { getTerms, splitWords } from './tokenize';
@@ -58,17 +59,26 @@ function listCompletions(index: SearchIndex, prefix: string, previousWords: stri
   return [...new Set([...followers, ...candidates])].slice(0, MAX_COMPLETIONS);
 }
 
+/** The vocabulary has many words only in the singular, so a plural is retried without its "s". */
+function correctWord(index: SearchIndex, word: string): string | undefined {
+  const correction = correctSpelling(word, index.vocabulary);
+  if (correction !== undefined || !word.endsWith('s')) return correction;
+  return correctSpelling(word.slice(0, -1), index.vocabulary);
+}
+
 /** Reads an unknown word as a shortened word, two words run together, or a misspelling. */
 function repairWord(index: SearchIndex, word: string): string[] {
   if (!REPAIRABLE_WORD.test(word) || isKnownWord(index, word)) return [word];
   const completion = index.vocabulary.find((candidate) => candidate.startsWith(word));
   if (completion) return [completion];
-  return splitCompound(index, word) ?? [correctSpelling(word, index.vocabulary) ?? word];
+  return splitCompound(index, word) ?? [correctWord(index, word) ?? word];
 }
 
 /** Returns the corrected query, then the query as typed and with its last word completed. */
 export function interpretQuery(index: SearchIndex, query: string): Interpretation[] {
-  const typedWords = splitWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_WORD_COUNT);
+  const typedWords = classifyVesselLength(
+    splitWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_WORD_COUNT),
+  );
   const words = joinCompounds(index, typedWords);
   const lastWord = words.pop();
   if (lastWord === undefined) return [];

@@ -1,5 +1,6 @@
+import { resolveMeasures } from './resolveMeasures';
 import { NUMBER_WORDS, PHONETIC_WORDS } from './synonyms';
-import type { MeasureUnit, SearchIndex } from './types';
+import type { SearchIndex } from './types';
 
 const PARAGRAPH = '[a-o](?: ?[iv]{1,3})?';
 const FLAG = String.raw`[a-z](?: ?[a-z])?(?: \d)?|\d`;
@@ -10,13 +11,13 @@ const QUESTION_WORDS = /^(?:(?:whats?|does|is|the|meaning|of) )+|(?: (?:means?|m
 /** Each pattern captures what follows one of the id prefixes beside it, as in `vhf` and `13`. */
 const REFERENCE_PATTERNS: [pattern: string, idPrefixes: string[]][] = [
   [String.raw`(?:\brules?|\bcolregs?|^r) (\d+ ${PARAGRAPH})\b`, ['rule']],
-  [String.raw`(?:\brules?|\bcolregs?|^r)(?: no| number)? (\d+)\b`, ['rule']],
+  [String.raw`(?:\brules?|\bcolregs?|\bregs?|^r)(?: no| number)? (\d+)\b`, ['rule']],
   [String.raw`^(\d+ ${PARAGRAPH})$`, ['rule']],
   [String.raw`\bannexe? (\d \d+(?: ${PARAGRAPH})?)\b`, ['annex']],
   [String.raw`\bannexe? (\d)\b`, ['annex']],
-  [String.raw`\b(?:channel|chan|chnl|ch|vhf) (\d+|m(?: 2)?)(?: |$)`, ['vhf']],
+  [String.raw`\b(?:channel|canal|kanal|chan|chnl|ch|vhf) (\d+|m(?: 2)?)(?: |$)`, ['vhf']],
   [String.raw`^(?:channel )?((?:m|ais|asm) \d)$`, ['vhf']],
-  [String.raw`(?:\bforce|\bbeaufort|\bbft?|^f)(?: scale)? (\d+)\b`, ['beaufort']],
+  [String.raw`(?:\bforce|\bbeaufort|\bbft?|^[bf])(?: scale)? (\d+)\b`, ['beaufort']],
   [String.raw`^(\d+) (?:beaufort|bft?)$`, ['beaufort']],
   [String.raw`\b(?:state|ss|sea) (\d)$`, ['douglassea']],
   [String.raw`\bswell (\d)$`, ['douglasswell']],
@@ -30,11 +31,6 @@ const REFERENCE_MATCHERS = REFERENCE_PATTERNS.map(([pattern, idPrefixes]) => ({
   pattern: new RegExp(pattern),
   idPrefixes,
 }));
-
-const MEASURE_PATTERNS: Record<MeasureUnit, RegExp> = {
-  knots: /^(?!.*\bunder\b).*?([\d.]+) (?:knots?|kts?|kn)\b/,
-  metres: /^(?=.*\b(?:waves?|seas?)\b).*?([\d.]+) (?:m|metres?|meters?)\b/,
-};
 
 /** Joins an id or a citation into a key, so `Annex I 2(a)` is `annex12a`. */
 export function getReferenceKey(words: string[]): string {
@@ -61,11 +57,5 @@ export function resolveReferences(index: SearchIndex, words: string[]): number[]
     if (suffix === undefined) return [];
     return idPrefixes.flatMap((prefix) => index.documentIndexByReferenceKey[prefix + suffix] ?? []);
   });
-  const measuredIndexes = index.ranges
-    .filter(({ unit, min, max }) => {
-      const value = Number(MEASURE_PATTERNS[unit].exec(text)?.[1]);
-      return value >= min && value <= max;
-    })
-    .map((range) => range.documentIndex);
-  return [...namedIndexes, ...measuredIndexes];
+  return [...namedIndexes, ...resolveMeasures(index, text)];
 }

@@ -9,7 +9,7 @@
     - Seat C
   answers:
     - Seat D
-  explanation: A planing boat pitches about a point near her stern, so the shocks are least there. The bow seat may look comfortable, but takes the hardest landings.
+  explanation: A fast boat pitches about a point near her stern, so the further aft you sit, the smaller the shocks. Seat D protects her back best, and you should slow down as well. The bow seat, A, may look comfortable but takes the hardest landings, and on the tube, B, she could be thrown out.
   cardId: ten-seating
   citation: MGN 436
 - id: ten-q-cord-place
@@ -17,12 +17,12 @@
   stem: Where is the best place for the driver to attach the kill cord?
   options:
     - Round the thigh
-    - Loosely round the wrist
-    - To the steering wheel
-    - To the console grab rail
+    - Round the wrist
+    - To a belt loop
+    - Round the palm
   answers:
     - Round the thigh
-  explanation: It must go with the driver and not slip off. From a wrist it can slide free or tangle in the wheel, and fixed to the boat it does nothing.
+  explanation: The cord must be pulled out whenever the driver is thrown from the helm, so it needs a place where it cannot come off. Round the thigh it is secure and clear of the controls. A wrist is the common choice, but the cord can slip over the hand or wind round the wheel.
   cardId: ten-kill-cord
   citation: Standard practice
 - id: ten-q-full-hands
@@ -35,7 +35,7 @@
     - Ask the driver to hold the boat in with the engine
   answers:
     - Stop her, and pass the child and bag separately
-  explanation: She needs both hands for herself. The child, in a lifejacket, is handed from one crew member to another once the boat is steady.
+  explanation: People cross one at a time with empty hands, so that they can hold on if the boat moves. The crew pass the child, in a lifejacket, and the bag separately. Taking only the bag is half right, but one slip would still put both her and the child in the gap.
   cardId: ten-boarding
   citation: Standard practice
 - id: ten-q-missed-call
@@ -45,10 +45,10 @@
     - Call the Master and begin to search
     - Wait another half an hour, then try again
     - Take the second tender and go alone
-    - Log it and leave it for the next watch
+    - Keep calling, and wake the Master at 0200
   answers:
     - Call the Master and begin to search
-  explanation: They may be in the water, where minutes count. Leaving by yourself abandons the watch with nobody else aware.
+  explanation: An overdue tender that answers neither radio nor phone may have five people in the water, in darkness. Call the Master now, look on radar and AIS, and alert the coastguard early if you cannot find her. She may only be late, but waiting half an hour to learn that could cost lives.
   cardId: ten-overdue
   citation: Standard practice
 - id: ten-q-fast-small-boat
@@ -61,7 +61,7 @@
     - A torch, kept ready to show in time
   answers:
     - An all-round white light and sidelights
-  explanation: The single white light is allowed only if her maximum speed is 7 knots or less. It is what she can do that counts, not what she is doing.
+  explanation: A power-driven boat under 12 m may show an all-round white light and sidelights. The white light alone is allowed only if she is under 7 m and her maximum speed is no more than 7 knots. This tender can make 30, so driving her at 5 knots does not earn that concession.
   cardId: ten-tender-lights
   citation: Rule 23(d)
 - id: ten-q-final-approach
@@ -71,10 +71,10 @@
     - Slowly into the wind, then stop the engine
     - Slowly astern, so that the ladder is nearest
     - Quickly downwind, then hard astern to stop
-    - Across the wind, circling close round him
+    - Slowly downwind, then stay in neutral
   answers:
     - Slowly into the wind, then stop the engine
-  explanation: Heading into the wind keeps steerage at low speed and helps you stop. Going astern points the propeller at him.
+  explanation: Heading into the wind lets you keep steering at low speed, and the wind helps you to stop. Use neutral for the last few metres and stop the engine as you reach him. Backing up would bring the ladder closer, but it also brings the turning propeller straight towards him.
   cardId: ten-recovery
   citation: Standard practice
 - id: ten-q-surf-landing
@@ -87,7 +87,7 @@
     - Have the guests swim in through the surf
   answers:
     - Find a sheltered landing somewhere else
-  explanation: Surf is bigger than it looks from behind. A boat that is caught by it broaches and rolls on to the people round her.
+  explanation: From seaward you see only the smooth backs of the waves, so surf is always bigger than it looks. If it is breaking, land somewhere else. Running in fast may seem a way to beat it, but a wave that catches the stern can turn the boat beam-on and roll her over the guests.
   cardId: ten-beach
   citation: Standard practice
 - id: ten-q-engine-dies
@@ -96,11 +96,11 @@
   options:
     - Let go the anchor
     - Take off the engine cover
-    - Swim a line to the shore
+    - Keep trying the starter
     - Phone the yacht's engineer
   answers:
     - Let go the anchor
-  explanation: The anchor stops the drift and gives you time for everything else. Fault-finding first may use all the distance that you have.
+  explanation: The wind is carrying you on to the rocks, so first stop the drift. In 6 m the anchor can reach the bottom and hold, which gives you time for lifejackets, a call to the yacht and fault-finding. Looking at the engine first may use up the whole 100 m without curing it.
   cardId: ten-breakdown
   citation: Standard practice
 - id: ten-q-passing-boats
@@ -113,7 +113,7 @@
     - Whatever the local limit allows
   answers:
     - Idle, with the hull level
-  explanation: A boat half on the plane digs the deepest hole in the water. Easing off only a little can make your wash worse.
+  explanation: A planing boat makes her biggest wash when she is half on the plane, with her bow high and her stern dug in. Easing to half speed feels considerate but can make things worse. Come right down to idle, so that the hull is level; even the local speed limit may be too fast.
   cardId: ten-own-wash
   citation: Standard practice
 - id: ten-q-neutral-enough
@@ -121,7 +121,7 @@
   stem: Putting the engine in neutral makes it safe for a swimmer to use the ladder beside the outboard.
   answers:
     - "false"
-  explanation: The propeller may still turn, and anyone can knock the lever. Stop the engine.
+  explanation: A propeller can still turn in neutral, and anyone moving about the boat can knock the lever into gear. The swimmer's legs are right beside the blades while they climb. Stop the engine before anyone comes near the ladder, and restart it only when they are fully aboard.
   cardId: ten-engine-off
   citation: Standard practice
 - id: ten-q-stay-with-boat
@@ -129,7 +129,7 @@
   stem: If a broken-down tender is drifting out to sea, everyone should stay in her rather than swim for the shore.
   answers:
     - "true"
-  explanation: The shore is further than it looks, and searchers can see a boat much more easily than a head.
+  explanation: The boat keeps everyone afloat, together and out of the water, and searchers can see her far more easily than a swimmer's head. The shore is further than it looks, and the wind or current carrying you out will oppose a swimmer too. Put on lifejackets, anchor if you can and call the yacht.
   cardId: ten-breakdown
   citation: Standard practice
 - id: ten-q-count-both-ends
@@ -137,7 +137,7 @@
   stem: The driver should count heads and report at both ends of even a short run.
   answers:
     - "true"
-  explanation: A wrong count means that nobody is missed when someone falls in or is left behind. The bridge also needs it for a muster.
+  explanation: The officer of the watch must always know where the tender is and who is in her. A count at each end shows at once if someone has fallen in or been left behind, which can happen on the shortest run. It also keeps the list of people ashore correct for an emergency muster.
   cardId: ten-reporting
   citation: Standard practice
 - id: ten-q-tender-defences
@@ -152,7 +152,7 @@
       right: Engine stopped
     - left: Guest left ashore
       right: Head count
-  explanation: Each defence is a habit that takes seconds. They fail when a short, familiar run seems not to need them.
+  explanation: The kill cord and stopping the engine both guard against the propeller, but at different moments. The cord acts by itself when the driver is thrown out, whereas at the ladder you must switch off deliberately. Slowing down softens the landings that injure spines, and a head count shows who is missing.
   cardId: ten-kill-cord
   citation: Standard practice
 - id: ten-q-engine-symptoms
@@ -167,7 +167,7 @@
       right: Fuel tank vent
     - left: Stalls when put in gear
       right: Rope round the propeller
-  explanation: Most breakdowns are simple. A shut vent starves the engine slowly, and a safety switch prevents starting in gear.
+  explanation: If everything is dead, no power is getting past the battery switch. If the lights work but the starter does not, a safety switch is probably preventing a start in gear. A shut tank vent starves the engine of fuel gradually, whereas a rope round the propeller stalls it the moment you engage gear.
   cardId: ten-breakdown
   citation: Standard practice
 - id: ten-q-seconds-to-react
@@ -179,7 +179,7 @@
     - 4 s
     - 4 seconds
     - 4s
-  explanation: Divide 40 by 10. Much of that goes in recognising the danger, which is why you slow down in the dark.
+  explanation: Time is distance divided by speed, so 40 m at 10 m a second gives 4 seconds. In that time you must recognise the buoy, decide and turn, which leaves almost nothing to spare. At a quarter of the speed you would have four times as long, so slow down in the dark.
   cardId: ten-night-speed
   citation: Rule 6
 - id: ten-q-all-round-length
@@ -193,6 +193,6 @@
     - 12m
     - 12 metres
     - 12 meters
-  explanation: From 12 m she needs a separate masthead light and sternlight. The 7 m limit belongs to slow boats that show a white light alone.
+  explanation: The picture shows an all-round white light with sidelights. A power-driven boat under 12 m may use that one white light in place of a separate masthead light and sternlight. The 7 m limit is a different concession, for slow boats that may show the white light with no sidelights.
   cardId: ten-tender-lights
   citation: Rule 23(d)(i)

@@ -4,12 +4,12 @@
   stem: You are driving the crane when a deckhand, who is not the signaller, does this. What do you do?
   options:
     - Stop all crane movement at once
-    - Hoist the load more quickly
+    - Hoist the load, as his arms point up
     - Carry on until the signaller agrees
     - Lower the load to the deck
   answers:
     - Stop all crane movement at once
-  explanation: Both arms up is the emergency stop, and it is obeyed from anyone. He may have seen something that the signaller cannot.
+  explanation: Both arms raised with the palms forward is the emergency stop. Only the signaller directs a lift, but anyone may stop it, because they may have seen a danger that the signaller cannot. Stop all movement without waiting for confirmation. Even lowering could put the load on someone beneath it.
   cardId: ten-signals
   citation: COSWP
 - id: ten-q-wet-tender
@@ -22,7 +22,7 @@
     - Lift now, relying on the safety factor
   answers:
     - Pump the bilge dry, and only then lift
-  explanation: She weighs 2,100 kg now and 1,800 kg when pumped out. Draining her in the air overloads the crane first, and the safety factor is not yours to use.
+  explanation: "Use today's weight: 1,600 + 120 + 80 + 300 = 2,100 kg, which is over the safe working load (SWL) of 2,000 kg. Pumping out 300 kg leaves 1,800 kg, so the lift becomes safe. She seems 400 kg inside the limit only if you use her dry weight."
   cardId: ten-lift-weight
   citation: MGN 332
 - id: ten-q-swinging-boat
@@ -35,7 +35,7 @@
     - Wrap the tag line round a wrist for grip
   answers:
     - Stay clear and check it with the tag line
-  explanation: Nobody can stop tonnes of boat, and the gap is where people are crushed. A line wrapped round the hand can drag its holder over.
+  explanation: A swinging tender weighs tonnes and will crush anyone between it and the yacht. Tag lines let you control it from a safe distance, held in the hand and never wrapped round it. Stepping in with a fender is a natural way to save the paint, but it puts you in exactly that gap.
   cardId: ten-danger-zone
   citation: COSWP
 - id: ten-q-recovery-order
@@ -48,7 +48,7 @@
     - The lashings
   answers:
     - The painter
-  explanation: The painter holds her in place and head to sea. Hooked on without it, she can be swung beam-on and dragged by the wire.
+  explanation: The painter is first on and last off. Led well forward, it holds the tender under the crane and pointing the right way while the crew handle the hook. If you hook on first, a sea or current can swing her beam-on, and the wire may then drag her over.
   cardId: ten-painter
   citation: Standard practice
 - id: ten-q-swell-timing
@@ -61,7 +61,7 @@
     - In short steps, one for each wave
   answers:
     - As she reaches the top of a wave
-  explanation: From the crest the water drops away beneath her. Lifted from a trough, she is hit by the next wave, which slackens the wire and then drops her on it.
+  explanation: Take the weight on the top of a wave and hoist without stopping, so that the water falls away and she is clear before the next crest. Lifted from a trough, she is caught by the next wave, which slackens the wire and then drops her. That snatch can be several times her weight.
   cardId: ten-swell-recovery
   citation: Standard practice
 - id: ten-q-tender-lights
@@ -74,7 +74,7 @@
     - A white strobe only
   answers:
     - Sidelights and a sternlight
-  explanation: A towed vessel shows no masthead light, because she is not under power. The yellow light belongs on the towing yacht.
+  explanation: A vessel being towed shows sidelights and a sternlight, so that others can see where she is and which way she is pointing. She shows no masthead light, because that would say that she is under her own power. The yellow towing light belongs on the yacht that is doing the towing.
   cardId: ten-tow-lights
   citation: Rule 24(a); Rule 24(e)
 - id: ten-q-astern-view
@@ -88,7 +88,7 @@
     - Divers in the water near her
   answers:
     - A line and a tow astern of her
-  explanation: Yellow over white is the towing light above the sternlight. Find the tow, and never pass between the two.
+  explanation: A yellow light above the white sternlight is the towing light, so this yacht has something on a line astern of her. The tow may be low and hard to see, so find it before you overtake and never pass between the two. A pilot vessel would show white over red instead.
   cardId: ten-tow-lights
   citation: Rule 24(a); Rule 24(e)
 - id: ten-q-slowing-with-tow
@@ -98,10 +98,10 @@
     - Slow gradually, taking in the slack as you go
     - Stop quickly, so that the towline sinks clear
     - Go astern gently to bring the tender alongside
-    - Put a deckhand in the tender at this speed
+    - Keep the full length out until you have anchored
   answers:
     - Slow gradually, taking in the slack as you go
-  explanation: Slack line near the propellers is the danger, and the tender carries her way. Going astern backs you over the line.
+  explanation: The tender has no brakes, so when you slow down she runs up on you and the towline goes slack near your propellers. Reduce speed gradually and take in the slack as it comes. Do not trust the line to sink clear after a quick stop, and never go astern over it.
   cardId: ten-tow-rig
   citation: Standard practice
 - id: ten-q-tow-parted
@@ -114,7 +114,7 @@
     - Carry on, and tell the insurer on arrival
   answers:
     - Report her adrift and unmanned, and track her
-  explanation: She is a hazard to others, and an empty boat may start a search. Property does not justify putting anyone in that sea.
+  explanation: No boat is worth a life, so nobody goes into that sea to recover her. But she is now a hazard to shipping, and an empty boat may start a search. Keep track of her, warn other vessels and tell the coastguard that nobody is aboard. A report on arrival would be too late.
   cardId: ten-lost-tow
   citation: Standard practice
 - id: ten-q-ride-down
@@ -122,7 +122,7 @@
   stem: A driver may ride down in the tender on any crane, provided that the total weight is within its safe working load.
   answers:
     - "false"
-  explanation: Lifting people needs equipment certified for it, with larger margins and extra safeguards. Being within the load is not enough.
+  explanation: The safe working load tells you what a crane may lift as cargo, not whether it may lift people. For that, the crane and its gear must be specially certified, because a failure would kill the rider. Otherwise lower the tender empty, and let the driver board once she is afloat.
   cardId: ten-riding
   citation: MGN 332
 - id: ten-q-inner-door
@@ -130,7 +130,7 @@
   stem: The watertight door from the garage to the rest of the yacht should stay shut while the shell door is open.
   answers:
     - "true"
-  explanation: If a wave floods the garage, that door is all that keeps the water out of the next compartment.
+  explanation: An open shell door is a large hole close to the waterline, and one wave or passing wash can flood the garage. The inner watertight door is then all that keeps the sea out of the rest of the yacht. Keep it shut, even when the crew are going in and out with gear.
   cardId: ten-garage
   citation: Standard practice
 - id: ten-q-hand-signals
@@ -145,7 +145,7 @@
       right: Stop
     - left: Both arms up
       right: Emergency stop
-  explanation: A circling hand asks for movement in the direction of the arm. A still, open palm asks for none.
+  explanation: 'A circling hand asks for movement in the direction of the arm: up to raise and down to lower. Raise and stop both have the right arm up, so watch the hand, which is still with the palm forward for stop. Both arms up is the emergency stop, which anyone may give.'
   cardId: ten-signals
   citation: COSWP
 - id: ten-q-launch-lines
@@ -160,7 +160,7 @@
       right: Holds her in the chocks
     - left: Bridle
       right: Shares the towing load
-  explanation: Each line is rigged for one stage. A tag line is too light to hold her alongside in a stream.
+  explanation: The painter and the tag lines are both used in a launch, but at different stages. Tag lines steady her while she hangs in the air, and the painter holds her in position once she floats. Lashings secure her in the chocks at sea, and a bridle spreads the towing load between two points.
   cardId: ten-painter
   citation: Standard practice
 - id: ten-q-length-of-tow
@@ -174,7 +174,7 @@
     - 97m
     - 97 metres
     - 97 meters
-  explanation: "Measure to the after end of the tow: 85 + 12 = 97 m. That is within 200 m, so you show two masthead lights in line and no diamond."
+  explanation: "The length of a tow runs from the towing vessel's stern to the after end of the tow, so add the tender's own length: 85 + 12 = 97 m. The towline alone gives only 85. As 97 m is not over 200 m, you show two masthead lights in line and need no diamond."
   cardId: ten-tow-length
   citation: Rule 24(a); Rule 24(e)
 - id: ten-q-heeling-moment
@@ -186,7 +186,7 @@
     - 15.0
     - 15 tm
     - 15 tonne-metres
-  explanation: "Multiply weight by distance: 2.5 × 6 = 15. Divide that by displacement times GM to find the tangent of the list."
+  explanation: 'A listing moment is the weight multiplied by the distance that it moves from the centreline: 2.5 tonnes x 6 m = 15 tonne-metres. So the same tender lists the yacht more at a longer reach. The moment is not the angle: divide it by displacement times GM to find the tangent of the list.'
   cardId: ten-lift-list
   citation: Stability theory
 - id: ten-q-long-tow-shape
@@ -195,6 +195,6 @@
   answers:
     - diamond
     - black diamond
-  explanation: It warns that the two are joined, though far apart. A shorter tow needs no shape.
+  explanation: When the tow is over 200 m, the two vessels are so far apart that others may not realise that they are joined. A diamond on each warns them not to pass between. At night the same length is shown by three masthead lights in line instead of two. A shorter tow needs no shape.
   cardId: ten-tow-length
   citation: Rule 24(a); Rule 24(e)

@@ -5,11 +5,11 @@
   options:
     - Slow down and keep well clear
     - Close her and offer assistance
-    - Pass close astern at planing speed
+    - Slow down and pass close astern
     - Stop, as she is about to go astern
   answers:
     - Slow down and keep well clear
-  explanation: "This is flag A: she has a diver down. Divers may surface some way from their boat, so passing close on any side is unsafe."
+  explanation: This is flag A, which means "I have a diver down; keep well clear at slow speed". It is a warning, not a request for help. Divers can surface some distance from their boat and on any side of her, so even passing astern could take your propeller over them.
   cardId: ten-flag-a
   citation: Code of Signals; Rule 27(e)
 - id: ten-q-fins-running
@@ -22,7 +22,7 @@
     - Post a lookout above each fin
   answers:
     - Stop and isolate the fins first
-  explanation: The fins sweep with great force and without warning. Swimmers drift, so neither a boundary nor a lookout makes them safe.
+  explanation: Zero-speed fins sweep powerfully and without warning, even with the main engines stopped. They must be stopped and isolated, like the propellers and thrusters, before anyone enters the water. Keeping swimmers aft sounds enough, but people drift and dive, and a lookout cannot stop a fin in time.
   cardId: ten-swimmers
   citation: Standard practice
 - id: ten-q-beginner-collision
@@ -35,7 +35,7 @@
     - It spins round on the spot
   answers:
     - It carries on almost straight
-  explanation: With no jet there is no steering force, and there is no rudder. Teach riders to turn early, with some throttle on.
+  explanation: A personal watercraft (PWC) has no rudder and steers by pointing its water jet. Releasing the throttle removes the jet, so it carries on almost straight whatever the handlebars do. Beginners expect it to stop or turn, but it keeps gliding. Teach them to turn early with some throttle on.
   cardId: ten-pwc-steering
   citation: Standard practice
 - id: ten-q-one-crew-skiing
@@ -48,7 +48,7 @@
     - Go, and the bridge will watch by binoculars
   answers:
     - Wait until there is an observer too
-  explanation: The driver must look ahead all the time, so someone in the boat has to watch the rider. The bridge is too far away to act on a fall.
+  explanation: "Towing a rider needs two crew: a driver who looks ahead and an observer who watches the rider. One person cannot do both, and each glance in a mirror takes the driver's eyes off swimmers and boats ahead. The bridge is too far away to react to a fall, so the guest must wait."
   cardId: ten-observer
   citation: Standard practice
 - id: ten-q-tingling-diver
@@ -61,7 +61,7 @@
     - Put him in the hot tub to ease the muscles
   answers:
     - Give oxygen and get radio medical advice
-  explanation: Treat it as decompression illness, which can follow any dive. Waiting risks lasting damage, and going back down can drown him.
+  explanation: Joint pain and tingling are signs of decompression illness, which can appear hours after a dive that was within the limits. Lay him flat, give 100% oxygen and get radio medical advice about a recompression chamber. Treating it as a strained muscle risks lasting damage, and taking him back under water could drown him.
   cardId: ten-decompression-signs
   citation: Standard practice
 - id: ten-q-dropped-battery
@@ -71,10 +71,10 @@
     - Isolate it safely and arrange to land it
     - Charge it in the cabinet and watch it
     - Tape the crack and use up its charge
-    - Keep it in a crew cabin until it is checked
+    - Dry it, and use it again if it stays cool
   answers:
     - Isolate it safely and arrange to land it
-  explanation: Internal damage can start a runaway hours later, and charging or salt water makes that more likely. A cabin is the worst place for it.
+  explanation: 'A fall can damage lithium-ion cells inside and start thermal runaway hours later, so the fact that it still works proves nothing. Isolate it in a safe place and land it. The cabinet is for charging sound batteries: charging a damaged one makes runaway more likely, however closely you watch.'
   cardId: ten-charging
   citation: MGN 681
 - id: ten-q-white-vapour
@@ -87,7 +87,7 @@
     - Stay and unplug the other batteries
   answers:
     - Leave, shut the door and raise the alarm
-  explanation: The vapour is toxic and can explode, and the battery may erupt in your hands. A blanket does not stop the reaction inside it.
+  explanation: Hissing and white vapour mean that thermal runaway has begun, and the cloud is toxic and can explode. Get out, shut it in and raise the alarm; only a team in breathing apparatus goes back. Carrying it outside may seem to save the yacht, but it can erupt in your hands.
   cardId: ten-runaway
   citation: MGN 681
 - id: ten-q-offshore-breeze
@@ -100,7 +100,7 @@
     - A tender trip
   answers:
     - Paddleboarding
-  explanation: A standing paddler acts as a sail and cannot make ground to windward. The water gets rougher the further out they are blown.
+  explanation: An offshore wind leaves the water flat near the beach while it pushes everything out to sea. A standing paddler acts as a sail and may be unable to paddle back, and the waves grow with distance. The faster activities look more dangerous, but they have engines to bring them home against the wind.
   cardId: ten-separate
   citation: Standard practice
 - id: ten-q-garage-extraction
@@ -110,10 +110,10 @@
     - Close to the deck
     - Close to the deckhead
     - At head height by the door
-    - From the engine room next door
+    - Just above the tender's fuel filler
   answers:
     - Close to the deck
-  explanation: Petrol vapour sinks and lies in the lowest places. A high outlet would leave it there.
+  explanation: Petrol vapour is heavier than air, so it sinks and collects in the lowest part of the garage. The extraction must draw from close to the deck to remove it. A high intake suits smoke and hot air, which rise, but it would leave an explosive layer lying round your feet.
   cardId: ten-petrol
   citation: Yacht Code
 - id: ten-q-battery-reignites
@@ -121,7 +121,7 @@
   stem: A lithium-ion battery can catch fire again hours after the flames have been put out.
   answers:
     - "true"
-  explanation: Heat keeps spreading from cell to cell. Go on cooling it, and keep a watch until it is landed.
+  explanation: 'In thermal runaway a cell makes its own heat and passes it to its neighbours, so the reaction can continue inside after the flames have gone. Another cell may then ignite hours later. Smothering does not stop this: keep cooling the battery with plenty of water, and watch it until it is landed.'
   cardId: ten-runaway
   citation: MGN 681
 - id: ten-q-flag-state-age
@@ -129,7 +129,7 @@
   stem: A guest who is old enough to ride a PWC in the yacht's flag State may ride one in any country.
   answers:
     - "false"
-  explanation: The coastal State's law applies in its waters. Ages and licences differ, so check in each country.
+  explanation: The coastal State sets the minimum age, licence and permitted areas for a personal watercraft (PWC) in its own waters. The yacht's flag does not carry its age limit abroad for her guests. Someone who rode lawfully last week may be too young in the next country, so ask the agent on arrival.
   cardId: ten-pwc-rider
   citation: Standard practice
 - id: ten-q-skier-signals
@@ -144,7 +144,7 @@
       right: Back to the yacht
     - left: Hands clasped overhead
       right: I am all right
-  explanation: Agree them before the start. A thumb up does not mean "all right" here, and the driver will speed up if he sees it.
+  explanation: The signal most often misread is the thumb up, which asks for more speed and does not mean that all is well. A fallen skier says that by clasping both hands overhead. A hand across the throat means stop now, whereas a pat on the head asks to be taken back to the yacht.
   cardId: ten-ski-signals
   citation: Standard practice
 - id: ten-q-sport-precautions
@@ -159,7 +159,7 @@
       right: Helmet and deep water
     - left: Swimming
       right: Fins and thrusters isolated
-  explanation: All of them need a lookout and a head count. These are the extra defences against each one's own hazard.
+  explanation: Start from each activity's own danger. A skier falls behind a driver who is looking ahead, so needs an observer. A diver with decompression illness needs oxygen at once. A foil is sharp and runs deep, so it needs a helmet and depth. Swimmers stay near the hull, where fins and thrusters can reach them.
   cardId: ten-observer
   citation: Standard practice
 - id: ten-q-replica-height
@@ -174,7 +174,7 @@
     - 1m
     - 1 metre
     - 1 meter
-  explanation: A rigid copy can be read in a calm, when cloth would hang limp. It must be visible all round.
+  explanation: This is flag A, and a small vessel engaged in diving shows a rigid copy at least 1 m high, visible all round. A cloth flag would hang limp in a calm, and fast boats would see a small one too late. The red flag with a white diagonal stripe does not replace it.
   cardId: ten-flag-a
   citation: Code of Signals; Rule 27(e)
 - id: ten-q-diver-gas
@@ -183,7 +183,7 @@
   answers:
     - oxygen
     - O2
-  explanation: It helps to wash nitrogen out of the bubbles and supplies the injured tissue. Keep giving it even if he feels better.
+  explanation: Decompression illness is caused by bubbles of gas in the blood and tissues. Pure oxygen helps the body to clear them and supplies the tissue that they are starving, which air from a diving cylinder cannot do. Keep the diver flat and get radio medical advice, even if he begins to feel better.
   cardId: ten-decompression
   citation: Standard practice
 - id: ten-q-swimmer-drift
@@ -196,6 +196,6 @@
     - 150m
     - 150 metres
     - 150 meters
-  explanation: Five times 30 is 150 m, which is too far for most guests to swim back. Test the current before anyone goes in.
+  explanation: 'Distance is speed multiplied by time: 30 m a minute x 5 minutes = 150 m. One knot sounds gentle, but few guests can swim against it for long, so he may be unable to get back. Test the current before anyone goes in, trail a floating line and keep a tender ready.'
   cardId: ten-swimmers
   citation: Standard practice

@@ -9,7 +9,7 @@
     - No garbage of any kind
   answers:
     - Food waste ground to 25 mm
-  explanation: She is outside a special area, en route and beyond 3 miles, so ground food may go. Unground food needs 12 miles, and paper is never allowed.
+  explanation: The Atlantic off Portugal is not a garbage special area, and at 11 knots she is en route. There, food ground to 25 mm may go from 3 miles, but unground food needs 12. At 7 miles only ground food qualifies. Shredding paper does not help, because paper may never be discharged.
   cardId: pol-food-outside
   citation: MARPOL Annex V
 - id: pol-seven-miles-caribbean
@@ -23,7 +23,7 @@
     - Fruit and vegetable peel only
   answers:
     - No food waste of any kind
-  explanation: The Wider Caribbean is a special area, where even ground food needs 12 miles. The 3 mile limit applies only outside special areas.
+  explanation: Antigua is in the Wider Caribbean, a garbage special area, where food waste must be ground and the yacht at least 12 miles from land. At 7 miles nothing may go, not even peel. Ground food would be allowed at this distance only outside a special area, where the limit is 3 miles.
   cardId: pol-food-inside
   citation: MARPOL Annex V
 - id: pol-bottles-mid-ocean
@@ -36,7 +36,7 @@
     - Glass may go outside the special areas
   answers:
     - Glass may not be discharged anywhere
-  explanation: Since 2013 all domestic waste has been prohibited everywhere. The distances come from the old rules, still seen on outdated posters.
+  explanation: The garbage rules prohibit everything except a few named wastes, which for a yacht means food and harmless wash water. Glass is domestic waste, so it stays aboard even in mid-ocean and even if the store is full. Old posters allow it beyond 12 miles, but that has been illegal since 2013.
   cardId: pol-garbage-ban
   citation: MARPOL Annex V
 - id: pol-scraps-with-film
@@ -49,7 +49,7 @@
     - As food, beyond 25 miles
   answers:
     - As plastic, so it stays on board
-  explanation: Mixed garbage takes the stricter rule. Grinding only makes smaller plastic, and biodegradable plastic is still plastic.
+  explanation: When two kinds of garbage are mixed, the stricter rule applies to all of it. Plastic may never be discharged, so the whole bin stays on board unless the film is taken out. Grinding would only make smaller pieces of plastic, and film sold as biodegradable still counts as plastic.
   cardId: pol-mixed-garbage
   citation: MARPOL Annex V
 - id: pol-fender-lost
@@ -59,10 +59,10 @@
     - Enter it in the Garbage Record Book as an accidental loss
     - Make no entry, since it was not thrown away on purpose
     - Enter it in the Oil Record Book as an exceptional discharge
-    - Note it in the deck inventory and order another
+    - Enter it in the deck log only, since a fender is equipment
   answers:
     - Enter it in the Garbage Record Book as an accidental loss
-  explanation: An accidental loss is excused if reasonable precautions were taken, but must be recorded with its position and circumstances.
+  explanation: A lost fender is plastic in the sea, however it got there. An accident is excused if you took reasonable precautions, but it must still go in the Garbage Record Book with where and why it happened. Not meaning to lose it explains the loss; it does not remove the duty to record it.
   cardId: pol-garbage-entry
   citation: MARPOL Annex V
 - id: pol-papers-at-180
@@ -75,7 +75,7 @@
     - Placards, a plan and a garbage certificate
   answers:
     - Placards, a management plan and a record book
-  explanation: Both the plan and the book now start at 100 GT. The book's threshold was 400 GT until May 2024, and there is no garbage certificate.
+  explanation: Placards are needed from 12 m, and both the management plan and the record book from 100 GT. At 32 m and 180 GT she needs all three. Older notes say that the book starts at 400 GT, but that changed in May 2024. There is no garbage certificate at any size.
   cardId: pol-garbage-plan
   citation: MARPOL Annex V
 - id: pol-new-teak-cleaner
@@ -85,10 +85,10 @@
     - It is not harmful to the marine environment
     - It is diluted at least ten times with fresh water
     - It is used more than 3 miles from the land
-    - It is sold in a chandlery for use on yachts
+    - It is labelled as natural or eco-friendly
   answers:
     - It is not harmful to the marine environment
-  explanation: The test is the nature of the product, supported by the maker's statement. Neither dilution nor distance makes a harmful one acceptable.
+  explanation: Deck wash water may go overboard only if the cleaning agents in it are not harmful to the marine environment. Keep the maker's statement or safety data sheet as proof. Diluting a harmful cleaner puts just as much of it into the sea, and a green label is not evidence.
   cardId: pol-wash-water
   citation: MARPOL Annex V
 - id: pol-which-is-special
@@ -101,7 +101,7 @@
     - The Tasman Sea
   answers:
     - The North Sea
-  explanation: The North Sea is one of the eight garbage special areas. In the others, unground food may go beyond 12 miles when en route.
+  explanation: Inside a garbage special area food waste must be ground, so unground food is prohibited at any distance. The North Sea is one of the eight areas. The Irish Sea is also enclosed and busy, but is not on the list; there, as in the other two, unground food may go beyond 12 miles.
   cardId: pol-garbage-areas
   citation: MARPOL Annex V
 - id: pol-dead-toy-battery
@@ -111,24 +111,24 @@
     - Into separate safe storage, for a specialist receiver
     - Into the compactor with the cans and other metal
     - Into the general waste, with its terminals taped up
-    - Into the bin with the oily rags from the engine room
+    - Into the plastics bin, sealed in a strong bag
   answers:
     - Into separate safe storage, for a specialist receiver
-  explanation: A crushed or damaged lithium battery can catch fire. It is kept apart from anything that burns and landed as hazardous waste.
+  explanation: A lithium battery that no longer works can still catch fire if it is crushed or damaged. Store it apart from anything that burns, and land it to a receiver that handles hazardous waste. Taping the terminals is sensible, but does not make it safe in general waste, which may be compacted.
   cardId: pol-hazardous-waste
   citation: Standard practice
 - id: pol-cooking-oil-as-food
   type: tf
   stem: Used cooking oil may be discharged as food waste beyond 12 miles.
-  answers: ['false']
-  explanation: Cooking oil has its own category, D, and may not be discharged anywhere.
+  answers: [ 'false' ]
+  explanation: Although it comes from the galley, cooking oil is not food waste. It has its own garbage category, D, and may not be discharged at any distance, because it floats and spreads instead of dispersing. Keep it in closed containers, land it and enter it in the Garbage Record Book.
   cardId: pol-garbage-categories
   citation: MARPOL Annex V
 - id: pol-landing-is-recorded
   type: tf
   stem: Garbage landed at a marina must be entered in the Garbage Record Book.
-  answers: ['true']
-  explanation: Landings are recorded as well as discharges. With the receipts, they show an inspector where the yacht's waste has gone.
+  answers: [ 'true' ]
+  explanation: The book accounts for all of the yacht's garbage, so landings are entered as well as discharges at sea. Without them, an inspector could not tell whether your waste went ashore or over the side. Record the date, time, port, category and volume in cubic metres, and keep the marina's receipt.
   cardId: pol-garbage-entry
   citation: MARPOL Annex V
 - id: pol-match-categories
@@ -145,7 +145,7 @@
       right: D
     - left: Broken tablet computer
       right: I
-  explanation: Synthetic rope is plastic. Glass belongs with paper and cans as domestic waste, and electronics have their own category.
+  explanation: 'Sort by material, not by where the item was used. Nylon rope is plastic, A, although it comes from the deck. The galley produces three categories: peelings are food, B, bottles are domestic waste, C, and frying oil has its own, D. Electronic waste is I, not E, which is incinerator ash.'
   cardId: pol-garbage-categories
   citation: MARPOL Annex V
 - id: pol-match-food-limits
@@ -158,7 +158,7 @@
       right: 12 miles
     - left: Unground food, Mediterranean
       right: Never allowed
-  explanation: A special area moves ground food out from 3 miles to 12, and bans unground food altogether.
+  explanation: 'Ask whether you are in a special area, and whether the food is ground. In the open Atlantic, ground food needs 3 miles and unground food 12. The Mediterranean is a special area, which makes each one step stricter: ground food moves out to 12 miles, and unground food is prohibited.'
   cardId: pol-food-inside
   citation: MARPOL Annex V
 - id: pol-screen-size
@@ -170,7 +170,7 @@
     - twenty five
     - 25 mm
     - 25mm
-  explanation: Pieces this small disperse and break down quickly, which is why they are allowed closer to land.
+  explanation: Comminuted means ground finely enough to pass through a 25 mm screen. Such small pieces disperse and break down quickly, so outside special areas they may go from 3 miles instead of 12. Roughly chopped scraps do not qualify, and inside a special area they may not be discharged at all.
   cardId: pol-food-outside
   citation: MARPOL Annex V
 - id: pol-placard-length
@@ -183,7 +183,7 @@
     - 12m
     - 12 metres
     - 12 meters
-  explanation: This threshold is a length, so it can catch a large tender or chase boat as well as the yacht.
+  explanation: Placards are required from 12 m, to tell both crew and guests what may not go overboard. This threshold is a length, unlike the 100 GT at which the management plan and record book begin. A large tender or chase boat may therefore need her own placards.
   cardId: pol-placards
   citation: MARPOL Annex V
 - id: pol-garbage-book-years
@@ -193,6 +193,6 @@
     - "2"
     - two
     - 2 years
-  explanation: The two years run from the last entry. The Oil Record Book is kept a year longer.
+  explanation: The Garbage Record Book is kept for two years, counted from the last entry and not the first, so that an inspector can trace where the yacht's waste has gone. Keep the shore receipts with it. Three years is the period for the Oil Record Book, and the two are often confused.
   cardId: pol-garbage-retention
   citation: MARPOL Annex V

@@ -9,7 +9,7 @@
     - No, as she must be 24 miles from a bay
   answers:
     - No, as she is 8 miles from the baseline
-  explanation: Nearest land means the territorial sea baseline, which here crosses the mouth of the bay. Radar ranges of the shore overstate her distance.
+  explanation: In MARPOL, the nearest land means the baseline from which the territorial sea is measured. Here that is a straight line across the bay, only 8 miles away, so she must wait. The radar would show the headland at 13 miles, but the visible shore is not what you measure from.
   cardId: pol-nearest-land
   citation: MARPOL
 - id: pol-papers-at-450
@@ -22,7 +22,7 @@
     - Garbage placards
   answers:
     - An IOPP certificate
-  explanation: The oil certificate begins at 400 GT. Both yachts need placards, from 12 m, and the garbage plan and book, from 100 GT.
+  explanation: The threshold between these two yachts is 400 GT, where the International Oil Pollution Prevention (IOPP) certificate begins. Both already need placards, from 12 m, and a garbage plan and record book, from 100 GT. The record book is tempting because it also began at 400 GT until May 2024.
   cardId: pol-certificates-400
   citation: MARPOL
 - id: pol-excused-discharge
@@ -35,7 +35,7 @@
     - Sludge released because the separator has failed
   answers:
     - Oily water pumped out to keep a holed yacht afloat
-  explanation: Securing the ship's safety or saving life is an exception. Full tanks and broken treatment equipment are problems to solve by keeping the waste aboard and landing it.
+  explanation: "MARPOL excuses a discharge that is necessary to secure the ship's safety or to save life, and pumping to stay afloat is exactly that. It must still be recorded and reported. A failed separator sounds like damage, but it forces nothing into the sea: like a full tank, it means keeping the waste aboard."
   cardId: pol-exceptions
   citation: MARPOL
 - id: pol-first-report
@@ -48,7 +48,7 @@
     - The yacht's insurers
   answers:
     - The Italian authorities
-  explanation: The report goes to the nearest coastal State, which has to deal with the oil. The flag State and insurers are told as well, but afterwards.
+  explanation: MARPOL requires a report without delay to the nearest coastal State, because that State's shores are threatened and it must organise the response. Off Sardinia that is Italy. The MCA, for your flag State, must be told as well, but calling it first would delay the people who can reach the oil.
   cardId: pol-report-to-whom
   citation: MARPOL Protocol I
 - id: pol-aground-no-leak
@@ -61,7 +61,7 @@
     - Only if you are inside a special area
   answers:
     - Yes, because a discharge is probable
-  explanation: The duty covers probable as well as actual discharges, and damage affecting the ship's safety. An early report gives the shore time to bring booms.
+  explanation: The duty to report covers a probable discharge as well as an actual one, and also damage that affects the ship's safety. A dented fuel tank resting on rock could open with the next wave. Waiting until oil appears would waste the time that the shore needs to bring booms.
   cardId: pol-report-to-whom
   citation: MARPOL Protocol I
 - id: pol-bonifacio-planning
@@ -74,7 +74,7 @@
     - You need a permit from your flag State to enter
   answers:
     - You look up and follow its protective measures
-  explanation: Each area has its own measures, such as routeing, reporting or pilotage. The designation itself neither closes the area nor sets a distance.
+  explanation: A particularly sensitive sea area is protected by measures chosen for that place, such as routeing, reporting or pilotage. Look them up and build them into the plan. The name sounds like a ban, but the designation alone neither closes the area to yachts nor sets a distance for discharges.
   cardId: pol-pssa
   citation: IMO A.982(24)
 - id: pol-caribbean-status
@@ -87,7 +87,7 @@
     - Grey water
   answers:
     - Garbage
-  explanation: Each annex has its own list. The Caribbean is listed for garbage, whereas the Mediterranean is listed for oil as well.
+  explanation: Each MARPOL annex has its own list of special areas, so a sea can be on one list and not another. The Wider Caribbean is listed for garbage, which means that food waste must be ground and discharged at least 12 miles out. It is the Mediterranean that is listed for oil as well.
   cardId: pol-special-area
   citation: MARPOL
 - id: pol-drifting-offshore
@@ -97,10 +97,10 @@
     - No, because the yacht is not en route
     - Yes, because you are beyond 12 miles
     - Yes, because the yacht is not at anchor
-    - No, because it may be done only at night
+    - No, because food waste needs 25 miles
   answers:
     - No, because the yacht is not en route
-  explanation: Distance is only one condition. The yacht must also be making a passage, so that the waste is dispersed, and nobody should be in the water.
+  explanation: A discharge is lawful only when every condition is met. You are far enough out and the food is ground, but the yacht must also be en route, making a passage so that the waste is spread out. Drifting does not count, although she is not at anchor, and there are swimmers beside her.
   cardId: pol-en-route
   citation: MARPOL
 - id: pol-told-to-alter-record
@@ -113,21 +113,21 @@
     - Only the owner is liable, as he holds the certificate
   answers:
     - You are, as a false entry is an offence in itself
-  explanation: Whoever makes a false entry can be prosecuted, and inspectors compare records with the yacht's track. Refuse, and raise it with the Master or the designated person.
+  explanation: A false entry is a separate offence, committed by the person who makes it, and is often punished more heavily than the discharge. The Master may be liable too, but his signature on the page does not protect you. Inspectors compare the book with the yacht's track, so refuse and record the truth.
   cardId: pol-penalties
   citation: MARPOL
 - id: pol-private-yacht-exempt
   type: tf
   stem: A private yacht that never charters is outside MARPOL.
-  answers: ['false']
-  explanation: MARPOL applies to vessels of any type. Private use affects some safety conventions, but not the pollution rules.
+  answers: [ 'false' ]
+  explanation: MARPOL applies to vessels of every type, including private yachts and their tenders, because waste does the same harm whoever owns the vessel. Private use frees a yacht from the Yacht Code, which causes the confusion. Her size decides what equipment and paperwork she needs, but never gives permission to pollute.
   cardId: pol-who-must-comply
   citation: MARPOL
 - id: pol-report-before-quantity
   type: tf
   stem: A pollution report should be sent even before you know exactly how much was spilt.
-  answers: ['true']
-  explanation: It must go without delay. Give an estimate, and send further reports as you learn more.
+  answers: [ 'true' ]
+  explanation: The report must go to the nearest coastal State without delay, because oil spreads quickly and becomes harder to recover. Give your identity, the time, the position, the substance and your best estimate of the quantity. An exact figure can follow in a later report, once you have sounded the tanks.
   cardId: pol-report-content
   citation: MARPOL Protocol I
 - id: pol-match-annexes
@@ -142,7 +142,7 @@
       right: V
     - left: Exhaust gas
       right: VI
-  explanation: "Cooking oil is the trap: it is garbage, because the oil annex covers only petroleum. Sewage is IV and air emissions are VI."
+  explanation: Annex I covers petroleum oil, including the traces in engine room bilge water. Cooking oil is not petroleum, so despite its name it is garbage under Annex V. Sewage is IV and air pollution is VI. Annexes II and III concern cargoes that a yacht does not carry.
   cardId: pol-six-annexes
   citation: MARPOL
 - id: pol-match-documents
@@ -157,7 +157,7 @@
       right: Air emissions survey
     - left: SOPEP
       right: Response to a spill
-  explanation: The three certificates show that equipment has been surveyed. The SOPEP is a plan that tells the crew what to do and whom to call.
+  explanation: 'In the three certificates, the second letter gives the subject: O for oil, S for sewage and A for air. Each shows that equipment has been surveyed. The SOPEP also concerns oil, but it is the Shipboard Oil Pollution Emergency Plan, which tells the crew what to do and whom to call.'
   cardId: pol-certificates-400
   citation: MARPOL
 - id: pol-sopep-tonnage
@@ -168,7 +168,7 @@
     - four hundred
     - 400 GT
     - 400GT
-  explanation: The plan, the Oil Record Book and the IOPP certificate all begin at 400 GT. The 150 GT figure is for oil tankers.
+  explanation: The Shipboard Oil Pollution Emergency Plan is required from 400 GT, together with the Oil Record Book and the IOPP certificate, so learn the three as a set. Do not confuse this with 100 GT, where the garbage plan and book begin. A smaller yacht must still obey the oil discharge rules.
   cardId: pol-oil-papers
   citation: MARPOL Annex I
 - id: pol-measured-from
@@ -178,7 +178,7 @@
     - baseline
     - base line
     - baselines
-  explanation: It is usually the low-water line, but straight baselines can lie miles outside the visible shore.
+  explanation: Nearest land means the baseline from which the territorial sea is measured. This is usually the low-water line, but it may be a straight line across a bay or round a fringe of islands, miles outside the beach. Take the distance from the chart, because a radar range of the shore can overstate it.
   cardId: pol-nearest-land
   citation: MARPOL
 - id: pol-certificate-years
@@ -188,6 +188,6 @@
     - "5"
     - five
     - 5 years
-  explanation: It stays valid only if the annual and intermediate surveys are carried out and endorsed on it.
+  explanation: 'The International Oil Pollution Prevention certificate lasts up to five years, like the sewage and air certificates. That is its longest life, not a guarantee: it stays valid only while the surveys in between are carried out and endorsed. Three years is the period for keeping the Oil Record Book.'
   cardId: pol-certificates-400
   citation: MARPOL

@@ -9,7 +9,7 @@
     - After 14 minutes
   answers:
     - After 22 minutes
-  explanation: The limit is 9,000 litres, so there is room for 5,500, and 5,500 ÷ 250 = 22. Twenty-six minutes would fill it to the top with no room to expand.
+  explanation: The filling limit is 90% of 10,000 litres, which is 9,000. The tank already holds 3,500, so there is room for 5,500 litres, and 5,500 divided by 250 gives 22 minutes. The answer 26 minutes fills it to the very top, leaving no room for the fuel to expand.
   cardId: pol-bunker-quantity
   citation: Standard practice
 - id: pol-separator-at-anchor
@@ -22,7 +22,7 @@
     - No, since the limit here is zero
   answers:
     - No, since we are not en route
-  explanation: A low reading meets only one condition. The yacht must also be under way on passage.
+  explanation: 'Bilge water may be discharged only when three conditions are all met: the yacht is en route, it passes through approved equipment, and it holds no more than 15 parts per million (ppm) of oil. A reading of 5 ppm passes that last test, but a yacht at anchor is not en route.'
   cardId: pol-bilge-conditions
   citation: MARPOL Annex I
 - id: pol-med-failed-stop
@@ -35,7 +35,7 @@
     - It may go out if mixed with clean sea water
   answers:
     - It stays on board until the fault is repaired
-  explanation: In a special area the alarm and automatic stop are conditions of any discharge. Record the failure. Dilution is never allowed.
+  explanation: The Mediterranean is an oil special area, where a yacht of 400 GT or more may discharge only through equipment with a working alarm and automatic stop. An engineer watching the meter cannot legally replace that stop. Keep the water in the tank, and enter the failure in the Oil Record Book.
   cardId: pol-special-area-oil
   citation: MARPOL Annex I
 - id: pol-hose-bursts
@@ -45,10 +45,10 @@
     - Signal the supplier to stop pumping
     - Fetch the pads from the spill kit
     - Telephone the harbour authority
-    - Rig a hose to wash down the deck
+    - Go below to tell the engineer
   answers:
     - Signal the supplier to stop pumping
-  explanation: Every second of pumping adds to the spill, so stop the source first. Containing and reporting follow at once. Washing down would put the oil in the harbour.
+  explanation: Stop the source first, because nothing else helps while fuel is still flowing. At 300 litres a minute, ten seconds puts 50 litres on deck. Fetching pads feels useful, but the spill would grow faster than you could soak it up. Once the pump stops, raise the alarm, contain the fuel and report.
   cardId: pol-spill-actions
   citation: MARPOL Annex I; SOPEP
 - id: pol-sheen-and-soap
@@ -58,10 +58,10 @@
     - Put it away, use absorbent pads and report the spill
     - Use it sparingly, then enter the spill in the log
     - Use it only if the label says biodegradable
-    - Put it away and let the sheen evaporate unreported
+    - Put it away, and break up the sheen with the deck hose
   answers:
     - Put it away, use absorbent pads and report the spill
-  explanation: Detergent drives oil into the water, where it does more harm and cannot be recovered. Even a small spill is recovered and reported.
+  explanation: Detergent hides a sheen by sinking the oil into the water, where it does more harm and can no longer be recovered. That is true even if it is biodegradable or used sparingly. Absorbent pads really remove the diesel, and the port must be told about even a small spill.
   cardId: pol-no-detergent
   citation: Standard practice
 - id: pol-rain-while-bunkering
@@ -71,10 +71,10 @@
     - Check that it is clean, drain it and replug
     - Take the plugs out until the shower has passed
     - Leave it, as water will dilute any spilt fuel
-    - Increase the pumping rate to finish sooner
+    - Leave one scupper open on the low side
   answers:
     - Check that it is clean, drain it and replug
-  explanation: A flooded deck would float any spill over the edge, but open scuppers would let it straight out. Drain clean water under supervision and put the plugs back.
+  explanation: The plugs are there to keep a spill on deck, but a deck full of rain would float any fuel over the edge. So check that the water is clean, let it off while you watch and replug at once. Leaving the plugs out for the whole shower gives any leak a direct path overboard.
   cardId: pol-bunker-deck
   citation: Standard practice
 - id: pol-needs-oil-entry
@@ -87,7 +87,7 @@
     - Topping up an air-conditioning gas
   answers:
     - Landing sludge to a road tanker
-  explanation: Sludge disposal is a machinery space operation. Cooking oil is garbage and goes in the Garbage Record Book.
+  explanation: Part I of the Oil Record Book covers machinery space operations involving petroleum, such as bunkering and disposing of sludge or bilge water. Landing sludge is therefore entered, and the receipt kept. Frying oil is called oil, but it is garbage and belongs in the Garbage Record Book.
   cardId: pol-oil-book-entries
   citation: MARPOL Annex I
 - id: pol-nearing-full
@@ -100,7 +100,7 @@
     - Filling continues until fuel shows at the vent
   answers:
     - The rate is reduced and the level watched closely
-  explanation: Topping off slowly leaves time to stop. Shutting a valve against the pump can burst the hose, and the alarm is only a backup.
+  explanation: Overflows usually happen at the end, so ask the supplier to slow down for topping off and take frequent soundings. That leaves time to stop at the limit. The high-level alarm is only a backup, and at full rate it may come too late. Shutting a valve against the pump can burst the hose.
   cardId: pol-bunker-watch
   citation: Standard practice
 - id: pol-driver-no-english
@@ -108,33 +108,33 @@
   stem: The fuel truck driver speaks little English and is keen to start. What must be settled before he does?
   options:
     - A stop signal that you both understand
-    - The wording of the delivery note
-    - Who will sign the Oil Record Book
-    - Where the fuel sample will be stored
+    - The sulphur figure on the delivery note
+    - The receipt for the Oil Record Book
+    - His phone number, in case of a leak
   answers:
     - A stop signal that you both understand
-  explanation: If you cannot stop his pump instantly, you cannot control a spill. The paperwork can be completed afterwards.
+  explanation: The driver controls the pump, so if anything goes wrong you depend on him stopping it instantly. Agree an emergency stop signal that needs no shared language, and test it before fuel flows. The delivery note and the sample matter too, but they can be settled afterwards and will not prevent a spill.
   cardId: pol-bunker-agreement
   citation: Standard practice
 - id: pol-bilge-twelve-miles
   type: tf
   stem: MARPOL requires a yacht to be 12 miles from land before discharging bilge water through her separator.
-  answers: ['false']
-  explanation: The conditions are en route, approved equipment and 15 ppm. Twelve miles belongs to the sewage and garbage rules, though local law or your company may add a distance.
+  answers: [ 'false' ]
+  explanation: MARPOL sets no distance from land for this discharge. Its conditions are that the yacht is en route and the water passes through approved equipment with no more than 15 parts per million of oil. Twelve miles belongs to the sewage and garbage rules, although local law or your company may add a distance.
   cardId: pol-bilge-conditions
   citation: MARPOL Annex I
 - id: pol-sludge-never-at-sea
   type: tf
   stem: Sludge may not be discharged into the sea, even in mid-ocean.
-  answers: ['true']
-  explanation: It is concentrated oil residue. It stays in its tank until it is landed, or is burnt in an approved incinerator.
+  answers: [ 'true' ]
+  explanation: Sludge is the concentrated oily residue, including the oil that the separator has removed from the bilge water. Only the cleaned water may go overboard, and no distance or speed makes sludge lawful. It is kept in its tank, landed against a receipt and entered in the Oil Record Book.
   cardId: pol-sludge
   citation: MARPOL Annex I
 - id: pol-master-signs-pages
   type: tf
   stem: The Master signs each completed page of the Oil Record Book.
-  answers: ['true']
-  explanation: The officer in charge signs for each operation, and the Master signs the page when it is full.
+  answers: [ 'true' ]
+  explanation: The book carries two kinds of signature. The officer in charge signs each entry, to confirm that the operation took place as written. The Master then signs each completed page, taking responsibility for the record as a whole. An engineer's signature alone is therefore not enough on a full page.
   cardId: pol-oil-book-signing
   citation: MARPOL Annex I
 - id: pol-match-oil-equipment
@@ -149,7 +149,7 @@
       right: Holds oil on the water
     - left: Three-way valve
       right: Returns oily water to the tank
-  explanation: Tray, plugs and boom are three barriers, one behind another. The three-way valve belongs to the separator.
+  explanation: Three of these are barriers, one behind another. The drip tray catches a leak where it starts, scupper plugs keep on deck what the tray misses, and the boom holds oil that has reached the water. The three-way valve is part of the separator, and sends water back when it is too oily.
   cardId: pol-bunker-deck
   citation: Standard practice
 - id: pol-match-bunker-stages
@@ -164,7 +164,7 @@
       right: Topping off
     - left: Drain and cap the hose
       right: After pumping
-  explanation: The riskiest moments are the start, when a bad joint shows, and the end, when a tank can overflow or a full hose be dropped.
+  explanation: 'Agree the stop signal before any fuel flows, since you may need it in the first seconds. You pump slowly twice, for different reasons: at the start to find leaks, and when topping off to avoid an overflow. Afterwards the hose is still full, so drain it before you disconnect.'
   cardId: pol-bunker-watch
   citation: Standard practice
 - id: pol-ppm-limit
@@ -175,7 +175,7 @@
     - fifteen
     - 15 ppm
     - 15ppm
-  explanation: The limit is the same inside and outside special areas, and must be met without dilution.
+  explanation: The limit is 15 parts per million, which is only 15 millilitres of oil in a cubic metre and leaves no visible sheen. It must be met without dilution. The figure is the same in a special area; what changes there is that the equipment also needs an alarm and an automatic stop.
   cardId: pol-bilge-conditions
   citation: MARPOL Annex I
 - id: pol-oil-book-years
@@ -185,6 +185,6 @@
     - "3"
     - three
     - 3 years
-  explanation: The period is three years for oil. The Garbage Record Book is kept for two.
+  explanation: The Oil Record Book stays on board for three years after its last entry, so that an inspector can trace the yacht's fuel, sludge and bilge water and compare them with the deck log. Do not confuse it with the Garbage Record Book, which is kept for only two.
   cardId: pol-oil-book-retention
   citation: MARPOL Annex I

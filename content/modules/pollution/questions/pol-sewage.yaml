@@ -9,7 +9,7 @@
     - A, B and D
   answers:
     - B and D
-  explanation: Disinfected sewage needs more than 3 miles, which rules out A. Stored sewage also needs 4 knots or more, which rules out C.
+  explanation: Comminuted and disinfected sewage may go beyond 3 miles, and because it has been stored the yacht must also be making at least 4 knots. A is too close at 2 miles, and C too slow at 2 knots. B and D meet both conditions. D alone would be right only for untreated sewage.
   cardId: pol-disinfected-sewage
   citation: MARPOL Annex IV
 - id: pol-which-yacht-certified
@@ -22,7 +22,7 @@
     - 199 GT, certified for 10 guests and 4 crew
   answers:
     - 280 GT, certified for 10 guests and 7 crew
-  explanation: Below 400 GT the test is more than 15 persons, counting crew. Seventeen passes it, and exactly fifteen does not.
+  explanation: All four are under 400 GT, so the test is whether the yacht is certified for more than 15 persons, counting guests and crew together. The 280 GT yacht has 10 + 7 = 17. The 390 GT yacht is larger, but 8 + 7 is exactly 15, which is not more than 15.
   cardId: pol-sewage-application
   citation: MARPOL Annex IV
 - id: pol-combined-tank
@@ -35,7 +35,7 @@
     - As grey water once it has settled
   answers:
     - All of it is treated as sewage
-  explanation: Any waste water mixed with sewage becomes sewage, whatever the proportions.
+  explanation: Shower water alone is grey water, which MARPOL does not regulate. But any waste water mixed with toilet drainage becomes sewage, because the bacteria spread through all of it. The proportions make no difference, so a tank that is nine-tenths shower water must still follow the sewage rules.
   cardId: pol-grey-water
   citation: MARPOL Annex IV
 - id: pol-macerator-only
@@ -48,7 +48,7 @@
     - More than 25 miles
   answers:
     - More than 12 miles
-  explanation: The 3 mile limit needs an approved system that both comminutes and disinfects. Chopped sewage is still untreated.
+  explanation: A macerator chops sewage but kills nothing, so the tank's contents still count as untreated. They may go only beyond 12 miles, at a moderate rate while you make at least 4 knots. The 3 mile limit is for an approved system that both comminutes and disinfects.
   cardId: pol-disinfected-sewage
   citation: MARPOL Annex IV
 - id: pol-brown-outflow
@@ -61,7 +61,7 @@
     - Pour bleach down the toilets to disinfect the flow
   answers:
     - Stop the discharge and divert it to the holding tank
-  explanation: Discolouration breaks the condition for treated effluent and shows that the plant is failing. Bleach would kill the bacteria that it depends on.
+  explanation: An approved plant may discharge close to land only if its outflow leaves no visible solids or discolouration. A brown stain shows that it is failing, so hold the contents as untreated sewage. The certificate approves the design, not today's performance, and bleach would kill the bacteria that do the treatment.
   cardId: pol-treated-effluent
   citation: MARPOL Annex IV
 - id: pol-plant-in-no-discharge-zone
@@ -71,10 +71,10 @@
     - Shut the overboard valve and hold everything
     - Keep discharging, as MARPOL overrides local law
     - Keep discharging, but at no less than 4 knots
-    - Discharge only at night and on the ebb tide
+    - Keep discharging if the outflow is clear
   answers:
     - Shut the overboard valve and hold everything
-  explanation: A coastal State may be stricter than MARPOL in its own waters, and a no-discharge zone includes treated sewage.
+  explanation: MARPOL is only the minimum, and a coastal State may be stricter in its own waters. A no-discharge zone forbids treated sewage as well as raw, so shut the overboard valve and use the holding tank. Your plant's approval satisfies MARPOL, but it does not override local law.
   cardId: pol-local-sewage-rules
   citation: Local law
 - id: pol-rotten-egg-smell
@@ -83,11 +83,11 @@
   options:
     - The gas may have deadened your sense of smell
     - The gas has dispersed and the space is now safe
-    - The gas is methane, which is harmless to breathe
+    - The gas is now too weak to do you any harm
     - The tank vent has cleared itself and is working
   answers:
     - The gas may have deadened your sense of smell
-  explanation: Hydrogen sulphide paralyses the sense of smell at dangerous levels. Leave, keep others out and have the atmosphere tested.
+  explanation: Rotten eggs means hydrogen sulphide, which at higher concentrations deadens your sense of smell and can kill in a few breaths. A fading smell may therefore mean more gas, not that it has dispersed. Leave, keep others away, report it and ventilate; only a meter can show that the space is safe.
   cardId: pol-sewage-gas
   citation: COSWP
 - id: pol-closing-the-coast
@@ -100,7 +100,7 @@
     - Within 75 minutes
   answers:
     - Within 15 minutes
-  explanation: You have 3 miles to run to the 12 mile line, which takes 15 minutes at 12 knots. Sixty minutes would take you to the 3 mile line.
+  explanation: Untreated sewage may be discharged only beyond 12 miles. You have 15 - 12 = 3 miles to run, and at 12 knots each mile takes 5 minutes, so you have 15 minutes. Sixty minutes would bring you to the 3 mile line, which applies only to comminuted and disinfected sewage.
   cardId: pol-untreated-sewage
   citation: MARPOL Annex IV
 - id: pol-counts-as-sewage
@@ -113,28 +113,28 @@
     - The sink in the crew pantry
   answers:
     - The basin in the medical room
-  explanation: Drainage from medical spaces is sewage because it may carry infection. The others are grey water.
+  explanation: MARPOL defines sewage as drainage from toilets, medical rooms and spaces holding live animals, and anything mixed with it. A medical room basin counts because its water may carry infection. A shower, washing machine or pantry sink gives grey water, however dirty it looks, unless it drains into the same tank.
   cardId: pol-sewage-definition
   citation: MARPOL Annex IV
 - id: pol-dump-tank-quickly
   type: tf
   stem: Beyond 12 miles, a holding tank should be emptied as fast as possible to shorten the discharge.
-  answers: ['false']
-  explanation: It must go at a moderate, approved rate while the yacht makes at least 4 knots, so that it is well diluted.
+  answers: [ 'false' ]
+  explanation: Distance is only one of the conditions. A holding tank must be emptied at a moderate, approved rate while the yacht is en route at 4 knots or more, so that her wake mixes the sewage into a large volume of sea. Dumping it quickly would leave it concentrated in one place.
   cardId: pol-holding-tank-rate
   citation: MARPOL Annex IV
 - id: pol-tank-alone-complies
   type: tf
   stem: A yacht can meet the MARPOL sewage equipment rule with a suitable holding tank and no treatment plant.
-  answers: ['true']
-  explanation: A holding tank is one of the three accepted systems. She must then pump ashore or go beyond 12 miles to empty it.
+  answers: [ 'true' ]
+  explanation: 'MARPOL accepts any one of three systems: a treatment plant, a comminuting and disinfecting system, or a holding tank of adequate size with a means of showing its level. A plant is convenient but not compulsory. With only a tank, she must pump ashore or go beyond 12 miles to empty it.'
   cardId: pol-sewage-systems
   citation: MARPOL Annex IV
 - id: pol-bridge-permission
   type: tf
   stem: The engineer should get the bridge's permission before opening the sewage overboard valve.
-  answers: ['true']
-  explanation: Only the bridge knows the distance from the baseline, the speed and what lies ahead. It also logs the start and finish.
+  answers: [ 'true' ]
+  explanation: Whether a discharge is lawful depends on the distance from the baseline, the speed and the local rules, and only the bridge knows these. A full tank is not a reason to open the valve. The officer of the watch gives permission, logs the start and finish, and confirms that it is shut again.
   cardId: pol-sewage-log
   citation: Standard practice
 - id: pol-match-sewage-limits
@@ -149,7 +149,7 @@
       right: Anywhere, if it leaves no trace
     - left: Grey water alone
       right: Not regulated
-  explanation: More treatment allows a discharge closer in. Local rules may still forbid any of the four.
+  explanation: 'The less you treat sewage, the further out you take it: 12 miles untreated, 3 miles comminuted and disinfected, and no set distance from an approved plant. Plant effluent is still regulated, because it must leave no visible solids or colour. Grey water alone is outside MARPOL, although local rules often restrict it.'
   cardId: pol-treated-effluent
   citation: MARPOL Annex IV
 - id: pol-match-sewage-parts
@@ -164,7 +164,7 @@
       right: Stores it near land
     - left: Standard flange
       right: Connects to the shore
-  explanation: Bacteria digest the waste only while they have air, and the liquid is then disinfected. The tank and flange are for places where nothing may go overboard.
+  explanation: The blower and the lamp do opposite jobs. Air keeps alive the bacteria that digest the waste, and ultraviolet light then kills the germs left in the clear liquid. Where nothing may go overboard, the holding tank stores the sewage, and the standard flange fits the shore hose that empties it.
   cardId: pol-sewage-systems
   citation: MARPOL Annex IV
 - id: pol-least-speed
@@ -176,7 +176,7 @@
     - 4 knots
     - 4 kn
     - 4 kts
-  explanation: Speed mixes the discharge into the wake. Being far enough out is not sufficient if you are drifting.
+  explanation: You must be en route at 4 knots or more, so that the wake mixes the sewage and spreads it along your track. Being beyond 12 miles is not enough if you are drifting or barely moving. Discharge at a moderate rate, and have the valve shut before you slow down.
   cardId: pol-holding-tank-rate
   citation: MARPOL Annex IV
 - id: pol-days-of-capacity
@@ -186,6 +186,6 @@
     - "3"
     - three
     - 3 days
-  explanation: Sixteen times 125 is 2,000 litres a day, and 6,000 ÷ 2,000 = 3. Plan the pump-out before then.
+  explanation: Divide the free capacity by the daily production. Sixteen people produce 16 x 125 = 2,000 litres a day, and 6,000 litres divided by 2,000 gives 3 days. Use the space left, not the size of the whole tank, and arrange a pump-out or a run offshore before it is gone.
   cardId: pol-tank-endurance
   citation: Standard practice

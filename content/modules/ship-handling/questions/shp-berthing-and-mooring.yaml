@@ -9,7 +9,7 @@
     - Line D
   answers:
     - Line C
-  explanation: The fore spring holds the bow while the wash on the rudder levers the stern out. Line B would go slack as she moved ahead.
+  explanation: To motor ahead against a line, it must lead aft from the yacht. C, the fore spring, does that and holds the bow, so the wash on the rudder can lever the stern out. A also leads aft, but holds in the end that you want to move. B and D would go slack.
   cardId: shp-spring-off
   citation: Standard practice
 - id: shp-q-stop-sternway
@@ -23,7 +23,7 @@
     - C and D
   answers:
     - B and D
-  explanation: "The lines that lead forward to the quay stop her moving astern: the aft spring and the head line. A and C lead aft and go slack."
+  explanation: A line can only pull, so to stop her moving astern it must lead forward from the yacht to the quay. B, the aft spring, and D, the head line, both do. It is tempting to pick both lines at the bow, but C, the fore spring, leads aft and goes slack.
   cardId: shp-fore-spring
   citation: Standard practice
 - id: shp-q-spring-helm
@@ -36,7 +36,7 @@
     - Ten degrees to starboard
   answers:
     - Hard to port
-  explanation: Port helm pushes the stern to starboard, away from the quay. Starboard helm is what you use to hold the stern in.
+  explanation: The fore spring holds the bow while the propeller's wash acts on the rudder. Port helm, towards the quay, pushes the stern to starboard and so away from it. Starboard helm feels like steering away, but a rudder moves the stern, and it would press yours against the quay.
   cardId: shp-spring-off
   citation: Standard practice
 - id: shp-q-drop-distance
@@ -49,7 +49,7 @@
     - 173 m
   answers:
     - 128 m
-  explanation: "Add the gap, the yacht and the distance to the anchors: 3 + 45 + 80 = 128 m. It is the stern that is 83 m off at that moment."
+  explanation: 'The anchors fall from the bow, so the bow must be where you want them to lie. Measure out from the quay: the gap, the yacht and the distance to the anchors, 3 + 45 + 80 = 128 m. At that moment the stern is 128 - 45 = 83 m off, which is the tempting figure.'
   cardId: shp-stern-to-drop
   citation: Standard practice
 - id: shp-q-line-overloaded
@@ -62,7 +62,7 @@
     - Wait for it to creak before you act
   answers:
     - Get everyone clear and tell the bridge
-  explanation: It may part at any moment without a sound, and its path cannot be predicted. The bridge can remove the load.
+  explanation: A line that is thinning is close to parting, and it will fly back faster than anyone can move. Get people away, and tell the bridge, which can remove the load by stopping her. Synthetic line may give no warning sound, and it can whip far outside any painted zone.
   cardId: shp-snap-back
   citation: COSWP
 - id: shp-q-short-handed
@@ -71,11 +71,11 @@
   options:
     - Call a stop and have an experienced hand help
     - Take the line yourself and carry on heaving
-    - Leave him to it, as that is how people learn
-    - Ask a nearby guest to take the tail for him
+    - Tell him to add turns while the capstan keeps heaving
+    - Have him hold it closer to the drum for a better grip
   answers:
     - Call a stop and have an experienced hand help
-  explanation: You have to keep watching the whole deck and the radio. Taking the line leaves nobody supervising.
+  explanation: The officer's job at a mooring station is to supervise and talk to the bridge. Calling a stop removes the immediate danger, and an experienced hand can then help and teach. Taking the line yourself seems quickest, but with it in your hands nobody is watching the whole deck or the radio.
   cardId: shp-supervise
   citation: COSWP
 - id: shp-q-falling-lock
@@ -88,7 +88,7 @@
     - Heaved tight and left on the capstans
   answers:
     - Kept on a turn and eased as she goes down
-  explanation: Tended lines keep her in place through the turbulence. Fast lines would take her weight as the water left.
+  explanation: As the water falls, the yacht moves away from the bollards, so the lines must get longer. Easing them on a turn allows that and still holds her against the turbulence. Making fast feels secure, but she would hang on the lines until something parted. Letting go leaves her out of control.
   cardId: shp-buoys-and-locks
   citation: Standard practice
 - id: shp-q-propeller-helps
@@ -101,7 +101,7 @@
     - She moves bodily away from the quay
   answers:
     - The stern swings in towards the quay
-  explanation: Transverse thrust takes the stern to port and brings her parallel. It swings out only when you berth starboard side to.
+  explanation: A right-handed fixed propeller going astern walks the stern to port. The quay is on your port side, so one movement both stops her and draws the stern in until she is parallel. The stern swings out only when you berth starboard side to, which is why that side is harder.
   cardId: shp-easy-side
   citation: Standard practice
 - id: shp-q-line-in-water
@@ -114,7 +114,7 @@
     - Nothing, until it is on board
   answers:
     - "\"Not clear, line in the water\""
-  explanation: A turning propeller draws in a slack line in seconds. Silence may be taken for agreement, so answer plainly.
+  explanation: '"All clear" tells the bridge that it is safe to use the propellers, and a turning propeller can draw in a slack line in seconds. Say plainly that it is not clear, and report again when it is. "All gone" means only that the line is off the quay, and silence may be taken for agreement.'
   cardId: shp-lines-clear
   citation: Standard practice
 - id: shp-q-painted-zones
@@ -122,7 +122,7 @@
   stem: Current UK guidance recommends painting snap-back zones on the mooring deck.
   answers:
     - "false"
-  explanation: A parted line can reach well outside any marking. The advice is to treat the whole deck as dangerous and to put up warning signs.
+  explanation: A parted line can whip wide round a fairlead, so nobody can predict exactly where it will go. Painted zones were once common, but are now discouraged because they suggest that everywhere else is safe. Treat the whole mooring deck as a snap-back danger area.
   cardId: shp-snap-back
   citation: COSWP
 - id: shp-q-dipped-eye
@@ -130,7 +130,7 @@
   stem: If you dip your eye through another yacht's eye on a bollard, she can still leave before you.
   answers:
     - "true"
-  explanation: Passing yours up through hers lets either be lifted off. Simply dropping it on top would trap her line.
+  explanation: Dipping means passing your eye up through hers before dropping it over the bollard. Each eye can then be lifted off without disturbing the other, so it does not matter who leaves first. If you simply dropped yours on top, it would trap her line underneath.
   cardId: shp-dip-eye
   citation: Standard practice
 - id: shp-q-windward-first
@@ -138,7 +138,7 @@
   stem: When backing into a stern-to berth in a crosswind, the windward stern line should go ashore first.
   answers:
     - "true"
-  explanation: It stops the stern from blowing down on to your neighbour. The leeward line would just hang slack.
+  explanation: A crosswind blows the stern to leeward as soon as the yacht stops, and only a line leading to windward can resist that. Sending it first keeps you off your neighbour and gives you time for the rest. The leeward line would just go slack as she drifted towards it.
   cardId: shp-med-moor
   citation: Standard practice
 - id: shp-q-line-leads
@@ -153,7 +153,7 @@
       right: Forward from the stern
     - left: Breast line
       right: Square to the quay
-  explanation: Springs lead back along the yacht from the end after which they are named. Breast lines hold her in but do little to stop surging.
+  explanation: The head line and fore spring both start at the bow. The head line leads on beyond the yacht, while the spring leads back along her side. A spring is named after the end where it starts, so the aft spring leads forward. A breast line goes straight across and holds her in.
   cardId: shp-fore-spring
   citation: Standard practice
 - id: shp-q-mooring-hazards
@@ -168,7 +168,7 @@
       right: Crushed fingers
     - left: A metal weight in a heaving line
       right: An injured person ashore
-  explanation: Each is a well-known cause of mooring accidents, and each can be stopped by an officer who is watching.
+  explanation: Think about where the force goes. A bight closes round a leg when the line runs, while fending off puts your fingers between a heavy yacht and the quay. A line slipping on a turning drum heats by friction until it melts. A weighted heaving line endangers whoever is waiting to catch it.
   cardId: shp-capstan
   citation: COSWP
 - id: shp-q-loop-name
@@ -176,7 +176,7 @@
   stem: A loop of slack line on deck, in which you must never stand, is a ____.
   answers:
     - bight
-  explanation: If the line runs or comes taut, the loop closes faster than you can step out.
+  explanation: "A bight is any loop of slack in a line. If the line runs out or comes taut, the loop closes faster than you can step out, and can drag you to the fairlead. Flake lines down and keep your feet outside them. An eye is different: the permanent loop at a line's end."
   cardId: shp-bight
   citation: COSWP
 - id: shp-q-buoy-rope
@@ -185,6 +185,6 @@
   answers:
     - slip
     - slipping
-  explanation: You release one end and haul in the other. Nobody has to go to the buoy as you leave.
+  explanation: A slip rope has both ends on board, so you can release one and haul the other through the ring. Nobody has to go to the buoy as you leave. A line tied to the ring would need someone in a tender to cast it off, close under the bow.
   cardId: shp-slip-rope
   citation: Standard practice

@@ -9,7 +9,7 @@
     - Move her bodily to port
   answers:
     - Turn her bow to starboard
-  explanation: The port side is pushed forward and the starboard side pulled back, so she twists to starboard. Moving bodily sideways needs a second force, such as the bow thruster.
+  explanation: The shafts lie on opposite sides of the centreline. The port engine pushes its side forward and the starboard engine pulls its side back, so the bow turns to starboard, towards the engine going astern. That is only a twist. Moving bodily sideways needs another force, such as the bow thruster.
   cardId: shp-twin-screw
   citation: Standard practice
 - id: shp-q-name-distance
@@ -23,7 +23,7 @@
     - Head reach in a crash stop
   answers:
     - Tactical diameter
-  explanation: C is the sideways distance after 180° of turn. Transfer is the sideways distance after only 90°, marked B.
+  explanation: C is measured across the original course to the point where she has turned 180°, which is the tactical diameter. It tells you the width needed to turn right round. Transfer is also a sideways distance, but after only 90°, as at B. Advance, at A, is measured along the original course.
   cardId: shp-turning-circle
   citation: Standard practice
 - id: shp-q-going-astern
@@ -36,7 +36,7 @@
     - She moves bodily to starboard
   answers:
     - The bow swings to starboard
-  explanation: Transverse thrust walks the stern to port, which points the bow to starboard. It is easy to remember "port" and apply it to the wrong end.
+  explanation: A propeller pushes sideways as well, most strongly when going astern. A right-handed fixed one walks the stern to port, so she pivots and the bow swings to starboard. If you chose port, you remembered the right direction but applied it to the wrong end of the yacht.
   cardId: shp-transverse-thrust
   citation: Standard practice
 - id: shp-q-leave-quay
@@ -45,11 +45,11 @@
   options:
     - The port quarter swings into the quay
     - The port bow is drawn into the quay
-    - She heels inwards and loses her steering
-    - The pivot point jumps to the stern
+    - The starboard quarter swings out into the fairway
+    - She slides bodily to starboard without turning
   answers:
     - The port quarter swings into the quay
-  explanation: The rudder turns her by pushing the stern to port. The bow does move away, but the long after part swings the other way.
+  explanation: A rudder turns a yacht by pushing her stern the opposite way. With headway the pivot point is well forward, so starboard helm swings most of her length to port, into a quay only one metre away. The bow does move clear, which is why people watching it forget the stern.
   cardId: shp-stern-swing
   citation: Standard practice
 - id: shp-q-weak-thruster
@@ -62,7 +62,7 @@
     - The thruster only works with the rudder over
   answers:
     - It is near the pivot and the flow weakens it
-  explanation: Headway brings the pivot forward and shortens the lever, and the passing water spoils the jet. A pivot further aft would help the thruster.
+  explanation: A force turns her best when it acts far from the pivot point. Headway moves the pivot forward, close to the thruster, and water rushing past the tunnel also weakens its jet. The pivot moves aft only with sternway, and that lengthens the lever and makes the thruster more effective.
   cardId: shp-thruster
   citation: Standard practice
 - id: shp-q-tight-corner
@@ -75,7 +75,7 @@
     - Go slow astern with the helm hard over
   answers:
     - Helm hard over, then a short burst ahead
-  explanation: With the rudder already over, the wash turns her at once. Power before helm only adds speed, and stopping the engines takes away the flow.
+  explanation: A rudder needs water flowing past it, and the propeller's wash can supply that without much boat speed. With the helm already hard over, a short burst goes straight into turning her. Power before helm only adds speed, and stopping the engines takes away the flow that the rudder needs.
   cardId: shp-kick-ahead
   citation: Standard practice
 - id: shp-q-gust-force
@@ -88,7 +88,7 @@
     - 4.8 tonnes
   answers:
     - 7.2 tonnes
-  explanation: "Three times the speed gives nine times the force: 0.8 × 9 = 7.2 tonnes. Simply trebling it to 2.4 badly underestimates a gust."
+  explanation: 'Wind force rises with the square of the wind speed. From 10 to 30 knots is three times the speed, so the force is 3 x 3 = 9 times as great: 0.8 x 9 = 7.2 tonnes. Simply trebling it gives 2.4 tonnes, which badly underestimates what your thrusters must hold.'
   cardId: shp-wind-force
   citation: Standard practice
 - id: shp-q-zero-pitch
@@ -101,7 +101,7 @@
     - She holds her speed for longer
   answers:
     - She becomes hard to steer
-  explanation: The flat, spinning blades act like a disc in front of the rudder. The shaft keeps turning, so take the pitch off in stages.
+  explanation: A controllable-pitch propeller keeps turning and changes only the angle of its blades. At zero pitch the flat, spinning blades act like a disc that blocks the flow to the rudder, so steering becomes poor. It is not like neutral on a gearbox, because the shaft does not stop. Reduce pitch in stages.
   cardId: shp-controllable-pitch
   citation: Standard practice
 - id: shp-q-object-ahead
@@ -114,7 +114,7 @@
     - Reduce to half speed and then decide
   answers:
     - Put the helm hard over at once
-  explanation: She can turn through 90° within 170 m, but cannot stop within 260 m. Going astern would also take away your steering.
+  explanation: Compare each distance with the 260 m available. She turns through 90° within her advance of 170 m, which leaves 90 m in hand. A crash stop needs 320 m, which is 60 m too much. Full astern is the natural reaction, but she would still hit, and you would lose steering as well.
   cardId: shp-stopping
   citation: Standard practice
 - id: shp-q-stern-to-wind
@@ -122,7 +122,7 @@
   stem: A motor yacht making sternway tends to turn her stern into the wind.
   answers:
     - "true"
-  explanation: The pivot is aft, so the wind acts mostly forward of it and blows the bow away, like a weathervane.
+  explanation: "With sternway the pivot point moves aft, so most of the yacht's high side lies forward of it. The wind pushes on that long lever and blows the bow away, leaving the stern pointing into the wind. Rather than fight this, use it: stern to wind is an easy way to wait."
   cardId: shp-stern-seeks-wind
   citation: Standard practice
 - id: shp-q-jet-coasting
@@ -130,7 +130,7 @@
   stem: A waterjet yacht with no rudders steers normally while she coasts with the jets stopped.
   answers:
     - "false"
-  explanation: She steers by pointing her thrust. With none, the nozzles do nothing, whatever her speed.
+  explanation: A waterjet steers by pointing its stream of water with a nozzle, so with no thrust there is nothing to point. A yacht with rudders can steer while she coasts, because water still flows past them. Without rudders, speed alone does not help, and you must keep some thrust on.
   cardId: shp-jets-and-pods
   citation: Standard practice
 - id: shp-q-downstream-approach
@@ -138,7 +138,7 @@
   stem: Berthing with the stream behind you gives better control than heading into it.
   answers:
     - "false"
-  explanation: To keep water flowing past the rudder you would have to go faster than the stream. Heading into it lets you steer while almost stopped over the ground.
+  explanation: Steering depends on speed through the water, but you meet the berth at your speed over the ground. At 3 knots into a 2 knot stream you steer well and approach at only 1 knot. With that stream behind you, the same steering would mean arriving at 5 knots.
   cardId: shp-stem-stream
   citation: Standard practice
 - id: shp-q-pivot-positions
@@ -151,7 +151,7 @@
       right: Near amidships
     - left: Making sternway
       right: Towards the stern
-  explanation: The pivot moves in the direction of travel. The control furthest from it has the most leverage.
+  explanation: 'The pivot point starts near amidships and moves in the direction of travel: forward with headway and aft with sternway. A control works best when it is far from the pivot. That is why the rudder has the long lever going ahead, and the bow thruster has it going astern.'
   cardId: shp-pivot
   citation: Standard practice
 - id: shp-q-propulsion-astern
@@ -166,7 +166,7 @@
       right: A bucket drops
     - left: Azimuth pod
       right: The unit swivels
-  explanation: Knowing the method tells you the delay and the side effects. A controllable-pitch shaft, for example, never changes direction.
+  explanation: Fixed blades cannot change their angle, so the shaft must turn the other way. A controllable-pitch shaft never reverses, and twists its blades instead. A waterjet always pumps aft, so a bucket drops to deflect the stream forward, while a pod turns the whole unit to point its thrust.
   cardId: shp-jets-and-pods
   citation: Standard practice
 - id: shp-q-short-round-side
@@ -177,7 +177,7 @@
     - left
     - the left
     - port side
-  explanation: Going astern, a left-handed propeller takes the stern to starboard and the bow to port. That keeps a port turn going.
+  explanation: Turn the way that transverse thrust helps during the astern movements. A left-handed fixed propeller going astern takes the stern to starboard and the bow to port, so it keeps a port turn going. Starboard is the familiar answer, but that is for the more common right-handed propeller.
   cardId: shp-transverse-thrust
   citation: Standard practice
 - id: shp-q-ground-speed
@@ -189,6 +189,6 @@
     - one and a half
     - 1.5 knots
     - 1.5 kn
-  explanation: "Subtract the stream: 4 − 2.5 = 1.5 knots over the ground, while the rudder still feels 4 knots."
+  explanation: 'The berth is fixed to the ground, so you need your speed over the ground. The stream is against you, so subtract it: 4 - 2.5 = 1.5 knots, while the rudder still feels 4 knots. Adding gives 6.5 knots, which is what you would make with the stream behind you.'
   cardId: shp-stem-stream
   citation: Standard practice

@@ -9,7 +9,7 @@
     - Slow her down without turning her
   answers:
     - Push the bow off and draw the stern in
-  explanation: High pressure at the bow acts as a cushion, and the fast flow further aft gives suction. She sheers to port, across the channel.
+  explanation: "The bow's high pressure is trapped against the bank and pushes the bow away. Further aft, water races through the gap, its pressure falls and the stern is drawn in. The bank does not push both ends off: the two forces turn her the same way, so she sheers to port across the channel."
   cardId: shp-bank-effect
   citation: MGN 199
 - id: shp-q-bank-helm
@@ -23,7 +23,7 @@
     - Port and starboard helm in turn
   answers:
     - Starboard helm, towards the bank
-  explanation: The bank is turning her to port, so she needs starboard helm. Steering away from the bank would add to the sheer.
+  explanation: The bank to starboard pushes the bow off and pulls the stern in, and both forces turn her to port. Holding a straight course therefore takes starboard helm. Steering away from the bank feels natural, but adds to the sheer. Needing this helm is your warning to slow down and ease further out.
   cardId: shp-bank-effect
   citation: MGN 199
 - id: shp-q-tender-danger
@@ -37,7 +37,7 @@
     - Position D
   answers:
     - Position C
-  explanation: As she draws ahead, the bow's pressure pushes her stern out and swings her inwards. At B she is drawn against the side, but not across the bow.
+  explanation: At C, the high pressure round your bow first pushes the tender's bow out, so her driver steers in. As she draws ahead, it pushes her stern out instead, and she turns sharply across your stem. At B she is sucked against your side, but is not turned into your path.
   cardId: shp-boat-at-bow
   citation: MGN 199
 - id: shp-q-open-squat
@@ -50,7 +50,7 @@
     - 0.25 m
   answers:
     - 0.5 m
-  explanation: The sum is 0.5 × 10 × 10 ÷ 100 = 0.5 m. It would be 1.0 m in a confined channel.
+  explanation: In open water, squat in metres is the block coefficient times the speed squared, divided by 100. Here 10 x 10 = 100, and 0.5 x 100 / 100 = 0.5 m. You double it to 1.0 m only in a confined channel. Forgetting to square the speed gives 0.05 m.
   cardId: shp-squat-formula
   citation: Standard practice
 - id: shp-q-canal-clearance
@@ -63,7 +63,7 @@
     - 0.64 m
   answers:
     - 0.86 m
-  explanation: Squat is 0.5 × 64 ÷ 100 = 0.32 m, doubled to 0.64 m in a canal. That leaves 1.5 − 0.64 = 0.86 m. Forgetting to double gives 1.18 m.
+  explanation: At rest the clearance is 4.5 - 3.0 = 1.5 m. Squat is 0.5 x 8 x 8 / 100 = 0.32 m, doubled to 0.64 m because a canal confines the flow. That leaves 1.5 - 0.64 = 0.86 m. Forgetting to double gives 1.18 m.
   cardId: shp-squat-formula
   citation: Standard practice
 - id: shp-q-vibration
@@ -73,10 +73,10 @@
     - Reduce speed and check the depth and position
     - Add power to bring the speed back up
     - Hold the speed and use larger helm angles
-    - Switch the stabilisers off and carry on
+    - Hold on and have the propellers checked for a rope
   answers:
     - Reduce speed and check the depth and position
-  explanation: These are signs of very little water under the keel. More power increases the squat and may put her aground.
+  explanation: Vibration, lost speed and sluggish steering together mean very little water under the keel. Squat grows with the square of the speed, so slowing quickly gives you clearance back while you check the depth and position. Adding power to recover the lost knot pulls her lower and may put her aground.
   cardId: shp-shallow-signs
   citation: MGN 199
 - id: shp-q-being-overtaken
@@ -89,7 +89,7 @@
     - Move as close to the bank as you can at full speed
   answers:
     - Give her room and slow, keeping good steerage
-  explanation: Distance weakens the forces, and slowing shortens the time alongside. Matching her speed keeps you in her suction, and drifting leaves you no control.
+  explanation: Interaction weakens with distance and needs time to act. Giving room reduces the forces, and slowing lets her pass sooner, but you must keep enough speed to steer against them. Stopping the engines goes too far and leaves you without control. Matching her speed keeps you in her suction for longer.
   cardId: shp-overtaking
   citation: MGN 199
 - id: shp-q-reverse-course
@@ -102,7 +102,7 @@
     - Stop the engines and let the bow blow round by itself
   answers:
     - Wait for a lull, then full helm and a burst of power
-  explanation: The aim is to spend the least time beam-on, among the smallest waves. A gentle turn or a drift leaves her there much longer.
+  explanation: The danger is the time spent beam-on, so turn among the smallest waves and turn quickly. Full helm with a burst of power swings her without building up speed. A gentle turn sounds safer, but leaves her beam-on much longer, and gathering full speed first would make her slam heavily.
   cardId: shp-turn-in-seas
   citation: Standard practice
 - id: shp-q-passing-moorings
@@ -111,11 +111,11 @@
   options:
     - Slow down further at once
     - Carry on, as you are within the limit
-    - Sound one prolonged blast as a warning
+    - Hold your speed and warn them on VHF
     - Speed up to get past them sooner
   answers:
     - Slow down further at once
-  explanation: You answer for your wash at any speed. The limit is a maximum, and a signal does nothing to protect people on those boats.
+  explanation: You are responsible for the damage that your wash does, and it can throw someone down on a moored boat. Wash falls quickly as you slow, so reduce speed at once. A speed limit is only a maximum, and keeping to it is no defence if that speed is still too high.
   cardId: shp-wash
   citation: Standard practice
 - id: shp-q-squat-in-stream
@@ -123,7 +123,7 @@
   stem: A yacht stemming a 5 knot river current, and making no progress over the ground, can still squat.
   answers:
     - "true"
-  explanation: Squat comes from water flowing past the hull. She is making 5 knots through it, whatever the satellite speed shows.
+  explanation: Squat is caused by water flowing fast under the hull, so it depends on speed through the water. To stay still against this current she must make 5 knots through it, and in shallow water she squats accordingly. A GNSS speed of zero is misleading here, because it is measured over the ground.
   cardId: shp-squat-formula
   citation: Standard practice
 - id: shp-q-tighter-turn
@@ -131,7 +131,7 @@
   stem: A yacht turns in a smaller circle in shallow water than in deep water.
   answers:
     - "false"
-  explanation: Water cannot pass easily under the hull as she swings, so the circle grows and may double. Start turns earlier.
+  explanation: To turn, a hull must swing sideways and push water underneath itself. In shallow water there is little room for that flow, so steering becomes sluggish and the turning circle can double. She does lose speed, but that does not tighten the turn, so start earlier and allow more room.
   cardId: shp-shallow-signs
   citation: MGN 199
 - id: shp-q-ease-head-sea
@@ -139,7 +139,7 @@
   stem: Taking a steep head sea a little off the bow, at low speed, can reduce slamming.
   answers:
     - "true"
-  explanation: She meets each wave at an angle and less often. Keep enough speed to stop the bow from being knocked beam-on.
+  explanation: Slamming happens when the bow lifts clear and drops on to the next wave. Slowing down and taking the sea 20° to 30° off the bow makes her meet each wave more gently. Keep enough speed to steer, or the bow may be knocked off until she lies beam-on.
   cardId: shp-heave-to
   citation: Standard practice
 - id: shp-q-interaction-names
@@ -154,7 +154,7 @@
       right: Draws the stern in
     - left: Wash
       right: Rolls craft that you have passed
-  explanation: All four come from the water that the hull pushes aside, and all weaken quickly as you slow down.
+  explanation: 'Bow cushion and bank suction act together near a bank: high pressure cushions the bow away, while low pressure further aft sucks the stern in. Squat is that same low pressure acting underneath, so it pulls her down. Wash is the waves that you leave behind, and affects other craft.'
   cardId: shp-pressure
   citation: MGN 199
 - id: shp-q-meeting-stages
@@ -167,7 +167,7 @@
       right: Hulls drawn together
     - left: Quarter to quarter
       right: Sterns drawn together
-  explanation: High pressure meets high pressure first. After that, each hull lies in the other's suction.
+  explanation: A moving hull has high pressure at the bow and suction along its sides. The two bow pressures meet first and push apart. Once the vessels are abreast, water speeds through the gap and draws the hulls together. As they clear, that suction acts on the sterns and swings each bow towards its own bank.
   cardId: shp-meeting
   citation: MGN 199
 - id: shp-q-quarter-squat
@@ -180,7 +180,7 @@
     - 0.20
     - 0.2 m
     - 0.2m
-  explanation: Squat follows the square of the speed, so half the speed gives a quarter of the squat, not half.
+  explanation: Squat follows the square of the speed. Six knots is half of 12, and a half times a half is a quarter, so the squat is 0.8 / 4 = 0.2 m. Simply halving it to 0.4 m misses the square, which is what makes slowing down so effective.
   cardId: shp-squat-speed
   citation: MGN 199
 - id: shp-q-squat-end
@@ -192,6 +192,6 @@
     - after end
     - aft end
     - back
-  explanation: That puts the propellers and rudders nearest the bottom. It is full-bodied ships that squat by the bow.
+  explanation: Squat changes a vessel's trim as well as sinking her, and the hull's shape decides which end goes down. A fine hull usually squats by the stern, which puts the propellers and rudders nearest the bottom. It is full-bodied ships, such as tankers, that squat by the bow.
   cardId: shp-squat
   citation: MGN 199

@@ -9,7 +9,7 @@
     - No change, as neither metal can rust
   answers:
     - White powder and pitting in the plate
-  explanation: Aluminium is less noble than stainless steel, so it becomes the anode and corrodes to a white powder. The bolt is protected.
+  explanation: Two different metals touching in salt water form a cell, and the less noble one wastes. Aluminium is less noble than stainless steel, so the plate pits and turns to white powder while the bolt is protected. Neither metal rusts like mild steel, but that does not make them safe together.
   cardId: con-galvanic
   citation: Standard practice
 - id: con-q-joint-remedy
@@ -23,7 +23,7 @@
     - Tighten it for better metal contact
   answers:
     - Fit a plastic sleeve and washers
-  explanation: Insulation breaks the electrical connection that the cell needs. Bronze and copper are also far more noble than aluminium, and would attack it.
+  explanation: Galvanic corrosion needs different metals, electrical contact and an electrolyte, and removing any one stops it. A plastic sleeve and washers break the contact between bolt and plate. Bronze sounds like a good marine metal, but it is also far more noble than aluminium, so the plate would still waste.
   cardId: con-cell-needs
   citation: Standard practice
 - id: con-q-perfect-anodes
@@ -36,7 +36,7 @@
     - The water was too salty for zinc to work
   answers:
     - The anodes have poor electrical contact
-  explanation: A working anode wastes. These were not connected to the metal that they should protect, perhaps because they were fitted over paint.
+  explanation: An anode protects by wasting in place of the other metal, and it can do so only through clean electrical contact. New-looking anodes beside pitted propellers have not been in the circuit, perhaps because they were fitted over paint. Lasting well is a sign of failure here, and not of good quality.
   cardId: con-anodes
   citation: Standard practice
 - id: con-q-rapid-wasting
@@ -44,12 +44,12 @@
   stem: New anodes have almost gone after three weeks in a marina. What should you suspect?
   options:
     - An electrical leak
-    - Osmosis
+    - Poor anode contact
     - Crevice corrosion
     - Paint on the anodes
   answers:
     - An electrical leak
-  explanation: Such speed needs a driven current, from your wiring or a neighbour's. Paint would have stopped the anodes from wasting at all.
+  explanation: Ordinary galvanic action wastes anodes over many months. To lose them in weeks, something must be driving a current through them, such as faulty wiring on your yacht or a neighbour's. Find it quickly, because fittings go next. Paint would have the opposite effect and stop them wasting at all.
   cardId: con-stray-current
   citation: Standard practice
 - id: con-q-earth-wire
@@ -58,11 +58,11 @@
   options:
     - Refuse, and ask about an isolation transformer
     - Agree, provided that the cable is kept dry
-    - Agree, but only while no guests are on board
+    - Agree, provided that the hull anodes stay bonded
     - Refuse, and have the anodes painted over instead
   answers:
     - Refuse, and ask about an isolation transformer
-  explanation: Without the earth, a fault could make the hull and the water round it live. A transformer breaks the galvanic path and keeps the protection.
+  explanation: 'The earth wire does connect your hull to the quay and your neighbours, so cutting it would slow the wasting. But it is there to save lives: without it, a fault could make the hull live, however dry the cable is. An isolation transformer breaks the galvanic path and keeps people protected.'
   cardId: con-shore-earth
   citation: Standard practice
 - id: con-q-paint-or-wait
@@ -75,7 +75,7 @@
     - No, wait until the steel cools below 15°C
   answers:
     - No, wait until the steel is at least 18°C
-  explanation: You need a margin of 3°C. So close to the dew point, moisture can form unseen and be trapped under the paint.
+  explanation: The surface must be at least 3°C above the dew point, so you need 15 + 3 = 18°C. At 16°C the steel is above the dew point, but by only one degree. That close, a film of moisture can form that you cannot see, and the primer will not stick.
   cardId: con-coatings
   citation: Standard practice
 - id: con-q-weld-bulkhead
@@ -84,11 +84,11 @@
   options:
     - Clearing and watching the cabin side too
     - Shutting the cabin door to keep smoke out
-    - Covering the cabin's detector and leaving it
-    - Finishing just before the yard closes
+    - Relying on the cabin's detector to give warning
+    - Posting one fire watch right beside the welder
   answers:
     - Clearing and watching the cabin side too
-  explanation: Heat passes through the plate and lights linings on the far side, where the welder cannot see. Work that ends at closing time leaves nobody to find a smouldering fire.
+  explanation: Heat passes straight through the plate and can light the linings on the far side, where the welder cannot see. Hot work therefore needs both sides cleared and watched, with checks afterwards. Shutting the cabin door may keep smoke out, but it would also hide a fire starting inside.
   cardId: con-hot-work
   citation: COSWP
 - id: con-q-moved-fuel
@@ -101,7 +101,7 @@
     - Ask the yard to flood the dock more quickly
   answers:
     - Have the flooding held until it is put right
-  explanation: She would take up the list suddenly as she lifts, and could slip off the blocks. Tell the Master and dockmaster, and restore or recalculate the condition first.
+  explanation: The blocks hold her upright, so the uneven weight shows nothing until she lifts. She would then lurch over and could slide off them, before you had any chance to correct the list afloat. Tell the Master and dockmaster, and restore or recalculate her condition before flooding begins.
   cardId: con-undocking
   citation: Standard practice
 - id: con-q-pick-critical
@@ -114,7 +114,7 @@
     - The fresh water softener
   answers:
     - The emergency fire pump
-  explanation: Its failure when needed would endanger the yacht, and as a standby item it must be tested regularly. Losing the others is only an inconvenience.
+  explanation: Critical equipment is anything whose sudden failure could create a hazard. The emergency fire pump may be your only water in an engine room fire, and because it normally stands idle it needs regular testing. Guests would notice the air conditioning first, but losing it is only a discomfort.
   cardId: con-critical-equipment
   citation: ISM Code
 - id: con-q-paint-anodes
@@ -122,7 +122,7 @@
   stem: Anodes should be given a coat of antifouling to make them last longer.
   answers:
     - "false"
-  explanation: They would last because they had stopped working. An anode needs bare contact with the water.
+  explanation: An anode protects the hull by wasting away, and for that it needs bare contact with the water. Painted, it would indeed last longer, but only because it had stopped working, and the propellers or plating would corrode instead. Leave anodes bare and renew them when about half has gone.
   cardId: con-anodes
   citation: Standard practice
 - id: con-q-stainless-crevice
@@ -130,7 +130,7 @@
   stem: Stainless steel can corrode badly under a wet washer while its exposed surface stays bright.
   answers:
     - "true"
-  explanation: Its protective film needs oxygen, which still water in a crevice soon loses. A brown weep is the warning.
+  explanation: Stainless steel is protected by a thin surface film that needs oxygen. Still water trapped under a washer soon loses its oxygen, so the metal corrodes there while the exposed part stays bright. This is crevice corrosion. A brown stain may be the only warning, so do not trust the shine.
   cardId: con-crevice
   citation: Standard practice
 - id: con-q-decay-signs
@@ -145,7 +145,7 @@
       right: Galvanic corrosion
     - left: A brown weep from a rigging terminal
       right: Crevice corrosion
-  explanation: "The material is the clue: glass fibre, brass, aluminium and stainless steel each fail in their own way."
+  explanation: Identify the material first. Glass fibre blisters by osmosis, and brass turns pink when it loses its zinc. The other two can both appear at a stainless fitting. White powder is the aluminium beside it wasting galvanically, while a brown weep is the stainless steel itself corroding in a crevice.
   cardId: con-osmosis
   citation: Standard practice
 - id: con-q-cell-parts
@@ -160,7 +160,7 @@
       right: Electrolyte
     - left: Fixing bolt
       right: Electrical connection
-  explanation: The zinc is less noble, so it wastes and the bronze is protected. The bolt and the water complete the circuit.
+  explanation: The less noble metal is always the anode, so the zinc wastes and the bronze, as the cathode, is protected. The circuit needs two paths between them. The bolt gives the metal-to-metal connection, and the sea water is the electrolyte, the liquid that carries the current back.
   cardId: con-cell-needs
   citation: Standard practice
 - id: con-q-block-drawing
@@ -173,7 +173,7 @@
     - dry-docking
     - dock
     - blocking
-  explanation: It puts the load under strong structure and keeps the blocks clear of fins, transducers and drain plugs.
+  explanation: Out of the water her whole weight rests on a few blocks, so they must bear under strong structure. The docking plan shows those places, and the fins, transducers and drain plugs to avoid. The general arrangement is no substitute, as it shows only the layout of decks and compartments.
   cardId: con-docking-plan
   citation: Standard practice
 - id: con-q-anode-kind
@@ -182,7 +182,7 @@
   answers:
     - sacrificial
     - galvanic
-  explanation: It is less noble than the metals that it protects. An impressed current system uses permanent anodes instead.
+  explanation: Zinc is less noble than steel or bronze, so in sea water it corrodes first and is sacrificed to protect them. That is why it must be renewed regularly. An impressed current system does the same job differently, using a controlled electrical supply and permanent anodes.
   cardId: con-anodes
   citation: Standard practice
 - id: con-q-blister-name
@@ -192,6 +192,6 @@
     - osmosis
     - osmotic blistering
     - hydrolysis
-  explanation: The water reacts with chemicals in the laminate and builds up pressure. The hull must be dried before it is recoated.
+  explanation: 'In osmosis, water passes slowly through the gelcoat and reacts with chemicals left in the laminate, raising blisters that smell of vinegar. The hull must be peeled, washed and dried before recoating, or the problem is sealed in. Delamination is different: the layers separate, often after a blow.'
   cardId: con-osmosis
   citation: Standard practice

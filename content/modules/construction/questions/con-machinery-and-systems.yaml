@@ -9,7 +9,7 @@
     - Part D
   answers:
     - Part B
-  explanation: The seal at the inboard end of the stern tube holds back the sea. The bracket at C is outside the hull and only supports the shaft.
+  explanation: The shaft leaves the hull through the stern tube, and the seal at its inboard end, B, is what keeps the sea out while the shaft turns. The bracket at C also surrounds the shaft, but it is outside the hull and only gives support, so its bearing cannot let water in.
   cardId: con-shaft-seal
   citation: Standard practice
 - id: con-q-hot-engine
@@ -22,7 +22,7 @@
     - Its air intake filter
   answers:
     - Its sea water strainer
-  explanation: Weed drawn into the strainer cuts the cooling flow. Blocked fuel filters make an engine lose power, not overheat.
+  explanation: The engine is cooled by sea water drawn through a strainer, and weed can block it within minutes. Less flow means a rising temperature, so the clue is where you have just been. Blocked fuel filters are another common fault, but they make an engine lose power and do not overheat it.
   cardId: con-strainer
   citation: Standard practice
 - id: con-q-no-vacuum
@@ -32,10 +32,10 @@
     - A valve is open to a dry compartment
     - The strum box is choked with rags
     - The lazarette suction valve is still shut
-    - The water is too deep for the pump
+    - The lazarette non-return valve is stuck shut
   answers:
     - A valve is open to a dry compartment
-  explanation: No vacuum means that the pump is drawing air. A choked strainer or a shut valve would give a high vacuum.
+  explanation: A pump lifts water by making a vacuum, and it cannot make one while air is getting in. A valve left open to a dry space lets it suck air instead of water. A choked strum box or a shut valve also stops the flow, but the gauge would then show a high vacuum.
   cardId: con-pump-faults
   citation: Standard practice
 - id: con-q-flood-spreads
@@ -48,7 +48,7 @@
     - The pump's priming line
   answers:
     - A non-return valve
-  explanation: Water is running backwards out of the bilge main, which the valve on that suction should prevent. A strum box only keeps out rubbish.
+  explanation: Every compartment's suction joins the same bilge main, so the pipework could carry a flood past the bulkheads. A non-return valve on each suction lets water flow only towards the pump. Water welling up means that one is passing backwards. A strum box is only a strainer and never stops water.
   cardId: con-non-return
   citation: Yacht Code
 - id: con-q-burst-fire-main
@@ -57,11 +57,11 @@
   options:
     - Shut the fire main isolating valve
     - Open more hydrants on the deck
-    - Trip the fuel quick-closing valves again
-    - Shut the emergency pump's sea suction
+    - Change to larger nozzles on the hoses
+    - Throttle the emergency pump's discharge
   answers:
     - Shut the fire main isolating valve
-  explanation: The water is escaping through the break. Isolating that section restores pressure, while opening more hydrants would lower it further.
+  explanation: "The emergency pump's water is escaping through the break instead of reaching your hoses. The isolating valve shuts off the engine room section, so the rest of the main holds pressure again. Opening more hydrants would not bring more water: it would share the same supply and lower the pressure further."
   cardId: con-fire-isolation
   citation: SOLAS II-2
 - id: con-q-trip-fuel
@@ -74,7 +74,7 @@
     - No change until the day tank is empty
   answers:
     - Loss of propulsion and main power
-  explanation: The valves are on the tank outlets, including the day tank, so the engines and generators stop very soon. The emergency source is independent.
+  explanation: Quick-closing valves starve a fire by shutting the fuel off at the tanks. That includes the day tank, so you cannot run on what is left in it, and the engines and generators stop very soon. Emergency lighting stays on, because its source is separate and outside the engine room.
   cardId: con-remote-stops
   citation: SOLAS II-2
 - id: con-q-blackout-services
@@ -87,7 +87,7 @@
     - The air conditioning
   answers:
     - The navigation lights
-  explanation: It is sized for safety services such as lights, radios and alarms. Heavy loads like the thruster need the main generators.
+  explanation: 'The emergency source is small, so it feeds only what keeps people safe: emergency lighting, navigation lights, radios, alarms and essential navigation equipment. Other vessels must still be able to see you. A bow thruster would be useful while drifting, but such a heavy load needs the main generators.'
   cardId: con-emergency-power
   citation: Yacht Code
 - id: con-q-before-thruster
@@ -97,10 +97,10 @@
     - A second generator on the switchboard
     - The emergency generator to be started
     - The preferential trips to be disabled
-    - The shore power converter to be ready
+    - The main engines to be run at higher revs
   answers:
     - A second generator on the switchboard
-  explanation: The thruster's load could trip a single generator just as you berth. Disabling the trips makes a total blackout more likely.
+  explanation: An electric thruster draws a very heavy current, and added to a nearly full load it could black out the yacht as you berth. A second generator provides the spare power. The emergency generator is only for safety services, and disabling the preferential trips would make a total blackout more likely.
   cardId: con-thruster-load
   citation: Standard practice
 - id: con-q-coiled-cable
@@ -113,7 +113,7 @@
     - A coiled cable wastes the hull's anodes
   answers:
     - A coiled cable can overheat under load
-  explanation: Heat cannot escape from the inner turns, and the insulation may melt or catch fire. Frequency and phase rotation are set by the supply and its wiring.
+  explanation: A cable carrying current gets warm, and relies on the air to cool it. On a reel, the heat cannot escape from the inner turns, so the insulation may melt or catch fire. Frequency and phase rotation do need checking, but they are set by the supply and its wiring, whatever the cable's shape.
   cardId: con-shore-power
   citation: Standard practice
 - id: con-q-emergency-location
@@ -121,7 +121,7 @@
   stem: The emergency generator is best placed beside the main generators, where the engineer can reach it quickly.
   answers:
     - "false"
-  explanation: One fire or flood would then take out both. It must be outside the engine room.
+  explanation: The emergency generator exists for the day when the engine room is on fire or flooded. Beside the main generators it would be convenient, but the same accident would stop them all. It must be outside the engine room and high enough to keep supplying lights, radios and alarms.
   cardId: con-emergency-power
   citation: Yacht Code
 - id: con-q-balanced-effort
@@ -129,7 +129,7 @@
   stem: A balanced rudder needs less force from the steering gear than an unbalanced one of the same size.
   answers:
     - "true"
-  explanation: Water pressing on the part ahead of the stock helps to turn the blade, offsetting some of the load on the rest.
+  explanation: A balanced rudder has part of its blade ahead of the stock. Water pressing on that part helps to turn the rudder, and offsets some of the load on the part behind. An unbalanced blade is all abaft the stock, so the steering gear has to overcome the whole force.
   cardId: con-balanced-rudder
   citation: Standard practice
 - id: con-q-train-parts
@@ -144,7 +144,7 @@
       right: Cools the engine's fresh water
     - left: Day tank
       right: Holds clean fuel ready for use
-  explanation: The first two belong to the shaft line. The other two serve the engine with cooling and fuel.
+  explanation: "The thrust bearing and stern tube are both on the shaft line. The bearing takes the propeller's push and passes it to the hull, while the tube is just the shaft's way out. The other two serve the engine: the heat exchanger cools it with sea water, and the day tank feeds it."
   cardId: con-gearbox
   citation: Standard practice
 - id: con-q-system-safeguards
@@ -159,7 +159,7 @@
       right: Generator overload
     - left: Strum box
       right: Rubbish entering a pump
-  explanation: Valves and dampers each remove one thing that a fire needs. Trips shed unimportant loads, and the strum box is a strainer.
+  explanation: Quick-closing valves and dampers both starve a fire, but the valves are on fuel tanks and the dampers are in air ducts. A preferential trip is electrical, and drops services such as air conditioning to save the generator. A strum box is the strainer on a bilge suction.
   cardId: con-remote-stops
   citation: SOLAS II-2
 - id: con-q-shaft-speed
@@ -170,7 +170,7 @@
     - six hundred
     - 600 rpm
     - 600rpm
-  explanation: "Divide by the ratio: 1,800 ÷ 3 = 600. A large, slow propeller is more efficient than a small, fast one."
+  explanation: A reduction gearbox makes the propeller turn more slowly than the engine, because a large, slow propeller is more efficient. At 3 to 1 the engine turns three times for each turn of the shaft, so 1,800 / 3 = 600 rpm. Multiplying would give 5,400, an increase instead of a reduction.
   cardId: con-gearbox
   citation: Standard practice
 - id: con-q-generator-seconds
@@ -183,7 +183,7 @@
     - 45 s
     - 45s
     - 45 seconds
-  explanation: Expect up to that long on battery-backed equipment alone. Test the automatic start regularly.
+  explanation: SOLAS allows 45 seconds for the generator to start and take the load, so that emergency lights, radios and alarms are quickly supplied again. The change is not instant, and meanwhile you have only equipment with batteries. Find out whether your steering and engine controls keep working during that gap.
   cardId: con-emergency-start
   citation: SOLAS II-1
 - id: con-q-suction-strainer
@@ -193,6 +193,6 @@
     - strum
     - strum box
     - rose
-  explanation: It keeps rubbish out of the valves and the pump. Clean bilges stop it from choking when you need it most.
+  explanation: 'The strum box keeps rags and rubbish out of the valves and the pump. Because it catches them, it can choke just when you need it, so keep the bilges clean. A high vacuum with no flow is the sign. A sea chest is different: it admits sea water from outside the hull.'
   cardId: con-non-return
   citation: Yacht Code

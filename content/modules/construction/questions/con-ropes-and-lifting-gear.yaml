@@ -9,7 +9,7 @@
     - 6 tonnes
   answers:
     - 3 tonnes
-  explanation: Each leg carries 1.5 ÷ cos 60° = 3 tonnes. The legs share the weight equally at 1.5 tonnes only when they hang vertically.
+  explanation: Each leg carries half the weight divided by the cosine of half the angle. Half the weight is 1.5 tonnes, half the angle is 60°, and 1.5 / 0.5 = 3 tonnes. The legs carry only 1.5 tonnes each when they hang vertically. Spread apart, they also pull against each other.
   cardId: con-sling-angle
   citation: COSWP
 - id: con-q-reduce-leg-load
@@ -23,7 +23,7 @@
     - Knot each leg near the hook
   answers:
     - Use longer legs
-  explanation: Longer legs narrow the angle, so more of their pull acts upwards. Shortening them widens it and increases the load.
+  explanation: The load in each leg depends on the angle between them. Longer legs raise the hook and narrow that angle, so more of their pull acts upwards and less is needed. Shorter legs look stronger, but widen the angle and increase the load. A larger shackle changes nothing in the legs.
   cardId: con-sling-angle
   citation: COSWP
 - id: con-q-choose-snubber
@@ -36,7 +36,7 @@
     - Aramid
   answers:
     - Nylon
-  explanation: A snubber works by stretching, and nylon stretches most. HMPE is stronger, but passes the shock straight to the fittings.
+  explanation: A snubber absorbs a shock by stretching, so you want the most elastic fibre, which is nylon. HMPE is tempting because it is much stronger, but it hardly stretches and would pass each snatch straight to the fittings. Keep clear of loaded nylon, as it recoils violently if it parts.
   cardId: con-nylon
   citation: COSWP
 - id: con-q-kinked-wire
@@ -49,7 +49,7 @@
     - Use it until the next thorough examination
   answers:
     - Stop using the crane until it is renewed
-  explanation: A kink permanently shifts the strands so that they no longer share the load. You cannot know what strength is left, so no reduced load is safe.
+  explanation: A kink permanently shifts the strands so that they no longer share the load evenly, and hammering restores only the appearance. The wire must be renewed. Halving the load sounds cautious, but you cannot know how much strength is left, so there is no figure that you can call safe.
   cardId: con-wire-rejection
   citation: COSWP
 - id: con-q-weakest-part
@@ -62,7 +62,7 @@
     - 7.5 t
   answers:
     - 2 t
-  explanation: The whole load passes through the shackle, so it sets the limit. The crane's rating does not strengthen the gear below the hook.
+  explanation: A rig is only as strong as its weakest part, because the same load passes through each part in turn. Compare 2.5, 3 and 2 tonnes and take the lowest, which is the shackle. The crane's 2.5 tonnes applies only to the crane, and does not strengthen the gear below its hook.
   cardId: con-swl
   citation: COSWP
 - id: con-q-sling-overdue
@@ -72,10 +72,10 @@
     - No, as accessories are examined every 6 months
     - Yes, as lifting gear is examined every 12 months
     - Yes, as long as you check it before the lift
-    - No, as slings must be load tested every month
+    - Yes, if the load is under half its marked SWL
   answers:
     - No, as accessories are examined every 6 months
-  explanation: A sling is an accessory, so it is three months overdue. The 12-month interval is for the crane, and your own check does not replace the examination.
+  explanation: Slings and shackles are lifting accessories, and need a thorough examination by a competent person every 6 months. At nine months this one is three months overdue, however good it looks. The 12-month interval is for equipment such as the crane, and your own check before use does not replace the examination.
   cardId: con-examination
   citation: MGN 332
 - id: con-q-tackle-effort
@@ -88,7 +88,7 @@
     - 56 kg
   answers:
     - 70 kg
-  explanation: Friction adds 4 × 20 = 80 kg, and 280 ÷ 4 = 70 kg. Ignoring friction gives 50 kg.
+  explanation: Add the friction to the load, then divide by the parts at the moving block. Each sheave adds a tenth of 200 kg, so four add 80 kg, making 280 kg. Then 280 / 4 = 70 kg. Ignoring friction gives 50 kg, and counting only one sheave gives 55 kg.
   cardId: con-purchase
   citation: Standard practice
 - id: con-q-choose-stopper
@@ -98,10 +98,10 @@
     - A synthetic rope stopper with two tails
     - A chain stopper with spaced half hitches
     - A natural fibre stopper with a clove hitch
-    - A deckhand standing firmly on the line
+    - A wire strop shackled tightly round the line
   answers:
     - A synthetic rope stopper with two tails
-  explanation: A West Country stopper of like material grips without damage. Chain is for wire, and would cut the fibres.
+  explanation: Use like on like, so that the stopper grips without damaging the line. On polyester that means a synthetic West Country stopper, whose two tails cross over and under it. A chain stopper looks stronger, but it is meant for wire and would cut into the fibres.
   cardId: con-stoppers
   citation: COSWP
 - id: con-q-thin-braid
@@ -115,7 +115,7 @@
     - The cover has slipped, which does no harm
   answers:
     - The core has failed, so the line must be rejected
-  explanation: The core carries much of the load, and a thin place means that it has broken or stretched. A sound cover only hides the damage.
+  explanation: In double braid the core carries much of the load, and the cover hides it. A thin, hollow place means that the core has broken or stretched there, so the line could part without warning. A perfect cover does not show that the fault is harmless, which is why you feel along a line.
   cardId: con-rope-rejection
   citation: COSWP
 - id: con-q-crane-reach
@@ -123,7 +123,7 @@
   stem: A crane that can lift 3 tonnes close in can always lift 3 tonnes at full reach.
   answers:
     - "false"
-  explanation: The turning moment on the crane grows with the reach, so its safe load usually falls. Read the load chart.
+  explanation: The strain on a crane depends on the weight multiplied by its distance from the base. The same 3 tonnes at full reach has much more leverage, so the safe working load usually falls as the jib extends. Read the load chart for the greatest reach that the lift will need.
   cardId: con-swl
   citation: COSWP
 - id: con-q-test-after-repair
@@ -131,7 +131,7 @@
   stem: A davit needs a new load test after a structural repair, even if its last test was only a year ago.
   answers:
     - "true"
-  explanation: The old test proved the old structure. Five years is the longest interval, not a guarantee that lasts through repairs.
+  explanation: A load test proves the structure as it was on that day. A repair that affects strength changes the structure, so it must be proved again before use. The five-year interval is only the longest gap between routine tests, and does not cover welds or parts that were not there last time.
   cardId: con-load-test
   citation: MGN 332
 - id: con-q-knot-uses
@@ -146,7 +146,7 @@
       right: A lengthwise pull on a rope
     - left: Round turn and two half hitches
       right: Securing to a ring
-  explanation: Choose by the job. Any of them weakens the rope far more than a splice does.
+  explanation: 'Choose by the job. A bowline makes a fixed loop, and a bend joins two ropes. The two hitches both fasten to something, but differ in the direction of pull: a rolling hitch grips along a rope without sliding, while a round turn and two half hitches holds a direct pull on a ring.'
   cardId: con-knots
   citation: Standard practice
 - id: con-q-fibre-properties
@@ -161,7 +161,7 @@
       right: Floats and is the weakest
     - left: HMPE
       right: Floats and is the strongest
-  explanation: "Ask two things of a rope: whether it floats, and how it behaves under load. Those decide where it can safely be used."
+  explanation: 'First ask whether it floats. Nylon and polyester both sink, and stretch separates them: nylon is very elastic and polyester much less so. Polypropylene and HMPE both float, and strength separates them: polypropylene suits light rescue lines, while HMPE is strong enough for towing.'
   cardId: con-floating-ropes
   citation: COSWP
 - id: con-q-swl-sum
@@ -174,7 +174,7 @@
     - 4.0
     - 4t
     - 4 tonnes
-  explanation: "Divide the breaking load by the factor: 20 ÷ 5 = 4 tonnes. The margin covers wear and shock, and is not spare capacity."
+  explanation: 'Safe working load is the breaking load divided by the factor of safety: 20 / 5 = 4 tonnes. It must always be the smaller figure, so multiplying cannot be right. The other 16 tonnes are a margin for wear and shock, and are never spare capacity for a heavier lift.'
   cardId: con-swl
   citation: COSWP
 - id: con-q-person-lifting-interval
@@ -184,7 +184,7 @@
     - 6
     - six
     - 6 months
-  explanation: Lifting people halves the usual 12-month interval. The crane must also be certified for that use.
+  explanation: A failure while lifting a person is likely to kill, so LOLER requires a thorough examination every 6 months, the same as for slings and shackles. Twelve months is the interval for a crane that lifts only loads. The crane must also be certified for lifting people.
   cardId: con-examination
   citation: MGN 332
 - id: con-q-work-equipment-rules
@@ -193,6 +193,6 @@
   answers:
     - PUWER
     - P.U.W.E.R.
-  explanation: These are the Provision and Use of Work Equipment Regulations. LOLER applies in addition when the equipment lifts.
+  explanation: PUWER stands for the Provision and Use of Work Equipment Regulations. They require any work equipment to be suitable, maintained, guarded and used by trained people. LOLER is the tempting answer, but it adds rules only for lifting, so a crane comes under both and a grinder under PUWER.
   cardId: con-puwer
   citation: MGN 331

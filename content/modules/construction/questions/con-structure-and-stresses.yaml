@@ -9,7 +9,7 @@
     - Part D
   answers:
     - Part C
-  explanation: A floor is a vertical plate across the bottom. It is not the deck that you walk on, which is carried by the beam at A.
+  explanation: In a hull, a floor is a vertical plate that runs across the bottom and joins the frames to the keel, as at C. The everyday meaning suggests A, but that is a beam, and the surface that you walk on is a deck or sole. B is a frame and D a pillar.
   cardId: con-floors
   citation: Ship construction
 - id: con-q-wave-stress
@@ -23,7 +23,7 @@
     - Deck and bottom both in compression
   answers:
     - Deck in compression, bottom in tension
-  explanation: With crests at the ends the middle drops, so she sags. That shortens the deck and stretches the bottom. A crest amidships would reverse them.
+  explanation: The crests support her ends and the middle drops into the trough, so she sags. A hull bent that way is squeezed along the deck, which is compression, and stretched along the bottom, which is tension. The reverse is hogging, which happens with a crest amidships.
   cardId: con-sagging
   citation: Ship construction
 - id: con-q-draughts-hog
@@ -36,7 +36,7 @@
     - She is sagged by 16 cm
   answers:
     - She is hogged by 4 cm
-  explanation: A straight hull would draw 3.20 m amidships. The middle is 4 cm shallower than that, so it is arched up. A sagging hull draws more amidships.
+  explanation: 'A straight hull would draw the mean of the ends amidships: (3.00 + 3.40) / 2 = 3.20 m. She draws 3.16 m, which is 4 cm less, so her middle is arched upwards and she is hogged. A sagging hull droops in the middle and would draw more than the mean.'
   cardId: con-hogging
   citation: Ship construction
 - id: con-q-slamming-watch
@@ -49,7 +49,7 @@
     - Turn the stabilisers up to full gain
   answers:
     - Reduce speed, and tell the Master what is happening
-  explanation: Slamming loads rise steeply with speed. The reinforcement has limits, and fin stabilisers act on roll, not pitch.
+  explanation: Slamming is the forward bottom crashing on to the sea, and the force rises steeply with speed. Slowing is the cure, and the Master must know because damage is possible. The bow is reinforced, but only up to a limit. Stabilisers cannot help, as they reduce roll and not pitch.
   cardId: con-pounding
   citation: Standard practice
 - id: con-q-resists-racking
@@ -62,7 +62,7 @@
     - The keel and garboards
   answers:
     - Transverse bulkheads
-  explanation: A bulkhead fills the section and stops it being pushed out of square. Fore-and-aft members resist lengthwise bending instead.
+  explanation: Racking is the deck trying to move sideways over the bottom as she rolls, like a box pushed out of square. A transverse bulkhead fills the whole section and holds its shape. The keel and longitudinals are strong, but they run fore and aft and resist lengthwise bending instead.
   cardId: con-racking
   citation: Ship construction
 - id: con-q-crack-location
@@ -75,7 +75,7 @@
     - At the centre of a small inner bulkhead
   answers:
     - At the corners of large openings amidships
-  explanation: Bending is greatest near amidships, and stress gathers at corners. The ends of the yacht carry little of the overall bending load.
+  explanation: Hogging and sagging are greatest near amidships, and stress gathers at corners, so the corners of large openings there crack first. That is why shell doors and windows are rounded. The bow takes local panting and pounding, but the ends of the yacht carry little of the overall bending.
   cardId: con-hogging
   citation: Ship construction
 - id: con-q-composite-knock
@@ -88,7 +88,7 @@
     - The laminate is thicker just there
   answers:
     - The layers have separated inside
-  explanation: A dull note means a void, so report it for survey. A frame or thicker laminate would sound sharper and more solid.
+  explanation: A blow can separate the layers of a composite while the surface springs back looking perfect. Sound laminate rings sharply when tapped, and a dull note means a gap inside, so report it for survey. A frame or thicker laminate behind the spot would sound more solid, and polishing cures nothing.
   cardId: con-delamination
   citation: Ship construction
 - id: con-q-insulation-removed
@@ -97,11 +97,11 @@
   options:
     - It could soften and collapse in a fire
     - It could rust through from condensation
-    - It could turn brittle in cold weather
-    - It could upset the magnetic compass
+    - It could sweat and stain the cabin linings
+    - It could pass galley noise to the cabins
   answers:
     - It could soften and collapse in a fire
-  explanation: Aluminium loses its strength at a far lower temperature than steel, and relies on insulation to survive a fire. It does not rust and is not magnetic.
+  explanation: Aluminium loses much of its strength at temperatures that a fire soon passes, so it relies on insulation to stay standing. Beside a galley, the bare bulkhead could collapse and let a fire spread. The insulation is not there just to stop condensation, and aluminium does not rust as steel does.
   cardId: con-aluminium
   citation: Ship construction
 - id: con-q-shroud-parts
@@ -114,7 +114,7 @@
     - Bear away to a beam reach on the same tack
   answers:
     - Ease sheets and tack the damage to leeward
-  explanation: The windward shrouds carry the sideways load. Tacking puts it on the sound side. A backstay supports the mast only fore and aft.
+  explanation: Shrouds hold the mast sideways, and the windward ones carry the load. Easing sheets takes that load off at once, and tacking puts it on the undamaged side. Tightening the backstay supports the mast only fore and aft, and bearing away on the same tack leaves the broken side to windward.
   cardId: con-rigging
   citation: Ship construction
 - id: con-q-longitudinal-bending
@@ -122,7 +122,7 @@
   stem: For the same weight, longitudinal framing resists hogging and sagging better than transverse framing.
   answers:
     - "true"
-  explanation: Its stiffeners run in the direction of the load and share it with the plating. Transverse frames add little lengthwise strength.
+  explanation: Hogging and sagging stretch and squeeze the hull along its length. Longitudinal stiffeners run in that direction, so they share the load with the plating. Transverse frames resist water pressure well, but add little lengthwise strength. That is why long, light or fast hulls are often framed longitudinally.
   cardId: con-framing
   citation: Ship construction
 - id: con-q-weld-direct
@@ -130,7 +130,7 @@
   stem: An aluminium superstructure is normally welded directly to the steel deck.
   answers:
     - "false"
-  explanation: The metals cannot be joined by ordinary welding. A bonded bimetallic strip lets each be welded to its own kind.
+  explanation: Aluminium and steel cannot be joined by ordinary welding, and if simply bolted together the aluminium would corrode. They meet at a bonded bimetallic strip, which is steel on one face and aluminium on the other. The joint looks welded because each metal is welded to its own kind.
   cardId: con-aluminium
   citation: Ship construction
 - id: con-q-stress-causes
@@ -145,7 +145,7 @@
       right: Heavy rolling
     - left: Hogging
       right: A crest amidships
-  explanation: Panting and pounding both come with pitching, one on the sides and one underneath. Racking distorts the section, while hogging bends the length.
+  explanation: 'Panting and pounding both come from pitching: panting flexes the sides of the bow, while pounding strikes the bottom. The other two affect the whole hull. Racking pushes her section out of square as she rolls, and hogging bends her length when a crest lifts the middle and the ends droop.'
   cardId: con-panting
   citation: Ship construction
 - id: con-q-member-positions
@@ -160,7 +160,7 @@
       right: Along the side
     - left: Pillar
       right: Upright between decks
-  explanation: Beams and frames form rings across the hull. Stringers link those rings lengthwise, and pillars take deck loads downwards.
+  explanation: 'Frames and stringers both stiffen the side, but a frame runs up it like a rib and a stringer runs along it. Beams and pillars both support a deck: a beam runs across underneath it, and a pillar stands upright to carry the load down to the bottom structure.'
   cardId: con-girders
   citation: Ship construction
 - id: con-q-name-frame
@@ -171,7 +171,7 @@
     - frame
     - side frame
     - transverse frame
-  explanation: Frames resist the sea's pressure on the sides. They are numbered, so they also give positions along the hull.
+  explanation: Frames run up the side and stop the thin plating from being pushed in by the sea. They are numbered, so you also use them to report where damage lies. A stringer stiffens the side too, but runs fore and aft, and a beam runs across under the deck.
   cardId: con-beams
   citation: Ship construction
 - id: con-q-rigging-anchor
@@ -183,7 +183,7 @@
     - chain-plates
     - chainplate
     - chain plate
-  explanation: They take the whole pull of the rig, so check them for cracks, rust stains and leaks where they pass through the deck.
+  explanation: Chainplates pass the whole pull of the shrouds into the hull structure, so if one fails the mast can fall. Check them for cracks, rust stains and leaks at the deck. Spreaders also carry the shrouds, but they are up on the mast and only widen the shrouds' angle.
   cardId: con-rigging
   citation: Ship construction
 - id: con-q-bow-flexing
@@ -191,6 +191,6 @@
   stem: The in-and-out flexing of the bow plating as she pitches is called ____.
   answers:
     - panting
-  explanation: "Water pressure rises and falls as the bow plunges and lifts. Pounding is different: it is the impact on the bottom."
+  explanation: As the bow plunges and lifts, the water pressure on its sides rises and falls, so the plating moves in and out like a chest breathing. Panting beams and stringers stiffen it. Pounding also comes with pitching, but it is the impact of the bottom landing on the sea.
   cardId: con-panting
   citation: Ship construction

@@ -9,7 +9,7 @@
     - D
   answers:
     - C
-  explanation: Rise of floor is the upward slope of the bottom from the keel. A is the camber of the deck, B is flare and D is the turn of the bilge.
+  explanation: Rise of floor is the upward slope of the bottom from the keel towards the side, shown at C. "Floor" here means the bottom of the hull, so it is not the curve of the deck at A, which is camber. B is flare, and D is the turn of the bilge.
   cardId: con-camber
   citation: Ship construction
 - id: con-q-freeboard-edges
@@ -23,7 +23,7 @@
     - B and D
   answers:
     - A and C
-  explanation: Every load line mark is read at its upper edge. Measuring the clear gap from B to C would be short by the 25 mm thickness of the deck line.
+  explanation: The lines are 25 mm thick, so everyone must use the same edge, and load line marks are always read at the upper one. Freeboard therefore runs from A to C. Measuring the clear gap from B to C looks natural, but is short by the thickness of the deck line.
   cardId: con-freeboard-measure
   citation: Load Line Convention
 - id: con-q-which-length
@@ -36,7 +36,7 @@
     - No, as the threshold is 30 m length overall
   answers:
     - No, as her load line length is under 24 m
-  explanation: Only load line length counts for this threshold. Length overall sets her lights and berth, but not which code applies.
+  explanation: Part A applies from 24 m load line length, a legal measurement taken on a waterline, which leaves out much of the overhangs. Hers is 23.6 m, so she is below the threshold. Her 27 m length overall decides her berth and navigation lights, but not which code applies.
   cardId: con-code-length
   citation: Yacht Code
 - id: con-q-raises-tonnage
@@ -49,7 +49,7 @@
     - Carrying a larger tender on deck
   answers:
     - Enclosing the open upper aft deck in glass
-  explanation: Gross tonnage depends on enclosed volume alone. Fuel, ballast and a tender add weight, which changes her displacement.
+  explanation: Despite its name, gross tonnage is worked out from the volume of enclosed spaces and has nothing to do with weight. Glassing in an open deck adds enclosed volume, so the tonnage rises. Fuel, ballast and a tender make her heavier, which increases her displacement but leaves the tonnage unchanged.
   cardId: con-gross-tonnage
   citation: Tonnage Convention
 - id: con-q-bridge-clearance
@@ -62,7 +62,7 @@
     - 23.9 m
   answers:
     - 18.1 m
-  explanation: "Subtract the present draught: 21.0 − 2.9 = 18.1 m. The old figure of 17.8 m would overstate your clearance under a bridge."
+  explanation: 'Air draught is the height above the waterline, so subtract the present draught from the height above the keel: 21.0 - 2.9 = 18.1 m. She floats higher as she uses fuel, so it has increased. The old figure, 21.0 - 3.2 = 17.8 m, would overstate your clearance under a bridge.'
   cardId: con-air-draught
   citation: Ship construction
 - id: con-q-overhanging-bow
@@ -75,7 +75,7 @@
     - Rise of floor
   answers:
     - Flare
-  explanation: Flare carries the deck edge outboard of the waterline. Tumblehome would bring it inboard, away from the post.
+  explanation: Flare is the outward lean of the side, which throws spray clear. It carries the deck edge well outboard of the waterline, so the bow can overhang a quay while the hull below is clear. Tumblehome is the opposite, an inward lean, and would keep the deck away from the post.
   cardId: con-flare
   citation: Ship construction
 - id: con-q-survey-item
@@ -88,7 +88,7 @@
     - Swinging the magnetic compass
   answers:
     - Freeing the closing flaps on the ventilators
-  explanation: The survey covers whatever keeps water out of the hull or clears it from the deck. Flares and the compass are safety equipment, and the separator comes under MARPOL.
+  explanation: Freeboard is granted on condition that the hull stays tight, so this survey checks whatever keeps water out or drains it away. A ventilator that cannot be closed would let the sea in. Flares and the compass are surveyed too, but as safety equipment, and the separator comes under MARPOL.
   cardId: con-load-line-survey
   citation: Load Line Convention
 - id: con-q-winter-line
@@ -101,7 +101,7 @@
     - 4.32 m
   answers:
     - 4.70 m
-  explanation: One forty-eighth of 4.80 m is 0.10 m, and winter needs more freeboard, so you subtract it. Adding it gives the tropical draught of 4.90 m.
+  explanation: The winter line is below the summer line by one forty-eighth of the summer draught, because worse weather needs more freeboard. Here 4.80 / 48 = 0.10 m, and 4.80 - 0.10 = 4.70 m. Adding it instead gives 4.90 m, which is the tropical draught.
   cardId: con-seasonal-lines
   citation: Load Line Convention
 - id: con-q-identify-plate
@@ -114,7 +114,7 @@
     - The fire control plan
   answers:
     - The shell expansion
-  explanation: The shell expansion shows every plate, laid out flat against the frame numbers. The general arrangement shows rooms and decks but not plating.
+  explanation: The shell expansion lays the hull plating out flat, showing every plate against the frame numbers, so the yard can identify the damaged one exactly. The general arrangement is the more familiar drawing, but it shows decks and compartments and not where one plate ends and the next begins.
   cardId: con-plans
   citation: Ship construction
 - id: con-q-tonnage-is-weight
@@ -122,7 +122,7 @@
   stem: A yacht of 499 GT weighs 499 tonnes when fully loaded.
   answers:
     - "false"
-  explanation: Gross tonnage is a number derived from volume. Her weight is her displacement, which may be higher or lower.
+  explanation: Gross tonnage is a number worked out from the volume of all her enclosed spaces, and it has no unit. It stays the same whether her tanks are full or empty. The word suggests weight, but her weight is her displacement, which may be higher or lower than 499 tonnes.
   cardId: con-gross-tonnage
   citation: Tonnage Convention
 - id: con-q-all-seasons
@@ -130,7 +130,7 @@
   stem: A yacht with an all-seasons load line has the same maximum salt water draught in the tropics as in a winter zone.
   answers:
     - "true"
-  explanation: One mark applies everywhere. It is ships with the full set of seasonal lines that may load deeper in the tropics.
+  explanation: An all-seasons mark is a single load line that applies in every zone, and she must not put to sea with it submerged in salt water. Only a ship with the full set of seasonal lines may load deeper in the tropics and must float higher in winter.
   cardId: con-load-line-purpose
   citation: Load Line Convention
 - id: con-q-hull-shapes
@@ -145,7 +145,7 @@
       right: Side leaning inwards
     - left: Rake
       right: Stem sloping forward
-  explanation: Sheer and rake are seen in profile. Camber and tumblehome are seen in a cross-section.
+  explanation: 'Sheer and camber are both curves of the deck: sheer runs along her length and rises at the ends, while camber runs across and drains water to the sides. Rake and tumblehome are both slopes. Rake is seen in profile at the stem, and tumblehome in cross-section, where the side leans in.'
   cardId: con-sheer
   citation: Ship construction
 - id: con-q-plan-uses
@@ -160,7 +160,7 @@
       right: Fire control plan
     - left: Layout of the cabins
       right: General arrangement
-  explanation: Each plan serves one purpose. All of them use the same frame numbers, so you can carry a position from one to another.
+  explanation: The general arrangement shows where every space is, but the detail is on specialised plans. Capacity means how much a tank holds. The docking plan shows where the bottom can bear her weight, and the fire control plan shows what contains or fights a fire, including the dampers.
   cardId: con-plans
   citation: Ship construction
 - id: con-q-midships-distance
@@ -174,7 +174,7 @@
     - 24m
     - 24 metres
     - 24 meters
-  explanation: Amidships is halfway between the perpendiculars, so it is 48 ÷ 2 = 24 m. The overhangs at each end are ignored.
+  explanation: Amidships is defined as halfway between the perpendiculars, so it lies 48 / 2 = 24 m abaft the forward one. Halving the length overall gives 28 m, but that length includes the overhangs at the bow and stern, which lie outside the perpendiculars and are ignored.
   cardId: con-perpendiculars
   citation: Ship construction
 - id: con-q-freeboard-datum
@@ -184,7 +184,7 @@
     - deck
     - deck line
     - deckline
-  explanation: The deck line marks the level of the freeboard deck amidships. Measuring from the bulwark or rail would give far too large a figure.
+  explanation: The deck line marks the level of the freeboard deck amidships, and freeboard runs from its upper edge down to the upper edge of the load line. The load line is where the measurement ends. A bulwark or rail is not counted, because it encloses no buoyancy.
   cardId: con-freeboard-measure
   citation: Load Line Convention
 - id: con-q-earning-tonnage
@@ -194,6 +194,6 @@
     - net
     - nett
     - NT
-  explanation: Net tonnage comes from cargo volume and passenger numbers. Gross tonnage takes in all the enclosed spaces.
+  explanation: 'Net tonnage represents the part of a ship that earns money, and is based on cargo volume and passenger numbers. Some ports charge their dues on it. Gross tonnage is the larger figure: it takes in every enclosed space, including the engine room, and sets the thresholds for most rules.'
   cardId: con-gross-tonnage
   citation: Tonnage Convention

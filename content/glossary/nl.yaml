@@ -224,8 +224,8 @@ breathing-apparatus: 'Ademluchttoestel: een gelaatsmasker met persluchtfles waar
 eebd: 'Vluchtmasker: een kap met minstens tien minuten lucht, alleen om te vluchten en nooit om brand te bestrijden of een ruimte te betreden.'
 international-shore-connection: 'Internationale walaansluiting: een standaardflens waarmee de wal of een ander schip water in de hoofdbrandblusleiding kan pompen.'
 quick-closing-valve: 'Snelafsluiter: een afsluiter op een brandstoftank die van buiten de ruimte kan worden gesloten, om bij brand de brandstof af te sluiten.'
-williamson-turn: 'Een man-over-boordmanoeuvre: roer aan boord, dan bij 60 graden koersverandering aan het andere boord, om langs de oorspronkelijke koerslijn terug te varen.'
-scharnow-turn: 'Een manoeuvre om op de koerslijn terug te komen voor iemand die al eerder overboord ging: roer aan boord, dan bij 240 graden koersverandering aan het andere boord.'
+williamson-turn: 'Een man-over-boordmanoeuvre: roer hard over, dan bij 60 graden koersverandering hard naar de andere kant, om langs de oorspronkelijke koerslijn terug te varen.'
+scharnow-turn: 'Een manoeuvre om op de koerslijn terug te komen voor iemand die al eerder overboord ging: roer hard over, dan bij 240 graden koersverandering hard naar de andere kant.'
 blackout: Het volledig uitvallen van de hoofdstroomvoorziening, waardoor ook voortstuwing, stuurinrichting en navigatieapparatuur kunnen uitvallen.
 salvage: 'Hulpverlening (berging): vrijwillige hulp die een schip of goederen uit gevaar op zee redt en waarvoor de hulpverlener hulploon kan vragen.'
 marpol: Het Internationaal Verdrag ter voorkoming van verontreiniging door schepen. De zes bijlagen gaan over olie, schadelijke vloeistoffen, verpakte stoffen, sanitair afval, vuilnis en lucht.

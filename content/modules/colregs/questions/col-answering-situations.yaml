@@ -14,7 +14,7 @@
     - nuc-making-way
   answers:
     - A vessel fishing, other than trawling
-  explanation: Red over white is fishing other than trawling, and the sidelight shows that she is making way. A pilot vessel has the same colours the other way up.
+  explanation: "Read all-round lights from the top. Red over white means fishing other than trawling, and her sidelight shows that she is making way. A pilot vessel is the easy mistake, because she has the same colours the other way up: white over red. A trawler shows green over white."
   cardId: col-lights-fishing
   citation: Rule 26(c)
 - id: col-q-identify-red-white-red
@@ -43,11 +43,11 @@
   options:
     - A tow, somewhere between you and her
     - Nets, stretching out on either side of her
-    - A pilot ladder, rigged on her lee side
+    - A barge, being pushed close ahead of her
     - An anchor cable, leading out ahead of her
   answers:
     - A tow, somewhere between you and her
-  explanation: Yellow over white is a towing light above a sternlight. You are astern of a tug, which is where her towline and tow are.
+  explanation: Yellow over white is a towing light above a sternlight, so you are astern of a vessel that is towing. That is where her towline and tow lie, and they may be hard to see. A vessel pushing a barge ahead shows no yellow light.
   cardId: col-lights-towing
   citation: Rule 24(a)(iv)
 - id: col-q-three-balls-ahead
@@ -61,7 +61,7 @@
     - She is drifting with no engines
   answers:
     - There is shallow water near her
-  explanation: Three balls in a vertical line mean aground, so check your own position and depth at once. Mine clearance also uses three balls, but set in a triangle.
+  explanation: Three balls in a vertical line mean that she is aground. The water that caught her may catch you, so check your own position and depth at once. Mine clearance also uses three balls, but they are set in a triangle, and a disabled ship shows only two.
   cardId: col-lights-aground
   citation: Rule 30(d)(ii)
 - id: col-q-pilot-crossing
@@ -75,7 +75,7 @@
     - Give way, as she is restricted by her work
   answers:
     - Stand on, as she is an ordinary power-driven vessel
-  explanation: White over red is a pilot vessel. That identifies her but gives her no place in Rule 18, so it is a normal crossing and she has you to starboard.
+  explanation: White over red is a pilot vessel on duty. Those lights say who she is, but Rule 18 gives her no priority, so this is a normal crossing. She has you on her starboard side and gives way. You would give way to red over white, which means fishing.
   cardId: col-lights-pilot
   citation: Rule 29(a); Rule 15
 - id: col-q-ship-on-each-bow
@@ -89,7 +89,7 @@
     - Increase speed to cross ahead of them both
   answers:
     - Turn boldly to starboard now and watch both
-  explanation: You must give way to B, and a starboard turn does that while taking you away from A. Your duty to stand on for one ship cannot excuse running into another.
+  explanation: B is on your starboard side, so you must give way to her. One early, bold turn to starboard takes you astern of B and also away from A. Holding on for A is tempting, but a duty to stand on for one ship cannot excuse running into another.
   cardId: col-three-vessels
   citation: Rule 15; Rule 8(c); Rule 2(b)
 - id: col-q-master-not-arrived
@@ -102,7 +102,7 @@
     - Sound five short blasts and hold on
   answers:
     - Take the avoiding action yourself, now
-  explanation: The watch is yours until the Master expressly takes over. A call is never a manoeuvre, and five blasts do not pass your duty to the other ship.
+  explanation: The watch is yours until the Master expressly takes it over, and Rule 16 requires early and substantial action from the give-way vessel. So act now. Calling again uses up the distance that you need, and neither five blasts nor a VHF call passes your duty to the other ship.
   cardId: col-calling-master
   citation: Rule 16; STCW A-VIII/2
 - id: col-q-warn-of-reef
@@ -115,7 +115,7 @@
     - Switching on a high-intensity strobe light
   answers:
     - Pointing your searchlight towards the reef
-  explanation: Rule 36 lets you direct a searchlight at the danger, so long as it embarrasses nobody. Strobes are to be avoided, and a red rocket would mean that you are in distress.
+  explanation: Rule 36 lets you point a searchlight towards the danger, in a way that does not embarrass any vessel. Lighting the reef shows her the problem, whereas lighting her wheelhouse blinds her. Strobes are to be avoided, and a red rocket would mean that you are in distress.
   cardId: col-attract-attention
   citation: Rule 36
 - id: col-q-which-is-distress
@@ -128,7 +128,7 @@
     - Three all-round red lights in line
   answers:
     - A fog horn sounded continuously
-  explanation: Continuous sounding of a fog signal is in the distress list. Two balls mean not under command, which the Rules expressly say is not a distress signal.
+  explanation: Only the signals in COLREGs Annex IV mean distress, and continuous sounding of a fog signal is one of them. Two balls are tempting because a vessel not under command is in difficulty, but Rule 27(h) says that they are not a distress signal. Five short blasts show doubt.
   cardId: col-distress-signals
   citation: Annex IV 1(b); Rule 27(h)
 - id: col-q-first-question
@@ -138,10 +138,10 @@
     - Rule 13, overtaking
     - Rule 12, sailing vessels
     - Rule 15, crossing
-    - Rule 19, restricted visibility
+    - Rule 18, kinds of vessel
   answers:
     - Rule 13, overtaking
-  explanation: She is in sight, so ask next whether anyone is overtaking. She is, and that settles it before you need to consider tacks or which yacht is to windward.
+  explanation: Once you know that a vessel is in sight, ask whether anyone is overtaking, because Rule 13 overrides the other in-sight steering Rules. She is coming up from astern, so she keeps clear. Rule 12 looks right for two sloops, but tacks matter only when neither is overtaking.
   cardId: col-rule-order
   citation: Rule 13(a)
 - id: col-q-two-mastheads-certain
@@ -150,7 +150,7 @@
   stem: These lights prove that the vessel is at least 50 m long.
   answers:
     - "false"
-  explanation: A second masthead light is compulsory from 50 m, but a shorter vessel may carry one. Say "probably 50 m or more".
+  explanation: A second masthead light is compulsory from 50 m, but a shorter vessel may choose to carry one, and many yachts do. Two masthead lights therefore suggest her size without proving it. In the oral, say "a power-driven vessel, probably 50 m or more".
   cardId: col-lights-second-masthead
   citation: Rule 23(a)(ii)
 - id: col-q-lights-in-day-fog
@@ -158,7 +158,7 @@
   stem: Navigation lights must be shown in fog at midday.
   answers:
     - "true"
-  explanation: They are required in restricted visibility as well as from sunset to sunrise. Any day shapes stay up too.
+  explanation: Rule 20(c) requires navigation lights in restricted visibility by day, as well as from sunset to sunrise. In fog a light may be seen before the hull, so daylight is no reason to leave them off. Any day shapes stay up too.
   cardId: col-lights-when
   citation: Rule 20(c)
 - id: col-q-nuc-not-moving
@@ -167,7 +167,7 @@
   stem: The vessel showing these lights is making way through the water.
   answers:
     - "false"
-  explanation: She is not under command, and would add sidelights and a sternlight if she were making way. With only the two reds showing she is stopped, though she may be drifting.
+  explanation: Two all-round reds mean not under command. Such a vessel adds sidelights and a sternlight only when she is making way, so the reds alone tell you that she is stopped in the water. She is still underway and may be drifting, so keep well clear.
   cardId: col-lights-nuc
   citation: Rule 27(a)
 - id: col-q-dredger-diamonds
@@ -175,7 +175,7 @@
   stem: You may pass a working dredger on the side where she shows two diamonds.
   answers:
     - "true"
-  explanation: Two diamonds, or two green lights at night, mark the clear side. Two balls or two reds mark the obstruction.
+  explanation: A dredger's gear may block one side, so she marks both. Two diamonds, or two green lights at night, show the side on which you may pass. Two balls, or two reds, mark the obstruction. Do not confuse these pairs with her ball, diamond, ball, which gives her status.
   cardId: col-lights-dredger
   citation: Rule 27(d)(ii)
 - id: col-q-match-status-lights
@@ -192,7 +192,7 @@
       right: Restricted by her work
     - left: Red, red, red
       right: Constrained by draught
-  explanation: "Count the lights and read from the top. Order matters: turn the pilot's lights upside down and you have a vessel fishing."
+  explanation: "Count the lights, then read from the top. Two reds mean that something has gone wrong, and three mean deep draught. A white between two reds means restricted by her work. Order matters: white over red is a pilot, but red or green over white is fishing."
   cardId: col-lights-cbd
   citation: Rule 26; Rule 27; Rule 28; Rule 29
 - id: col-q-match-day-shapes
@@ -209,7 +209,7 @@
       right: Motor-sailing
     - left: Two cones, points together
       right: Fishing
-  explanation: All shapes are black, so only form and number matter. One, two and three balls in line mean anchored, not under command and aground.
+  explanation: All shapes are black, so only their form and number matter. One ball is at anchor, and a second makes it not under command. Two cones with points together mean fishing, but joined at their bases they form the diamond of a long tow. One cone, point down, is motor-sailing.
   cardId: col-lights-anchor
   citation: Rule 24; Rule 25; Rule 26; Rule 27; Rule 30
 - id: col-q-match-equipment-length
@@ -224,7 +224,7 @@
       right: 50 m
     - left: Gong
       right: 100 m
-  explanation: The requirements add up, so a 60 m yacht has a whistle, a bell and two masthead lights, but needs no gong.
+  explanation: "Sound equipment builds up with length: a whistle from 12 m, a bell as well from 20 m, and a gong from 100 m. The 50 m step belongs to lights. So a 60 m yacht has a whistle, a bell and two masthead lights, but needs no gong."
   cardId: col-sound-equipment
   citation: Rule 33(a); Rule 23(a)(ii)
 - id: col-q-mine-distance
@@ -240,7 +240,7 @@
     - 1000m
     - 1000 metres
     - 1000 meters
-  explanation: Three all-round greens in a triangle mean mine clearance. The danger extends 1,000 m, a little over half a mile, in every direction.
+  explanation: Three all-round green lights in a triangle mean mine clearance. Rule 27(f) warns that it is dangerous to come within 1,000 m of her, a little over half a mile. That applies in every direction, so these greens do not mark a safe side as a dredger's do.
   cardId: col-lights-mines
   citation: Rule 27(f)
 - id: col-q-masthead-arc
@@ -250,7 +250,7 @@
     - 225
     - 225°
     - 225 degrees
-  explanation: It covers the same arc as the two sidelights together, 2 × 112.5°. The sternlight fills the remaining 135°.
+  explanation: "A masthead light shows from right ahead to 22.5° abaft the beam on each side. That is 90° + 22.5° = 112.5° a side, or 225° in all, the same as both sidelights together. It is not all-round: the sternlight fills the remaining 135°."
   cardId: col-lights-arcs
   citation: Rule 21(a)
 - id: col-q-prolonged-seconds
@@ -263,6 +263,6 @@
     - 6 s
     - 6s
     - 6 sec
-  explanation: Count it out, because a blast cut short may be heard as a turn to starboard. A short blast lasts about one second.
+  explanation: Rule 32 makes a prolonged blast four to six seconds and a short blast about one second, so that nobody can confuse them. Count it out as you press, because a prolonged blast cut short may be heard as "I am altering my course to starboard".
   cardId: col-blast-lengths
   citation: Rule 32(c)

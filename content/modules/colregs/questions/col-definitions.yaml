@@ -20,7 +20,7 @@
     - Her steering gear has failed completely
     - She has stopped so that guests can swim
     - She is recovering a helicopter on deck
-    - Her Master is ashore and the mate is in charge
+    - She is drifting overnight to save fuel
   answers:
     - Her steering gear has failed completely
   explanation: Two balls mean not under command, which needs an exceptional circumstance that stops her manoeuvring. A swim stop is a choice. Helicopter work restricts her by its nature and has a different signal.
@@ -50,7 +50,7 @@
     - A vessel engaged in towing
   answers:
     - A power-driven vessel
-  explanation: Trolling lines do not restrict manoeuvrability, and the definition excludes them by name. Catching fish is not enough to make her a vessel engaged in fishing.
+  explanation: A vessel is engaged in fishing only when her gear restricts her ability to manoeuvre. Trolling lines do not, and Rule 3(d) excludes them by name. She may well be catching fish, but she can still turn and stop, so she is an ordinary power-driven vessel.
   cardId: col-def-fishing
   citation: Rule 3(d)
 - id: col-q-drifting-status
@@ -76,7 +76,7 @@
     - The status needs the harbour master's consent
   answers:
     - The status is only for power-driven vessels
-  explanation: "The definition begins with \"a power-driven vessel\". It sets no minimum draught, type or permission: what matters is draught against the available depth and width."
+  explanation: Rule 3(h) begins with the words "a power-driven vessel", so a yacht under sail alone can never qualify, however deep her keel. There is no minimum draught, type of ship or permission. For a power-driven vessel, what counts is draught against the available depth and width of water.
   cardId: col-def-cbd
   citation: Rule 3(h)
 - id: col-q-chase-boat-tow
@@ -85,11 +85,11 @@
   options:
     - An ordinary power-driven vessel
     - Restricted in her ability to manoeuvre
-    - Not under command until the tow is slipped
+    - A hampered vessel that others must not impede
     - Stand-on to all other power-driven vessels
   answers:
     - An ordinary power-driven vessel
-  explanation: Towing restricts a vessel in the legal sense only if it severely limits her ability to deviate. You show towing lights, but you give way like any other power-driven vessel.
+  explanation: Towing alone gives no special status. You become restricted only when the tow severely limits your ability to deviate from your course, and here you can turn freely. You show the towing lights at night, but you give way like any other power-driven vessel.
   cardId: col-towing-status
   citation: Rule 3(g)(vi)
 - id: col-q-which-in-sight
@@ -102,7 +102,7 @@
     - You see her name and vector on the AIS display
   answers:
     - You see her sidelight through binoculars
-  explanation: Only visual observation counts, and binoculars are still visual. However close or certain a radar echo is, it does not bring the in-sight Rules into force.
+  explanation: Rule 3(k) says that vessels are in sight only when one can be observed visually from the other. Binoculars still use your eyes, and seeing her light is enough. A firm radar echo feels just as certain, but however close it is, it does not bring in the in-sight Rules.
   cardId: col-def-in-sight
   citation: Rule 3(k)
 - id: col-q-length-for-lights
@@ -115,7 +115,7 @@
     - The mean of the three
   answers:
     - 52 m
-  explanation: The COLREGs always mean length overall, so she needs the lights for 50 m or more. Load line length matters for the Yacht Code but not here.
+  explanation: In the COLREGs, length always means length overall. She is 52 m, so she needs the lights for a vessel of 50 m or more, including a second masthead light. Load line length is tempting because the Yacht Code uses it, but it plays no part here.
   cardId: col-def-length
   citation: Rule 3(j)
 - id: col-q-generator-sailing
@@ -123,7 +123,7 @@
   stem: A yacht under sail with her propeller stopped and a generator running for the air conditioning is a sailing vessel.
   answers:
     - "true"
-  explanation: The test is whether propelling machinery is being used. A generator that supplies only domestic power does not propel her.
+  explanation: Under Rule 3(c), a vessel under sail is a sailing vessel provided that her propelling machinery is not being used. A generator that supplies only the air conditioning does not drive her. She becomes power-driven when an engine turns the propeller, and not merely when one is running.
   cardId: col-def-sailing
   citation: Rule 3(c)
 - id: col-q-visibility-two-miles
@@ -131,7 +131,7 @@
   stem: The COLREGs define restricted visibility as less than two miles.
   answers:
     - "false"
-  explanation: The definition lists causes and gives no distance. A figure such as two or three miles comes from a Master's standing orders.
+  explanation: Rule 3(l) defines restricted visibility by its causes, such as fog, mist, falling snow, heavy rainstorms and sandstorms, and gives no distance. A figure such as two miles comes from the Master's standing orders. It tells you when to call, but is not part of the Rules.
   cardId: col-def-restricted-visibility
   citation: Rule 3(l)
 - id: col-q-tender-is-vessel
@@ -139,7 +139,7 @@
   stem: A yacht's 4 m outboard tender is too small to count as a vessel under the Rules.
   answers:
     - "false"
-  explanation: Any water craft that can be used for transport is a vessel. Small size changes her lights and sound equipment, but she must still follow the Rules.
+  explanation: Rule 3(a) makes a vessel of any water craft that can be used for transport on water, with no minimum size. Being small changes the lights and sound equipment that the tender needs. She is still a power-driven vessel, and her driver must follow the steering Rules.
   cardId: col-def-vessel
   citation: Rule 3(a)
 - id: col-q-match-status-cause
@@ -154,7 +154,7 @@
       right: Depth and width of water
     - left: Engaged in fishing
       right: Nets, lines or trawls
-  explanation: "Each definition turns on its cause. The pair most often confused is the first two: one has suffered something unplanned, and the other is doing a job."
+  explanation: "Each definition turns on why she cannot manoeuvre freely. Not under command and restricted are the pair most often confused: the first has suffered something unplanned, such as a steering failure, while the second is doing a job. Fishing is about gear, and constrained is about the water around her."
   cardId: col-def-ram
   citation: Rule 3
 - id: col-q-match-vessel-status
@@ -178,7 +178,7 @@
   answers:
     - aground
     - grounded
-  explanation: These are the only three states that are not underway. Being stopped or drifting is not among them.
+  explanation: "Rule 3(i) gives only three states in which a vessel is not underway: at anchor, made fast to the shore, or aground. In each, something holds her to the land or seabed. A yacht that is stopped or drifting is held by nothing, so she is still underway."
   cardId: col-def-underway
   citation: Rule 3(i)
 - id: col-q-depth-and-width
@@ -187,7 +187,7 @@
   answers:
     - width
     - breadth
-  explanation: Shallow water alone does not constrain her if it is equally deep all round. She must lack the width in which to turn away.
+  explanation: She is constrained because she cannot turn away from her course, and that depends on the width of deep water as well as its depth. A ship with little under her keel can still turn if it is equally deep all round. Candidates often forget the word width.
   cardId: col-def-cbd
   citation: Rule 3(h)
 - id: col-q-aircraft-recovery
@@ -197,6 +197,6 @@
     - aircraft
     - an aircraft
     - aircrafts
-  explanation: Flying operations are one of the six listed kinds of work. She has to hold a steady heading, and shows ball, diamond, ball while she does.
+  explanation: Launching or recovering aircraft is one of the six kinds of work listed in Rule 3(g). The yacht must hold a steady heading for the helicopter, so she cannot keep out of the way and shows ball, diamond, ball. She is not "not under command", because nothing has failed.
   cardId: col-ram-examples
   citation: Rule 3(g)(iv)

@@ -37,7 +37,7 @@
     - Both, as you are meeting head-on
   answers:
     - You, as she is not under command
-  explanation: Two all-round reds with sidelights mean not under command and making way. A sailing vessel keeps out of her way. Tack matters only between two sailing vessels.
+  explanation: Two all-round reds with sidelights mean not under command and making way. She cannot manoeuvre as the Rules require, so Rule 18 makes even a sailing vessel keep out of her way. Being on starboard tack does not help you, because tack matters only between two sailing vessels.
   cardId: col-sail-keeps-clear
   citation: Rule 18(b)(i)
 - id: col-q-cylinder-crossing
@@ -51,7 +51,7 @@
     - Cross ahead of her, sounding one short blast
   answers:
     - Act early to leave her room to pass
-  explanation: The cylinder shows that she is constrained by her draught. You must avoid impeding her, which means acting before risk develops, whichever side she is on.
+  explanation: The cylinder shows that she is constrained by her draught and can hardly leave her track. Rule 18(d) tells you to avoid impeding her, which means leaving room early, before risk develops. Standing on because she is to port would create the very problem that you must prevent.
   cardId: col-cbd-duty
   citation: Rule 18(d)(i); Rule 8(f)(i)
 - id: col-q-tug-port-bow
@@ -91,7 +91,7 @@
     - The Rules allow only course changes when vessels are in sight
   answers:
     - She is aiming to pass astern, where slowing would leave you
-  explanation: Her manoeuvre assumes that you will keep going. By slowing you cancel it, which is why Rule 17 fixes your speed as well as your course.
+  explanation: "Rule 17 tells you to keep your speed as well as your course, because she plans her manoeuvre on both. Her turn to starboard aims at the water that you are about to leave, and slowing keeps you in it. It would not make you the give-way vessel: that duty stays hers."
   cardId: col-stand-on-hold
   citation: Rule 17(a)(i)
 - id: col-q-nuc-and-cable-ship
@@ -104,7 +104,7 @@
     - The one with the other to starboard gives way
   answers:
     - It gives neither priority over the other
-  explanation: Rule 18 puts no duty on either towards the other, whatever a memory aid suggests. Each must do what she can under Rule 2.
+  explanation: The ship is not under command and the cable layer is restricted in her ability to manoeuvre. By definition neither can keep out of the way, so Rule 18 does not rank them, although memory aids often put not under command first. Each does what she can, as Rule 2 requires.
   cardId: col-nuc-meets-ram
   citation: Rule 18; Rule 2(a)
 - id: col-q-give-way-timing
@@ -117,7 +117,7 @@
     - When she sounds five short blasts
   answers:
     - Now, by a large amount
-  explanation: Rule 16 asks for both early and substantial action. Waiting until two miles may drive her to act herself, and just missing her is not keeping well clear.
+  explanation: Rule 16 asks for action that is both early and substantial, so that you keep well clear and she can see that you are doing so. Risk is already clear, so turn boldly now. A large turn at two miles leaves her guessing, and she may start to act herself.
   cardId: col-give-way-action
   citation: Rule 16
 - id: col-q-five-is-optional
@@ -125,7 +125,7 @@
   stem: When you doubt that the give-way vessel is doing enough, the five-blast signal is optional.
   answers:
     - "false"
-  explanation: Rule 34(d) says that the vessel in doubt shall immediately give it. Only the accompanying light signal is optional.
+  explanation: Rule 34(d) says that a vessel in doubt shall immediately give at least five short and rapid blasts. "Shall" makes it a duty, because the other officer may not have seen you. Only the light signal of five or more flashes that may go with it is optional.
   cardId: col-five-blasts
   citation: Rule 34(d)
 - id: col-q-still-give-way
@@ -133,7 +133,7 @@
   stem: The give-way vessel must still keep clear after the stand-on vessel has begun her own avoiding action.
   answers:
     - "true"
-  explanation: Rule 17(d) keeps her obligation alive. From that point both vessels are responsible for avoiding the collision.
+  explanation: Rule 17(d) says that nothing the stand-on vessel does under that Rule relieves the give-way vessel of her duty to keep out of the way. The two do not swap roles. If you are giving way and see her turn, you must still make sure of passing well clear.
   cardId: col-give-way-remains
   citation: Rule 17(d)
 - id: col-q-wig-on-water
@@ -141,7 +141,7 @@
   stem: A WIG craft moving on the surface of the water follows the steering Rules as a power-driven vessel.
   answers:
     - "true"
-  explanation: Her special duty to keep well clear applies when taking off, landing and flying near the surface. Afloat, she is like any other power-driven vessel.
+  explanation: A WIG craft must keep well clear of all other vessels when she is taking off, landing or flying near the surface. That special duty belongs to flight. When she operates on the water, Rule 18(f)(ii) treats her as a power-driven vessel, which gives way or stands on as usual.
   cardId: col-seaplane-wig
   citation: Rule 18(f)(ii)
 - id: col-q-match-stand-on-stages
@@ -156,7 +156,7 @@
       right: May take action
     - left: She alone cannot avoid you
       right: Shall take action
-  explanation: The duty changes as the range closes. The permission in the middle exists so that you never need to reach the last stage.
+  explanation: Before risk exists you are free. After that, remember shall, may, shall. You hold so that she can predict you. You may act once it is apparent that she is not acting, and you must act when she alone can no longer avoid you. Use the "may" stage, and the last never comes.
   cardId: col-stand-on-may
   citation: Rule 17
 - id: col-q-match-who-keeps-clear
@@ -171,7 +171,7 @@
       right: The trawler
     - left: Ferry and ship not under command
       right: The ferry
-  explanation: "In each pair, the vessel that can manoeuvre more freely keeps out of the way: power, then sail, then fishing."
+  explanation: Rule 18 makes the vessel that can manoeuvre more easily keep clear, whichever side the other is on. Power keeps clear of sail, sail of fishing, and all three of vessels restricted or not under command. That is why the trawler stands on for the sloop but gives way to the dredger.
   cardId: col-fishing-keeps-clear
   citation: Rule 18
 - id: col-q-early-and-substantial
@@ -179,7 +179,7 @@
   stem: A give-way vessel takes early and ____ action to keep well clear.
   answers:
     - substantial
-  explanation: Substantial means big enough to be obvious and to give a wide pass. An early nudge of a few degrees does not meet the Rule.
+  explanation: "Rule 16 asks for early and substantial action. Substantial means large enough for her to see and for you to pass well clear. Being early is not enough by itself: a nudge of a few degrees leaves the other officer unsure whether you have seen her."
   cardId: col-give-way-action
   citation: Rule 16
 - id: col-q-exceptions-thirteen
@@ -189,7 +189,7 @@
     - 13
     - thirteen
     - Rule 13
-  explanation: Rule 13 is overtaking. An overtaking vessel keeps clear wherever she stands in the Rule 18 order.
+  explanation: "Three Rules come before Rule 18: Rule 9 on narrow channels, Rule 10 on traffic schemes and Rule 13 on overtaking. So an overtaking vessel keeps clear whatever her type. A fast sloop coming up astern of a motor yacht cannot claim that power gives way to sail."
   cardId: col-rule-eighteen-exceptions
   citation: Rule 18
 - id: col-q-course-and-speed
@@ -197,6 +197,6 @@
   stem: The stand-on vessel keeps her course and ____.
   answers:
     - speed
-  explanation: Both must stay constant, because a change in either moves the point at which the give-way vessel expects you to be.
+  explanation: Rule 17(a)(i) fixes both course and speed, because the give-way vessel plans her manoeuvre on where you will be. Slowing down may feel helpful, but it can leave you exactly where she has aimed to pass astern of you. Hold both, and keep taking bearings.
   cardId: col-stand-on-hold
   citation: Rule 17(a)(i)

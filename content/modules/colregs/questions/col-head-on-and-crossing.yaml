@@ -113,11 +113,11 @@
   options:
     - She is sailing, so you alone must keep clear
     - It is head-on, so both must turn to starboard
-    - She is overtaking, so you must stand on
+    - She is sailing, so she must tack out of your way
     - It is a crossing, so she must keep clear
   answers:
     - She is sailing, so you alone must keep clear
-  explanation: Sidelights with no masthead light mean a sailing vessel. Rule 14 applies only between two power-driven vessels, so do not expect her to turn. She stands on and you give way.
+  explanation: "Sidelights with no masthead light mean a sailing vessel, and Rule 18 makes a power-driven vessel keep out of her way. It looks head-on, but Rule 14 applies only between two power-driven vessels. Do not expect her to turn: she stands on while you give way."
   cardId: col-head-on-power-only
   citation: Rule 18(a)(iv); Rule 25(a)
 - id: col-q-crosser-near-beam
@@ -130,7 +130,7 @@
     - Hold on, as she is very nearly overtaking you
   answers:
     - Reduce to bare steerage way in one step
-  explanation: She is forward of your beam, so it is a crossing and you give way. One large reduction lets her pass ahead and is easier to detect than several small ones.
+  explanation: She is forward of your starboard beam, so this is a crossing and you give way. Overtaking begins only 22.5° abaft the beam. As you cannot turn, one large cut in speed lets her pass ahead. A knot at a time is too gradual for her to notice.
   cardId: col-crossing-by-speed
   citation: Rule 15; Rule 8(b); Rule 8(e)
 - id: col-q-red-to-red
@@ -138,7 +138,7 @@
   stem: A power-driven vessel 30° on your port bow shows her red sidelight, and her bearing is drawing quickly aft. Rule 14 requires you to alter course.
   answers:
     - "false"
-  explanation: She is not ahead or nearly ahead, and there is no risk of collision. You are passing red to red, so keep watching and hold your course.
+  explanation: Rule 14 needs a vessel ahead or nearly ahead, and risk of collision. This one is 30° on the bow, shows only one sidelight and is drawing quickly aft, so neither condition is met. You are already passing red to red. Hold your course and keep watching.
   cardId: col-risk-before-action
   citation: Rule 14(a); Rule 14(b)
 - id: col-q-flashes-supplement
@@ -146,7 +146,7 @@
   stem: You may add one flash of an all-round white light to your short blast when you turn to starboard.
   answers:
     - "true"
-  explanation: Light signals may supplement the whistle and can be repeated during the manoeuvre. They are useful when the other bridge is closed up.
+  explanation: "Rule 34(b) lets you add flashes of an all-round white light to your manoeuvring signal: one for starboard, two for port and three for astern propulsion. They help when her bridge is closed up and she cannot hear you. They add to the whistle and never replace it."
   cardId: col-manoeuvring-light
   citation: Rule 34(b)
 - id: col-q-match-night-views
@@ -161,7 +161,7 @@
       right: Stand on
     - left: Sternlight only
       right: Keep clear as overtaking
-  explanation: Her lights give her aspect, and the aspect names the situation. Only green on your port side leaves you standing on.
+  explanation: Her lights show which side of her you see. Red on your starboard bow means that she is crossing from starboard, so you give way. Green on your port bow is the reverse, so you stand on. Both sidelights mean head-on, and a sternlight alone means that you are overtaking.
   cardId: col-head-on-picture
   citation: Rule 13; Rule 14; Rule 15
 - id: col-q-heading-to-show-red
@@ -173,7 +173,7 @@
     - 080°
     - 80°
     - 080 degrees
-  explanation: "Your new heading must be 15° to the right of her bearing: 065° + 15° = 080°. That 60° turn shows her your red light and points you astern of her."
+  explanation: "To put her on your port bow, you must turn past her bearing. Your new heading is 15° to the right of it: 065° + 15° = 080°. That 60° turn shows her your red light and points you astern of her. Subtracting gives 050°, which leaves her to starboard."
   cardId: col-show-red
   citation: Rule 8(b); Rule 16
 - id: col-q-head-on-minutes
@@ -185,7 +185,7 @@
     - 12 minutes
     - 12 min
     - 12 mins
-  explanation: Head-on, the speeds add to 30 knots, which is a mile every two minutes. No other situation develops so quickly.
+  explanation: "On reciprocal courses the two speeds add: 14 + 16 = 30 knots, or a mile every two minutes. Six miles therefore takes 6 x 2 = 12 minutes. Using only your own speed would make you think that you had more than twice as long."
   cardId: col-plot-tcpa
   citation: Rule 14(a)
 - id: col-q-masts-in-line
@@ -197,6 +197,6 @@
     - transit
     - one line
     - alignment
-  explanation: Masts in line are the daytime equivalent of masthead lights in line. As they open, the lower, forward mast shows which way she is turning.
+  explanation: Rule 14(b) describes head-on by night as masthead lights in line or nearly so, and by day you look for the same aspect in her masts. If they are well open, you are seeing her side. If you cannot be sure, assume head-on and turn to starboard.
   cardId: col-head-on-by-day
   citation: Rule 14(b)

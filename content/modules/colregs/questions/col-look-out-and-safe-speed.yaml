@@ -9,7 +9,7 @@
     - One that will cross a mile ahead
   answers:
     - One whose bearing is steady
-  explanation: A vessel whose bearing changes soon comes out from behind the pillar. The one that stays hidden is the one on a collision course, so you must move about the bridge.
+  explanation: A vessel on a steady bearing stays in the same direction from your chair, so the pillar goes on hiding her. She is also the one on a collision course. Even a slowly changing bearing brings a vessel out into view. This is why you must move about the bridge.
   cardId: col-blind-sector
   citation: Rule 5; Rule 7(d)(i)
 - id: col-q-harbour-glare
@@ -23,7 +23,7 @@
     - The Rule sets a 6 knot limit in harbour approaches
   answers:
     - Vessels' lights are hard to pick out from the shore
-  explanation: Background light is a listed factor because it delays your detection of other vessels. It is not restricted visibility, and the Rule sets no speed in knots.
+  explanation: Rule 6 lists background light as a factor, because a small boat's lights are easily lost among those of a town. You will see her later, so you need a lower speed to stop in time. Glare is not restricted visibility, and the Rule sets no speed in knots.
   cardId: col-background-light
   citation: Rule 6(a)(iv)
 - id: col-q-stopping-sum
@@ -36,7 +36,7 @@
     - 260 m
   answers:
     - 320 m
-  explanation: Reacting takes 20 × 6 = 120 m, and stopping adds 200 m, making 320 m. The trial figure of 200 m begins only when the levers move.
+  explanation: "The yacht keeps her full speed while you see, think and reach for the levers: 20 seconds x 6 m = 120 m. The crash stop then adds 200 m, making 320 m. Answering 200 m forgets that the trial figure begins only when the levers move."
   cardId: col-stopping-distance
   citation: Rule 6(a)(iii)
 - id: col-q-not-a-factor
@@ -49,7 +49,7 @@
     - The range scale selected on the radar
   answers:
     - The time at which guests expect to arrive
-  explanation: Back scatter, draught and range scale are all listed in Rule 6. Commercial pressure is the usual reason for going too fast, and it is never a defence.
+  explanation: A safe speed depends only on whether you can avoid collision and stop in time. Back scatter from your own lights, draught against depth and the radar range scale all affect that, and Rule 6 lists them. The guests' timetable does not, and it is never a defence.
   cardId: col-safe-speed-factors
   citation: Rule 6
 - id: col-q-sole-look-out-case
@@ -62,7 +62,7 @@
     - Clear day, busy strait, while you correct the charts
   answers:
     - Clear day, open sea, a deckhand on immediate call
-  explanation: Sole look-out is for daylight only, after assessing the conditions and with help at hand. Radar alarms do not make it acceptable at night.
+  explanation: You may be the sole look-out only in daylight, after assessing the weather, visibility and traffic, and with help immediately available. A clear day in open sea with a deckhand on call meets that test. Radar guard zones do not replace a look-out at night, and fog or chartwork rules it out.
   cardId: col-sole-look-out
   citation: STCW A-VIII/2
 - id: col-q-empty-radar
@@ -71,11 +71,11 @@
   options:
     - Small craft may still be close by
     - Full sea speed is safe for six miles
-    - The look-out can be stood down for now
+    - Full sea clutter control would reveal any boat
     - Any vessel missed will appear on AIS
   answers:
     - Small craft may still be close by
-  explanation: Sea clutter and rain can hide small boats, and many carry no AIS. Rule 6 requires you to allow for what radar may miss.
+  explanation: Rule 6 tells you to allow for what radar may miss. Echoes from waves and rain can hide a small boat, so an empty screen does not prove an empty sea. AIS does not fill the gap, because many small craft do not transmit. Keep the look-out and a cautious speed.
   cardId: col-small-targets
   citation: Rule 6(b)(iii); Rule 6(b)(iv)
 - id: col-q-judge-visibility
@@ -88,7 +88,7 @@
     - Note the greatest range at which AIS targets appear
   answers:
     - Take the radar range of a ship as she fades from view
-  explanation: You need the distance at which your eye loses an object, and radar measures that exactly. How far the radar itself can detect a ship says nothing about visibility.
+  explanation: Visibility is the distance at which your eye loses an object, and radar can measure that distance exactly. So watch a ship fade, and read her range at that moment. The greatest range at which radar paints her tells you nothing, because radar sees through haze.
   cardId: col-measure-visibility
   citation: Rule 6(b)(vi)
 - id: col-q-foredeck-lights
@@ -101,7 +101,7 @@
     - Leave them on until a ship is detected
   answers:
     - Have them switched off and explain why
-  explanation: No light may interfere with a proper look-out. Radar cannot replace sight, and waiting for a ship assumes that you can detect her while dazzled.
+  explanation: Rule 20(b) allows no other light that interferes with a proper look-out, and Rule 5 requires that look-out to be kept by sight. So the floodlights go off. Keeping watch by radar sounds reasonable, but radar only adds to your eyes and may miss a small boat.
   cardId: col-night-vision
   citation: Rule 5; Rule 20(b)
 - id: col-q-fleet-ahead
@@ -111,10 +111,10 @@
     - Slow down now, then inform the Master
     - Hold your speed until the Master arrives
     - Hold your speed and weave between them
-    - Ask the engineer for permission to slow
+    - Keep your speed and warn them with the whistle
   answers:
     - Slow down now, then inform the Master
-  explanation: Traffic density has made the speed unsafe, and the engines are at your disposal. Calling the Master is right, but it must not delay the action.
+  explanation: Traffic density is a safe speed factor, and this fleet has made 15 knots unsafe. The engines are at the disposal of the officer of the watch, so slow down first and then tell the Master. Waiting for the Master, or protecting the arrival time, only carries you into the fleet.
   cardId: col-engines-at-disposal
   citation: Rule 6(a)(ii); STCW A-VIII/2
 - id: col-q-look-out-anchor
@@ -122,7 +122,7 @@
   stem: The duty to keep a proper look-out continues while the yacht is at anchor.
   answers:
     - "true"
-  explanation: Rule 5 applies to every vessel at all times. At anchor you may need to warn an approaching vessel or notice one dragging towards you.
+  explanation: Rule 5 applies to every vessel at all times, and makes no exception for being at anchor. You cannot steer out of trouble, so early warning matters all the more. You may need to signal to an approaching vessel, or notice that another is dragging towards you.
   cardId: col-look-out-when
   citation: Rule 5
 - id: col-q-limit-is-safe
@@ -130,7 +130,7 @@
   stem: If you keep within a harbour's speed limit, you are at a safe speed.
   answers:
     - "false"
-  explanation: The limit is only a maximum. Traffic, visibility or swimmers may make a much lower speed necessary under Rule 6.
+  explanation: A harbour limit is only a maximum. Rule 6 asks whether you can take effective action and stop in an appropriate distance in the conditions of the moment. With heavy traffic, fog or swimmers about, you can be well inside the limit and still be going too fast.
   cardId: col-safe-speed-tests
   citation: Rule 6
 - id: col-q-safe-speed-clear
@@ -138,7 +138,7 @@
   stem: The safe speed Rule applies on a clear day just as it does in fog.
   answers:
     - "true"
-  explanation: Rule 6 is in Section I and applies at all times. Visibility is only one of its factors, so good visibility changes the answer but not the duty.
+  explanation: Rule 6 says "every vessel shall at all times", and it is in Section I, which applies in any visibility. Visibility is only one factor, beside traffic, depth and manoeuvrability. A clear day may make a higher speed safe, but it does not remove the duty.
   cardId: col-safe-speed-tests
   citation: Rule 4; Rule 6
 - id: col-q-match-speed-factors
@@ -153,7 +153,7 @@
       right: Background light
     - left: Two metres under the keel
       right: Draught and depth
-  explanation: Each is a Rule 6(a) factor. Losing an engine lengthens your stopping distance, and shallow water causes squat and a wider turn.
+  explanation: Ask what each situation takes from you. A crowd of boats takes sea room, and city lights hide other vessels' lights. The other two both affect handling, but a lost engine is about the yacht's own stopping and turning, while a small clearance is about her draught in that depth.
   cardId: col-safe-speed-factors
   citation: Rule 6(a)
 - id: col-q-match-radar-factors
@@ -168,7 +168,7 @@
       right: Small objects undetected
     - left: Twelve echoes closing
       right: Number and movement of vessels
-  explanation: A short scale gives little warning, rain masks echoes, small craft may not paint, and many contacts take time to assess. Each is a reason to slow down.
+  explanation: A short range scale gives late warning of everything. Rain clutter masks echoes that would otherwise show, whereas a kayak may give no echo even on a clean screen. Twelve closing echoes are all detected, but take time to assess. Rule 6(b) makes each a reason to reconsider your speed.
   cardId: col-radar-factors
   citation: Rule 6(b)
 - id: col-q-sight-and-hearing
@@ -180,7 +180,7 @@
     - listening
     - sound
     - by hearing
-  explanation: Hearing is compulsory too. In a closed, air-conditioned wheelhouse you may need an open door or a look-out posted outside.
+  explanation: Rule 5 names sight and hearing, because a whistle, an engine or a shout may reach you from something that eyes and radar have missed. Instruments add to both and replace neither. In a closed, air-conditioned wheelhouse you may need an open door or a look-out posted outside.
   cardId: col-look-out-means
   citation: Rule 5
 - id: col-q-full-appraisal
@@ -189,7 +189,7 @@
   answers:
     - appraisal
     - assessment
-  explanation: "The Rule's word is appraisal. Noticing a light is not enough: you must understand what it is and whether it threatens you."
+  explanation: Rule 5 asks for a full appraisal, which means a complete assessment. Simply noticing a light is not enough. You must work out what she is, where she is going and whether she threatens you, and examiners listen for the Rule's own word.
   cardId: col-look-out-purpose
   citation: Rule 5
 - id: col-q-distance-in-six-minutes
@@ -204,6 +204,6 @@
     - 1.5 nm
     - 1.5nm
     - 1.5 nautical miles
-  explanation: Six minutes is a tenth of an hour, so she runs a tenth of 15. A ship coming the other way at the same speed would be three miles closer.
+  explanation: Distance is speed multiplied by time. Six minutes is a tenth of an hour, so she runs 15 x 0.1 = 1.5 miles. A ship coming the other way at the same speed would be three miles closer when you looked up, which is why chartwork must not interrupt the look-out.
   cardId: col-plot-six-minutes
   citation: Rule 5

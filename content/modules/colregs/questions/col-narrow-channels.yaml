@@ -64,7 +64,7 @@
     - Reply with five blasts and then pass
   answers:
     - Stay astern and do not start to pass
-  explanation: Five short blasts show doubt. She may be able to see a danger that you cannot. It is not an invitation to try her other side.
+  explanation: "When you need her help to pass, you wait for her agreement: prolonged, short, prolonged, short. Five short blasts mean doubt instead, and she may see a danger that you cannot. They are not an invitation to try her other side or to creep past, so stay astern."
   cardId: col-overtake-agree
   citation: Rule 9(e)(i); Rule 34(d)
 - id: col-q-hear-at-bend
@@ -77,7 +77,7 @@
     - Stay silent until she is in sight, then signal
   answers:
     - Answer with one prolonged blast and keep well to starboard
-  explanation: The bend signal is answered with the same signal. One short blast reports a turn to a vessel that is in sight, and she is not yet in sight.
+  explanation: One prolonged blast warns that a vessel is nearing the bend, and Rule 34(e) tells you to answer with the same signal. Keeping to starboard then lets you pass port to port. One short blast would be wrong, because it reports a turn to a vessel that is already in sight.
   cardId: col-bend-signal
   citation: Rule 34(e); Rule 9(f)
 - id: col-q-big-sloop-channel
@@ -90,7 +90,7 @@
     - Hold on unless she shows a cylinder
   answers:
     - Act early to leave her room to pass
-  explanation: Rule 9(b) covers every sailing vessel, as well as all vessels under 20 m. The ship needs no signal to be protected, and Rule 18 expressly yields to Rule 9.
+  explanation: "Under Rule 9(b), a sailing vessel of any length must not impede a ship that can safely navigate only within the fairway, so leave her room early. Power giving way to sail is the trap: Rule 18 expressly yields to Rule 9. She needs no cylinder to be protected."
   cardId: col-channel-small-sail
   citation: Rule 9(b); Rule 8(f)(i)
 - id: col-q-channel-anchor-case
@@ -103,7 +103,7 @@
     - You want the crew to rig fenders before going alongside
   answers:
     - You have lost both engines and are setting onto the bank
-  explanation: You must avoid anchoring if the circumstances admit. With no engines and the bank close, they do not. The others are matters of convenience and can be done elsewhere.
+  explanation: An anchored vessel blocks a channel, so Rule 9(g) tells you to avoid anchoring if the circumstances admit. With no engines and the bank close they do not, and the anchor is your way to stop. Waiting for a berth is only a convenience, and can be done outside the channel.
   cardId: col-channel-anchoring
   citation: Rule 9(g)
 - id: col-q-dinghy-in-channel
@@ -116,7 +116,7 @@
     - Turn out of the channel at once to give her room
   answers:
     - Sound at least five short blasts and take way off
-  explanation: She should not impede you, but you remain bound to avoid collision. Signal your doubt and slow or stop. Leaving the channel would put you aground.
+  explanation: "The dinghy should not impede you, but that gives you no right of way: once there is risk of collision, you too must act. Five or more short blasts show your doubt, and taking way off gives you both time. Signalling without slowing stakes everything on her hearing you."
   cardId: col-channel-doubt
   citation: Rule 34(d); Rule 8(f)(iii)
 - id: col-q-agreement-shifts-duty
@@ -124,7 +124,7 @@
   stem: Once a vessel has signalled agreement to be overtaken, she becomes responsible for keeping clear.
   answers:
     - "false"
-  explanation: She must take steps to permit safe passing, but the overtaking vessel keeps her full Rule 13 duty until finally past and clear.
+  explanation: Her signal means that she agrees and will take steps to let you pass safely. It does not move the responsibility. Rule 9(e)(ii) leaves the overtaking vessel with her full duty under Rule 13, so you must keep out of the way until finally past and clear.
   cardId: col-channel-overtaker-duty
   citation: Rule 9(e)(ii)
 - id: col-q-channel-side-fog
@@ -132,7 +132,7 @@
   stem: The duty to keep to the starboard side of a narrow channel applies even when no other vessel is about.
   answers:
     - "true"
-  explanation: Rule 9(a) does not depend on traffic or on risk of collision. Being on your own side already is what protects you from the vessel you have not yet detected.
+  explanation: Rule 9(a) applies whenever you follow a narrow channel, and does not depend on traffic or risk of collision. The middle may look safer when the channel seems empty, but being on your own side already is what protects you from the vessel you have not yet detected.
   cardId: col-channel-side
   citation: Rule 9(a)
 - id: col-q-signal-only-if-needed
@@ -140,7 +140,7 @@
   stem: Rule 9 requires an overtaking signal only when the vessel ahead has to act to let you pass safely.
   answers:
     - "true"
-  explanation: The exchange exists to ask for her help. Where there is ample room without it, you overtake under Rule 13 and keep clear.
+  explanation: The overtaking signals ask for her help, so Rule 9(e) requires them only when you cannot pass unless she acts, for example by moving over. They are not needed for every pass in a channel. Where there is ample room, you simply overtake and keep clear under Rule 13.
   cardId: col-channel-signal-when
   citation: Rule 9(e)(i)
 - id: col-q-match-channel-signals
@@ -155,7 +155,7 @@
       right: I agree
     - left: One prolonged
       right: Nearing a blind bend
-  explanation: "Two prolonged blasts open an overtaking request, and the short blasts give the side: one for starboard, two for port. The agreement is Morse C."
+  explanation: "Two prolonged blasts open a request to overtake, and the short blasts that follow give the side: one for starboard and two for port, as in the turning signals. The agreement is Morse C, which means yes. A single prolonged blast is a warning to vessels hidden round a bend."
   cardId: col-overtake-starboard-signal
   citation: Rule 34(c); Rule 34(e)
 - id: col-q-match-channel-duties
@@ -170,7 +170,7 @@
       right: Take steps to permit passing
     - left: Engaged in fishing
       right: Impede no vessel in the channel
-  explanation: Rule 9 gives a separate duty to each activity. The vessel being overtaken has one too, once she has agreed.
+  explanation: Rule 9 gives each activity its own duty. Keeping to starboard separates traffic, and extra caution covers what a bend may hide. A vessel that agrees to be overtaken helps one particular vessel to pass, while a vessel fishing must leave room for every vessel navigating in the channel.
   cardId: col-bend-caution
   citation: Rule 9
 - id: col-q-channel-length
@@ -183,7 +183,7 @@
     - 20m
     - 20 metres
     - 20 meters
-  explanation: The limit is 20 m, so it includes nearly every tender. Sailing vessels have the same duty at any length.
+  explanation: Rule 9(b) tells vessels of less than 20 m not to impede a ship confined to the channel, because they can usually find water where she cannot. That includes nearly every tender. The length limit does not apply to sailing vessels, which have the same duty at any size.
   cardId: col-channel-small-sail
   citation: Rule 9(b)
 - id: col-q-safe-and-practicable
@@ -192,7 +192,7 @@
   answers:
     - practicable
     - practical
-  explanation: The Rule's word is practicable. It allows for your draught, the bank and the current, but not for taking the shortest line.
+  explanation: Rule 9(a) says "safe and practicable". Practicable means what can reasonably be done, allowing for your draught, the bank and the current. It does not mean convenient, so cutting a corner or staying just right of the middle is not enough when there is good water farther over.
   cardId: col-channel-side
   citation: Rule 9(a)
 - id: col-q-overtaking-time
@@ -204,6 +204,6 @@
     - 6 minutes
     - 6 min
     - 6 mins
-  explanation: You gain at 3 knots, and 0.3 ÷ 3 is a tenth of an hour. You will cover 0.8 miles meanwhile, so you need at least that much clear, straight channel.
+  explanation: "You gain on her only by the difference in speeds: 8 - 5 = 3 knots. Then 0.3 miles divided by 3 knots is a tenth of an hour, or 6 minutes. Meanwhile your full 8 knots carries you 0.8 miles, so you need at least that much clear channel."
   cardId: col-channel-overtaker-duty
   citation: Rule 9(e); Rule 13(d)

@@ -9,7 +9,7 @@
     - 24 minutes
   answers:
     - 12 minutes
-  explanation: "She closes one mile every three minutes and is now four miles off on a steady bearing: 4 × 3 = 12 minutes. Eighteen would be the time from the first mark."
+  explanation: "Time to CPA is the distance still to run divided by her relative speed. The marks are at 6, 5 and 4 miles on a steady bearing, so she closes one mile every three minutes. Four miles remain: 4 x 3 = 12 minutes. Eighteen wrongly counts from the first mark."
   cardId: col-plot-tcpa
   citation: Standard practice
 - id: col-q-plot-parallel-echo
@@ -37,7 +37,7 @@
     - Pass down your starboard side
   answers:
     - Cross about two miles ahead of you
-  explanation: Extend the line through the three marks. It cuts your heading line at the two-mile ring, so she crosses ahead, with a CPA slightly less than that on your port bow.
+  explanation: An echo keeps to its relative track if neither vessel alters, so extend the line through the three marks. It cuts your heading line at the two-mile ring, which means that she crosses ahead. The range is closing, but a collision would need that line to run through the centre.
   cardId: col-plot-cpa
   citation: Standard practice
 - id: col-q-plot-read-course
@@ -51,7 +51,7 @@
     - About 000°
   answers:
     - About 090°
-  explanation: Her true motion runs from W to A, which points east. The line from O to A points about 145°, but that is only her motion relative to you.
+  explanation: W is where her echo would be if she had been stopped, so the step from W to A is her own true motion. It points east, about 090°. The line from O to A points about 145°, but that is relative motion, with your own movement mixed in.
   cardId: col-plot-wa
   citation: Standard practice
 - id: col-q-plot-reciprocal
@@ -64,7 +64,7 @@
     - Steering 270° at 5 knots
   answers:
     - Steering 270° at 15 knots
-  explanation: She closes 2.5 miles in six minutes, a relative speed of 25 knots. Ten of those are yours, so she is coming towards you at 15.
+  explanation: She closes 8.0 - 5.5 = 2.5 miles in a tenth of an hour, so the relative speed is 25 knots. Your own 10 knots is part of that. The other 25 - 10 = 15 knots is hers, straight towards you on 270°. Answering 25 forgets your own motion.
   cardId: col-plot-oa
   citation: Standard practice
 - id: col-q-plot-aspect-sum
@@ -77,7 +77,7 @@
     - Green 60
   answers:
     - Red 40
-  explanation: You bear 240° from her, the reciprocal of 060°. That is 40° to the left of her heading of 280°, so you are on her port bow and would see her red light.
+  explanation: "Aspect is your bearing from her, measured from her bow. You bear 060° + 180° = 240° from her. Her heading is 280°, so you are 280° - 240° = 40° to the left of it: red 40. She is to starboard of you, but green would mean seeing her starboard side."
   cardId: col-plot-aspect
   citation: Standard practice
 - id: col-q-plot-priority
@@ -90,7 +90,7 @@
     - Range 1.5 miles, past her CPA and opening
   answers:
     - Range 5 miles, CPA 0.2 miles in 11 minutes
-  explanation: Urgency comes from a small CPA and a short time together. The nearest contacts are passing clear, and the one with the smallest CPA leaves you fifty minutes.
+  explanation: Deal first with the contact that will come dangerously close soonest, which is 0.2 miles in 11 minutes. The smallest CPA, 0.1 miles, also needs action but leaves you fifty minutes. The two nearest contacts look urgent, yet one is at almost her closest and the other is already opening.
   cardId: col-plot-several
   citation: Rule 7(b); Rule 19(d)
 - id: col-q-plot-bent-track
@@ -116,7 +116,7 @@
     - Her true vector swings round towards your stern
   answers:
     - Her bearing draws forward and she passes ahead
-  explanation: You now reach the crossing point later than she does, so she passes ahead. Your action changes WO and the relative track. It cannot change her true vector.
+  explanation: Slowing makes you reach the crossing point later than she does, so her bearing draws towards your bow and she passes ahead. The bearing cannot stay steady, because that depended on both speeds. Your action changes WO and the relative track, but never her true vector.
   cardId: col-plot-own-change
   citation: Rule 8(e)
 - id: col-q-plot-fixed-echo
@@ -124,7 +124,7 @@
   stem: On a relative-motion display, an echo that stays in the same place while you make 12 knots is a stationary object.
   answers:
     - "false"
-  explanation: It is keeping pace with you, on your course at 12 knots. A stationary object would slide past in the direction opposite to your course.
+  explanation: A relative display shows her motion combined with yours. An echo that keeps the same range and bearing must therefore be matching you, on your course at 12 knots. A stationary object, such as a buoy, would slide past at 12 knots in the direction opposite to your course.
   cardId: col-plot-same-course
   citation: Standard practice
 - id: col-q-plot-ground-vectors
@@ -132,7 +132,7 @@
   stem: In a strong cross-stream, ground-stabilised true vectors can give a false idea of another vessel's aspect.
   answers:
     - "true"
-  explanation: They show her track over the ground, which may differ widely from her heading. Use sea stabilisation when deciding how vessels are meeting.
+  explanation: Aspect depends on where her bow points. A ground-stabilised vector shows her track over the seabed instead, and a cross-stream can make the two very different. You might then mistake a head-on meeting for a crossing, so use sea stabilisation for collision avoidance.
   cardId: col-plot-sea-stabilised
   citation: MGN 379
 - id: col-q-plot-cpa-needs-triangle
@@ -140,7 +140,7 @@
   stem: You can find a contact's CPA from a relative plot without knowing her true course or speed.
   answers:
     - "true"
-  explanation: The extended OA line alone gives CPA and TCPA. You need the triangle only for her course, speed and aspect, and to test a manoeuvre.
+  explanation: CPA depends only on how she moves relative to you, and the marks already show that. Extend the line from O through A and measure its distance from the centre. You need the full triangle only to find her course, speed and aspect, or to test a manoeuvre.
   cardId: col-plot-cpa
   citation: Standard practice
 - id: col-q-match-triangle
@@ -155,7 +155,7 @@
       right: Relative motion
     - left: Centre to OA extended
       right: Closest point of approach
-  explanation: The two true vectors both start at W. The side that joins their ends is what you watch on a relative display.
+  explanation: "Both true vectors start at W: WO is the Way of Own ship, and WA the Way of Another. OA is easily mistaken for her course, but it is only how the echo moves on your screen. Extend it, and its shortest distance from the centre is the CPA."
   cardId: col-plot-wo
   citation: Standard practice
 - id: col-q-match-echo-motion
@@ -170,7 +170,7 @@
       right: Being overtaken by you
     - left: Up the screen at 5 knots
       right: Same course, faster
-  explanation: "Your own motion pushes every echo down the screen at 10 knots. Whatever is left over is hers: 12 knots towards you, 6 knots with you, or 15 knots with you."
+  explanation: Your own motion pushes every echo down the screen at 10 knots, so an echo doing just that is stopped. Down at 22 leaves 12 knots of hers towards you. Down at 4 means that she makes 6 knots your way. Up at 5 means that she makes 15 knots your way.
   cardId: col-plot-stopped
   citation: Standard practice
 - id: col-q-plot-wo-length
@@ -184,7 +184,7 @@
     - 3 nm
     - 3nm
     - 3 nautical miles
-  explanation: Twelve minutes is a fifth of an hour, and a fifth of 15 is 3. All three sides of the triangle must cover that same interval.
+  explanation: WO is the distance that you run during the plot. Twelve minutes is a fifth of an hour, so it is 15 divided by 5, or 3 miles. Using the six-minute run of 1.5 miles spoils the triangle, because all three sides must cover the same interval.
   cardId: col-plot-wo
   citation: Standard practice
 - id: col-q-plot-her-speed
@@ -197,7 +197,7 @@
     - 18 knots
     - 18 kn
     - 18 kts
-  explanation: Multiply a 12 minute distance by five. Multiplying by ten, as you would for six minutes, is the common slip.
+  explanation: WA is the distance that she really ran during the plot. Twelve minutes is a fifth of an hour, so her speed is 3.6 x 5 = 18 knots. Multiplying by ten gives 36, the common slip, because that shortcut works only for a six-minute interval.
   cardId: col-plot-six-minutes
   citation: Standard practice
 - id: col-q-plot-read-cpa
@@ -212,6 +212,6 @@
     - 2 nm
     - 2nm
     - 2 nautical miles
-  explanation: Her relative track runs parallel to your heading line and will just touch the first ring, at two miles, as she passes your starboard beam.
+  explanation: The CPA is the shortest distance from the centre to her extended relative track. That track runs parallel to your heading line and just touches the first ring on your starboard beam. The rings are two miles apart, so the CPA is 2 miles. Her present range is not the CPA.
   cardId: col-plot-cpa
   citation: Standard practice

@@ -37,7 +37,7 @@
     - Neither, as the Rule covers only vessels ahead
   answers:
     - To port, as it is towards a vessel abaft the beam
-  explanation: She is on your port quarter on a steady bearing. Rule 19(d)(ii) warns against turning towards her, so turn to starboard. There is no duty to hold your course.
+  explanation: She is on your port quarter on a steady bearing, so you must act. Rule 19(d)(ii) tells you to avoid turning towards a vessel abeam or abaft the beam, so go to starboard. Holding course and speed would suit being overtaken in sight, but nobody stands on under Rule 19.
   cardId: col-fog-abaft
   citation: Rule 19(d)(ii)
 - id: col-q-hear-long-two-short
@@ -51,7 +51,7 @@
     - A cargo ship at anchor
   answers:
     - A yacht under sail
-  explanation: One prolonged and two short is sounded by sailing, fishing, towing and hampered vessels. The manned tow sounds one prolonged and three short, and a stopped motor yacht two prolonged.
+  explanation: One prolonged and two short blasts is the fog signal of sailing, fishing, towing and hampered vessels, so a yacht under sail fits. Count the short blasts carefully, because a manned tow sounds one prolonged and three short. A stopped motor yacht sounds two prolonged, and an anchored ship rings her bell.
   cardId: col-fog-hampered-signal
   citation: Rule 35(c)
 - id: col-q-whistle-no-echo
@@ -64,7 +64,7 @@
     - Hold your speed while you retune the radar
   answers:
     - Slow to bare steerage way, ready to stop
-  explanation: You have not ruled out risk, so Rule 19(e) requires minimum steerage speed. The direction of sound in fog is unreliable, so a turn either way is a guess.
+  explanation: You have heard a fog signal forward of the beam and cannot rule out risk, so Rule 19(e) requires the minimum speed at which you can hold your course. A bold turn to starboard feels familiar, but fog distorts the direction of sound, and you could turn across her bow.
   cardId: col-fog-signal-ahead
   citation: Rule 19(e)
 - id: col-q-fog-overtake
@@ -77,7 +77,7 @@
     - No alteration until she is in sight
   answers:
     - An early alteration to either side
-  explanation: The warning against turning to port makes an exception for a vessel being overtaken. Choose the side with more room and pass wide.
+  explanation: Rule 19(d)(i) tells you to avoid turning to port for a vessel forward of the beam, "other than for a vessel being overtaken". That exception applies here, so you are not limited to starboard. Act in ample time, choose the side with more room and pass wide.
   cardId: col-fog-overtaking
   citation: Rule 19(d)(i)
 - id: col-q-sailing-in-fog
@@ -90,7 +90,7 @@
     - Stand on, provided that you transmit AIS
   answers:
     - Take avoiding action in ample time
-  explanation: Rule 18 applies only in sight. Rule 19(d) binds every vessel that detects another by radar, so a sailing vessel must act too.
+  explanation: Power gives way to sail only when vessels are in sight of one another. In fog you are just an echo to her, so Rule 19(d) makes every vessel that detects a risk by radar take avoiding action in ample time. Sails and AIS do not make you a stand-on vessel.
   cardId: col-fog-no-stand-on
   citation: Rule 19(d)
 - id: col-q-ferry-emerges
@@ -99,11 +99,11 @@
   options:
     - Give way under the crossing Rule, with the manoeuvring signal
     - Carry on under Rule 19, with no manoeuvring signal
-    - Stand on, as you detected her before she appeared
+    - Stop your engines and sound two prolonged blasts until she passes
     - Stop the fog signal and wait for her to act first
   answers:
     - Give way under the crossing Rule, with the manoeuvring signal
-  explanation: She is now in sight, so Rule 15 makes you give way and Rule 34 requires the signal. Keep your fog signal going for anything still hidden.
+  explanation: Rule 19 covers only vessels that are not in sight, so it stops applying to the ferry when you see her. She is crossing from starboard, so you give way under Rule 15 and signal your turn. Keep the fog signal going for any vessel that is still hidden.
   cardId: col-fog-comes-into-sight
   citation: Rule 11; Rule 15; Rule 34(a)
 - id: col-q-fog-bank-ahead
@@ -116,7 +116,7 @@
     - When the Master reaches the bridge
   answers:
     - Now, before you enter it
-  explanation: The Rules apply in or near restricted visibility. A vessel just inside the bank cannot see you and could emerge in seconds.
+  explanation: Rules 19 and 35 apply in or near restricted visibility, and half a mile from a fog bank is near. At 15 knots you reach it in two minutes. Waiting until the bow enters is too late, because a vessel just inside cannot see you and could emerge at any moment.
   cardId: col-fog-preparation
   citation: Rule 19(b); Rule 35
 - id: col-q-fog-short-blast
@@ -124,7 +124,7 @@
   stem: When you alter to starboard in fog for a vessel that you cannot see, you sound one short blast.
   answers:
     - "false"
-  explanation: Manoeuvring signals are for vessels in sight of one another. An extra blast in fog could be taken for part of a fog signal.
+  explanation: The manoeuvring signals of Rule 34(a) are only for vessels in sight of one another. She cannot see who is turning, and an extra blast could be taken for part of a fog signal. Make the alteration large enough to show on her radar, and keep sounding your fog signal.
   cardId: col-fog-no-manoeuvring-signal
   citation: Rule 34(a)
 - id: col-q-fog-risk-ruled-out
@@ -132,7 +132,7 @@
   stem: You need not slow to steerage way for a fog signal forward of the beam if you have determined that there is no risk of collision.
   answers:
     - "true"
-  explanation: Rule 19(e) opens with that exception. Be very sure that the sound comes from the vessel you have plotted and not from another.
+  explanation: Rule 19(e) begins with an exception for when it has been determined that risk of collision does not exist. That needs a proper plot, and not a hopeful guess. Be very sure that the sound comes from the vessel you have plotted, because radar may have missed a second one.
   cardId: col-fog-signal-ahead
   citation: Rule 19(e)
 - id: col-q-fog-act-on-first-echo
@@ -140,7 +140,7 @@
   stem: In fog you should alter to starboard as soon as any echo appears ahead, before plotting it.
   answers:
     - "false"
-  explanation: You must first determine whether close quarters or risk is developing. Turning on one glimpse is acting on scanty information, and may turn a safe pass into a dangerous one.
+  explanation: Rule 19(d) tells you first to determine whether a close-quarters situation or risk of collision is developing, and that means plotting. Starboard is often the right turn afterwards, but turning on one glimpse is acting on scanty information. It may change a safe pass into a dangerous one.
   cardId: col-fog-determine
   citation: Rule 19(d); Rule 7(c)
 - id: col-q-match-fog-signals
@@ -157,7 +157,7 @@
       right: Manned vessel under tow
     - left: Rapid bell
       right: At anchor
-  explanation: Whistle signals come at least every two minutes and the anchor bell at least every minute. The tow sounds just after her tug when practicable.
+  explanation: "Prolonged blasts alone mean an ordinary power-driven vessel: one when making way, two when stopped. Added short blasts mean something else. Two follow the prolonged blast for a vessel fishing, sailing, towing or hampered, and three for a manned tow. A rapid bell means that she is not underway."
   cardId: col-fog-power-signals
   citation: Rule 35
 - id: col-q-match-rule-nineteen
@@ -174,7 +174,7 @@
       right: Detection by radar alone
     - left: Paragraph (e)
       right: Fog signal forward of the beam
-  explanation: "The Rule follows an encounter inwards: entering the fog, preparing, detecting her at a distance and finally hearing her close by."
+  explanation: "The Rule follows an encounter inwards. It says when it applies, how to prepare your speed and engines, and that Section I still binds you. The last two paragraphs are the ones to separate: (d) is early action on radar, and (e) is slowing when she is heard or cannot be avoided."
   cardId: col-fog-applies
   citation: Rule 19
 - id: col-q-immediate-manoeuvre
@@ -183,7 +183,7 @@
   answers:
     - immediate
     - instant
-  explanation: There must be no delay in stopping or going astern, so warn the engineer and have both engines available.
+  explanation: Rule 19(b) requires engines ready for immediate manoeuvre, because in fog a vessel may appear only seconds away and you must be able to stop or go astern at once. A safe speed alone is not enough. Warn the engineer and have both engines available before you enter the fog.
   cardId: col-fog-engines
   citation: Rule 19(b)
 - id: col-q-fog-interval
@@ -195,7 +195,7 @@
     - 2 minutes
     - 2 min
     - 2 mins
-  explanation: Two minutes is the longest gap allowed. Sound more often when another vessel is near.
+  explanation: A power-driven vessel making way sounds one prolonged blast at intervals of not more than two minutes. That is the longest gap allowed, so you may sound more often when another vessel is near. The one-minute interval belongs to the bell of a vessel at anchor.
   cardId: col-fog-power-signals
   citation: Rule 35(a)
 - id: col-q-bell-seconds
@@ -208,6 +208,6 @@
     - 5 s
     - 5s
     - 5 sec
-  explanation: About five seconds of ringing is repeated at least once a minute, twice as often as the whistle signals of vessels underway.
+  explanation: Rule 35(g) has a vessel at anchor ring her bell rapidly for about five seconds, long enough for another vessel to notice it and listen for its direction. She repeats it at least once a minute, twice as often as the whistle signals of vessels underway.
   cardId: col-fog-anchor-signal
   citation: Rule 35(g)

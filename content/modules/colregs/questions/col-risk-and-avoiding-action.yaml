@@ -9,7 +9,7 @@
     - It depends on which is faster
   answers:
     - You collide or pass very close
-  explanation: The lines are parallel and getting shorter, so the bearing is steady and the range is closing. Their speeds are already built into that result.
+  explanation: Each dashed line is a bearing of the ship. They are parallel, so the compass bearing is steady, and they are getting shorter, so the range is closing. Together these mean a collision course. It does not matter which vessel is faster, because both speeds are already built into the lines.
   cardId: col-steady-bearing
   citation: Rule 7(d)(i)
 - id: col-q-which-track
@@ -63,7 +63,7 @@
     - No conclusion is possible without her AIS data
   answers:
     - Risk exists, as her compass bearing is unchanged
-  explanation: 010° + 40° and 004° + 46° both make 050°. The apparent change came from your own heading. That is why Rule 7 specifies the compass bearing.
+  explanation: "Add each relative bearing to your heading: 010° + 40° = 050°, and 004° + 46° = 050°. Her compass bearing is steady and she is closer, so risk exists. She seemed to draw 6° aft only because your own bow swung 6° to port. That is why Rule 7 specifies compass bearings."
   cardId: col-compass-not-relative
   citation: Rule 7(d)(i)
 - id: col-q-new-track-cpa
@@ -123,7 +123,7 @@
   stem: On a clear day you may leave an operational radar unused and rely on visual bearings to judge every risk of collision.
   answers:
     - "false"
-  explanation: Rule 7(b) requires proper use of radar if it is fitted and operational, and it applies in any visibility. Visual bearings are used as well.
+  explanation: Rule 7(b) requires proper use of radar whenever it is fitted and operational, and Rule 7 applies in any visibility. Visual bearings are valuable, but they give no range or CPA, and radar can warn you earlier. Use both, including long-range scanning and plotting.
   cardId: col-radar-proper-use
   citation: Rule 7(b)
 - id: col-q-doubtful-bearing
@@ -131,7 +131,7 @@
   stem: If the yacht is rolling so much that you cannot tell whether a bearing is changing, you must treat risk of collision as existing.
   answers:
     - "true"
-  explanation: Any doubt means that risk is deemed to exist. Waiting for a better bearing only shortens the time left to act.
+  explanation: Rule 7(a) says that if there is any doubt, risk of collision is deemed to exist. Bearings that you cannot trust leave you in doubt, so treat her as a risk and follow the steering Rules. Waiting for proof only shortens the time that you have left to act.
   cardId: col-doubt-means-risk
   citation: Rule 7(a)
 - id: col-q-thirty-degrees-rule
@@ -139,7 +139,7 @@
   stem: Rule 8 states that an alteration of course must be at least 30°.
   answers:
     - "false"
-  explanation: It gives no figure. The test is whether the alteration is readily apparent by eye or radar. Thirty degrees is a rule of thumb and is often too little.
+  explanation: Rule 8(b) gives no figure. Its test is whether the alteration is large enough to be readily apparent to a vessel watching by eye or by radar. Thirty degrees is only a rule of thumb, and it is often too little when she has nothing but radar to watch you with.
   cardId: col-readily-apparent
   citation: Rule 8(b)
 - id: col-q-match-rule-eight
@@ -154,7 +154,7 @@
       right: Safe distance
     - left: Leaving the bridge after turning
       right: Check the result
-  explanation: Good action is early, obvious, wide and monitored. An action can meet three of these and still fail on the fourth.
+  explanation: "Rule 8 tests four separate things: when you act, how clearly, how wide you pass and whether you check. Small turns fail because she cannot see them, even if they add up to enough. A 30 m miss fails because the result is unsafe, however early and obvious the turn was."
   cardId: col-positive-action
   citation: Rule 8
 - id: col-q-match-bearing-drift
@@ -169,7 +169,7 @@
       right: Will pass astern
     - left: Range and bearing both steady
       right: Same course and speed
-  explanation: Bearing and range must be read together. A steady bearing is harmless if the range is not closing, as when she is keeping pace with you.
+  explanation: "Read bearing and range together. A closing vessel passes on the side towards which her bearing moves: ahead if it draws forward, astern if it draws aft. A steady bearing means collision only when the range is closing. If the range is steady too, she is keeping pace with you."
   cardId: col-bearing-drift
   citation: Rule 7(d)
 - id: col-q-appreciably
@@ -179,7 +179,7 @@
     - appreciably
     - noticeably
     - significantly
-  explanation: The Rule says appreciably. A degree or two over several miles still means a dangerously close pass.
+  explanation: Rule 7(d)(i) says "appreciably", which means by a clear and significant amount. The bearing need not be exactly constant for risk to exist. A change of a degree or two over several miles still means a dangerously close pass, so do not take it as proof of safety.
   cardId: col-steady-bearing
   citation: Rule 7(d)(i)
 - id: col-q-minutes-to-meet
@@ -191,7 +191,7 @@
     - 15 minutes
     - 15 min
     - 15 mins
-  explanation: One mile takes three minutes, so the remaining five take fifteen. The closing speed is 20 knots.
+  explanation: On a steady bearing she comes straight towards you at a constant rate. She has closed 6 - 5 = 1 mile in three minutes, so the remaining five miles take 5 x 3 = 15 minutes. Eighteen minutes wrongly counts from the first range instead of the present one.
   cardId: col-plot-tcpa
   citation: Rule 7(d)(i)
 - id: col-q-finally-past
@@ -199,6 +199,6 @@
   stem: You must check the effect of your action until the other vessel is finally past and ____.
   answers:
     - clear
-  explanation: She may alter, or your return to track may renew the risk, so a good CPA just after your turn is not the end of the job.
+  explanation: Rule 8(d) makes you keep checking until she is finally past and clear. A good CPA just after your turn is not the end of the job, because she may alter, or your own return to track may bring the risk back. Keep taking bearings until neither can happen.
   cardId: col-past-and-clear
   citation: Rule 8(d)

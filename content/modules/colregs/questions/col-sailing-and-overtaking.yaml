@@ -65,7 +65,7 @@
     - She does, once you are ahead of her beam
   answers:
     - You do, until finally past and clear
-  explanation: It looks like a crossing in which you stand on, but a later change of bearing cannot alter an overtaking situation. The duty stays with you.
+  explanation: You came up from her quarter, so you are the overtaking vessel. Her green light on your port side now looks like a crossing in which you stand on, but Rule 13(d) says that no later change of bearing can make it one. You keep clear until finally past and clear.
   cardId: col-overtaking-ends
   citation: Rule 13(d)
 - id: col-q-night-unknown-tack
@@ -78,7 +78,7 @@
     - Sound two short blasts and stand on
   answers:
     - Keep out of her way in good time
-  explanation: Leeward stands on only if you know that you share a tack. She may be on starboard, so Rule 12(a)(iii) tells you to keep clear.
+  explanation: If she is on starboard tack, you must give way. If she is on port tack, she must, as the windward vessel. You cannot tell which, so Rule 12(a)(iii) makes you take the safe choice and keep clear. Standing on as the leeward vessel assumes a tack that you do not know.
   cardId: col-tack-doubt
   citation: Rule 12(a)(iii)
 - id: col-q-bearing-from-her
@@ -91,7 +91,7 @@
     - You are crossing, from her port side
   answers:
     - You are overtaking, from her starboard quarter
-  explanation: 225° − 090° puts you 135° round from her bow to starboard, which is 45° abaft her starboard beam. Anything beyond 112.5° is overtaking.
+  explanation: "Measure your position from her bow: 225° - 090° = 135° clockwise, which is on her starboard side. Her beam is at 90°, so you are 135° - 90° = 45° abaft it. More than 22.5° abaft the beam is overtaking, so this is not a crossing, even though your courses converge."
   cardId: col-overtaking-angle
   citation: Rule 13(b)
 - id: col-q-dead-run-tack
@@ -104,7 +104,7 @@
     - As giving way to all sailing vessels
   answers:
     - As having the wind on her starboard side
-  explanation: The windward side is the side opposite the mainsail, so it is her starboard side. The headsail is ignored, and there is no neutral case.
+  explanation: Rule 12(b) makes the windward side the side opposite the mainsail, so that there is an answer even with the wind dead astern. Her mainsail is out to port, so she has the wind on her starboard side. The poled-out headsail suggests the opposite, but the Rule ignores it.
   cardId: col-windward-side
   citation: Rule 12(b)
 - id: col-q-ship-coming-up
@@ -117,7 +117,7 @@
     - Sound prolonged, short, prolonged, short
   answers:
     - Keep your course and speed, and watch her
-  explanation: She is overtaking, and her plan depends on your being predictable. A helpful turn could take you into the side she has chosen. The agreement signal belongs to narrow channels.
+  explanation: She is overtaking, so she keeps clear and you keep your course and speed. Her plan depends on your being predictable, and a helpful turn to starboard could take you into the side that she has chosen. Keep watching her. The agreement signal belongs only to narrow channels.
   cardId: col-being-overtaken
   citation: Rule 13(a); Rule 17(a)(i)
 - id: col-q-overtake-port-only
@@ -125,7 +125,7 @@
   stem: In open water, Rule 13 requires you to overtake on the other vessel's port side.
   answers:
     - "false"
-  explanation: The Rule names no side. Passing to port often leaves her free to turn to starboard, but that is seamanship, and sea room or traffic may favour the other side.
+  explanation: Rule 13 tells you to keep out of the way but names no side. Passing up her port side often leaves her free to turn to starboard, so it can be good seamanship, but it is not a requirement. Choose the side with more room and less traffic, and pass wide.
   cardId: col-overtaking-side
   citation: Rule 13(a)
 - id: col-q-flickering-sidelight
@@ -133,7 +133,7 @@
   stem: Closing a ship from her quarter, you see her sternlight with occasional glimpses of her green sidelight. You should act as the overtaking vessel.
   answers:
     - "true"
-  explanation: You are on the edge of the sector, so there is doubt, and doubt means overtaking. Assuming a crossing could leave both vessels standing on.
+  explanation: Her sternlight and sidelight meet at 22.5° abaft her beam, so seeing both by turns puts you on the edge of the overtaking sector. Rule 13(c) says that in any doubt you assume you are overtaking. Treating the green as a crossing could leave both vessels standing on.
   cardId: col-overtaking-doubt
   citation: Rule 13(c)
 - id: col-q-racing-priority
@@ -141,7 +141,7 @@
   stem: A yacht that is racing has priority over a cruising yacht under sail.
   answers:
     - "false"
-  explanation: The COLREGs give racing no status. Rule 12 decides as usual, although keeping well away from a race in good time is courteous.
+  explanation: The COLREGs give no status to racing, and racing rules bind only the yachts that have agreed to them. Between these two, Rule 12 decides by tack and windward position as usual. Keeping well away from a race in good time is a courtesy, and not a duty.
   cardId: col-racing-yachts
   citation: Rule 12(a)
 - id: col-q-match-sail-cases
@@ -156,7 +156,7 @@
       right: Overtaking yacht
     - left: Crossing, one with engine in gear
       right: Motor-sailing yacht
-  explanation: Check for overtaking first and for an engine second. Only then do tack and windward position decide.
+  explanation: "Ask about overtaking first, because it overrides everything else here. Then look for an engine in gear, which makes a yacht power-driven. Only between two true sailing vessels does the wind decide: port tack keeps clear on different tacks, and windward keeps clear only when the tack is the same."
   cardId: col-sail-rule-scope
   citation: Rule 12(a); Rule 13(a); Rule 18(a)(iv)
 - id: col-q-match-sector-angles
@@ -171,7 +171,7 @@
       right: 67.5°
     - left: Whole overtaking sector
       right: 135°
-  explanation: They all describe the same boundary. 90° + 22.5° is 112.5° from the bow, leaving 67.5° to the stern on each side and 135° in all.
+  explanation: All four figures describe one boundary, 22.5° abaft the beam. From the bow, that is 90° + 22.5° = 112.5°. From right astern it is 180° - 112.5° = 67.5°. There is one such angle on each side, so the whole sector is 135°, the arc of the sternlight.
   cardId: col-overtaking-angle
   citation: Rule 13(b); Rule 21(c)
 - id: col-q-only-sternlight
@@ -182,7 +182,7 @@
     - stern light
     - stern-light
     - stern
-  explanation: The sternlight's 135° arc is the overtaking sector. Her masthead lights are hidden there as well.
+  explanation: The sternlight shows over 135°, from 22.5° abaft one beam round to the other, and that is exactly the overtaking sector. Her sidelights and masthead lights are screened from you there. So if you are closing a moving vessel and see only that white light, you keep clear.
   cardId: col-overtaking-night
   citation: Rule 13(b)
 - id: col-q-boom-starboard
@@ -192,7 +192,7 @@
     - port
     - left
     - port side
-  explanation: The windward side is opposite the mainsail. She is on port tack, and keeps clear of a yacht on starboard tack.
+  explanation: The wind pushes the mainsail away from itself, so Rule 12(b) makes the windward side the side opposite the sail. With her mainsail to starboard she has the wind on her port side and is on port tack. The usual slip is to name the side where you see the boom.
   cardId: col-windward-side
   citation: Rule 12(b)
 - id: col-q-overtake-duration
@@ -204,6 +204,6 @@
     - 30 minutes
     - 30 min
     - 30 mins
-  explanation: You must gain two miles at 4 knots, which takes half an hour. You are the give-way vessel for all of it.
+  explanation: You must gain one mile to draw level and another to get ahead, two miles in all. You gain at 14 - 10 = 4 knots, so it takes half an hour, or 30 minutes. Fifteen minutes only brings you level, and you must keep clear for the whole time.
   cardId: col-overtaking-duty
   citation: Rule 13(d)

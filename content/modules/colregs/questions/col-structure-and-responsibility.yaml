@@ -50,7 +50,7 @@
     - Turning would roll the yacht while guests are dining
   answers:
     - Obeying them would put you on rocks within seconds
-  explanation: A departure must be necessary to avoid immediate danger, and only the rocks meet that test. A VHF agreement feels official, but two officers cannot agree to set the law aside.
+  explanation: Rule 2(b) allows a departure only when it is necessary to avoid immediate danger. Rocks that you would hit within seconds meet both parts of that test. A VHF agreement feels official, but two officers cannot agree to set the law aside, and neither can night orders or guests' comfort.
   cardId: col-departure-test
   citation: Rule 2(b)
 - id: col-q-port-byelaw
@@ -89,7 +89,7 @@
     - Only the yacht's owner is liable
   answers:
     - You may be prosecuted yourself
-  explanation: A breach is an offence whether or not harm follows, and the person conducting the vessel can be charged. The Master's overall command does not shield the officer on watch.
+  explanation: Breaking the Rules is an offence whether or not any harm follows, and crossing at the wrong angle breaks Rule 10. The person conducting the vessel can be prosecuted, as well as the Master and owner. The Master's overall command does not shield you as officer of the watch.
   cardId: col-breach-is-offence
   citation: SI 1996/75; Rule 2(a)
 - id: col-q-rules-in-dense-fog
@@ -115,7 +115,7 @@
     - Part E
   answers:
     - Annex I
-  explanation: Annex I gives the positions and technical details of lights and shapes. Annex II is tempting because it also concerns signals, but only those of vessels fishing close together.
+  explanation: COLREGs Annex I gives the positions and technical details of lights and shapes, including the size of a ball. Annex II is tempting because it also concerns signals, but only those of vessels fishing close together. Annex III covers sound equipment, and Part E covers exemptions for older ships.
   cardId: col-four-annexes
   citation: Annex I 6(a)
 - id: col-q-rules-in-harbour
@@ -123,7 +123,7 @@
   stem: The COLREGs apply in a harbour that is connected to the sea and used by seagoing vessels.
   answers:
     - "true"
-  explanation: They cover all connected waters navigable by seagoing vessels. Harbour rules may add to them or vary them, but the COLREGs do not stop at the breakwater.
+  explanation: Rule 1(a) applies the Rules on the high seas and in all connected waters that seagoing vessels can navigate, which includes this harbour. The harbour authority may make special rules, and you obey those too. They sit alongside the COLREGs, which do not stop at the breakwater.
   cardId: col-where-rules-apply
   citation: Rule 1(a)
 - id: col-q-literal-compliance
@@ -131,7 +131,7 @@
   stem: If you obey every steering Rule to the letter, you cannot be blamed for a collision.
   answers:
     - "false"
-  explanation: Rule 2(a) also holds you to the precautions required by good seamanship and by the special circumstances. Following the words while ignoring an obvious danger is neglect.
+  explanation: No set of rules can foresee everything, so Rule 2(a) also holds you to the precautions required by the ordinary practice of seamen and by the special circumstances of the case. If you follow the words while ignoring an obvious danger, that is neglect, and you can be blamed.
   cardId: col-ordinary-practice
   citation: Rule 2(a)
 - id: col-q-part-f-watch
@@ -139,7 +139,7 @@
   stem: Rules 39 to 41 place duties on States, and none on the officer of the watch.
   answers:
     - "true"
-  explanation: Part F commits the States that are party to the Convention to periodic IMO audits. It adds no steering, light or sound requirement.
+  explanation: Rules 39 to 41 form Part F, which checks that governments apply the Convention properly by making them undergo periodic IMO audits. It is the State that is audited, and not your yacht. Part F adds no steering, light or sound duty for you on watch.
   cardId: col-part-f
   citation: Rule 40; Rule 41
 - id: col-q-match-parts
@@ -156,7 +156,7 @@
       right: Sound and light signals
     - left: Part E
       right: Exemptions
-  explanation: "The order follows your needs: who is covered, how to steer, what to show and what to sound. Exemptions for older ships come afterwards, in Rule 38."
+  explanation: "The order follows your needs: who is covered, how to steer, what to show and what to sound, with exemptions for older ships afterwards. Parts C and D both mention light. Part C has the lights that say what you are, and Part D the signals that you make."
   cardId: col-six-parts
   citation: MSN 1781
 - id: col-q-match-annexes
@@ -171,7 +171,7 @@
       right: Annex III
     - left: Orange smoke
       right: Annex IV
-  explanation: The Annexes cover, in order, the details of lights and shapes, extra fishing signals, sound equipment and distress signals.
+  explanation: "Annexes I and III are the technical ones: I for lights and shapes, such as their height, and III for sound equipment, such as its pitch. The other two list signals. Annex II has the extra ones for vessels fishing close together, and Annex IV has those for distress."
   cardId: col-four-annexes
   citation: MSN 1781
 - id: col-q-immediate-danger
@@ -179,7 +179,7 @@
   stem: A departure from the Rules is allowed only when necessary to avoid ____ danger.
   answers:
     - immediate
-  explanation: The word is immediate. A danger that is still miles away leaves time to solve the problem within the Rules.
+  explanation: Rule 2(b) allows a departure only when it is necessary to avoid immediate danger. The test is strict because other vessels rely on your being predictable. A danger that is serious but still miles away does not qualify, as there is time to solve it within the Rules.
   cardId: col-departure-test
   citation: Rule 2(b)
 - id: col-q-msn-number
@@ -189,7 +189,7 @@
     - 1781
     - MSN 1781
     - MSN1781
-  explanation: MSN 1781 contains the Rules as they apply in UK law. Guidance on using them is issued separately, in Marine Guidance Notes.
+  explanation: MSN 1781 contains the Rules as they apply in UK law, so it is the official text to name in the oral. A Merchant Shipping Notice carries mandatory detail. Do not confuse it with a Marine Guidance Note, which gives advice on matters such as using radar or VHF.
   cardId: col-uk-text
   citation: MSN 1781
 - id: col-q-owner-master-crew
@@ -199,6 +199,6 @@
     - crew
     - the crew
     - her crew
-  explanation: Responsibility reaches the crew, so it includes you as officer of the watch, and your look-out too.
+  explanation: Rule 2(a) names the vessel, her owner, her master and her crew. Responsibility therefore does not stop with the person in command. It includes you as officer of the watch, so you answer for your own neglect of the Rules or of good seamanship, even while the Master sleeps.
   cardId: col-who-is-responsible
   citation: Rule 2(a)

@@ -51,7 +51,7 @@
     - Yes, only vessels servicing buoys are exempt
   answers:
     - No, she is exempt as far as the work requires
-  explanation: Restricted vessels doing submarine cable work, or maintaining the safety of navigation, are exempt to the extent necessary. Other restricted vessels are not, so the shapes alone are not enough.
+  explanation: Rule 10(l) exempts a restricted vessel that is laying, servicing or picking up a submarine cable, as far as the work requires, because she must follow the cable wherever it lies. Work on the safety of navigation is exempt too. Other restricted vessels are not, so the shapes alone are not enough.
   cardId: col-tss-exempt
   citation: Rule 10(l)
 - id: col-q-inshore-who
@@ -90,7 +90,7 @@
     - To keep away from the wash of ships
   answers:
     - To avoid immediate danger
-  explanation: Besides crossing, joining and leaving, the only exceptions are an emergency and fishing. The zone is not an overtaking lane or a waiting area.
+  explanation: A separation zone keeps opposing traffic apart, so it must stay empty. Apart from crossing, joining or leaving, Rule 10(e) lets you enter only in an emergency to avoid immediate danger, or to fish. It looks like spare room for overtaking or waiting, but those are only conveniences.
   cardId: col-tss-separation-zone
   citation: Rule 10(e)
 - id: col-q-receive-yg
@@ -103,7 +103,7 @@
     - Reduce your speed, as your wash is causing damage
   answers:
     - Check your position and heading against the scheme
-  explanation: YG says that you appear not to be complying with the traffic separation scheme. Find the error, correct it safely and call the Master. It is not an order to stop.
+  explanation: YG means that you appear not to be complying with the traffic separation scheme. So check that you are in the right lane and on the right heading, correct the error safely and call the Master. It is not an order to stop, and stopping could endanger ships astern.
   cardId: col-tss-yg
   citation: Code of Signals; MGN 364
 - id: col-q-passing-outside
@@ -113,10 +113,10 @@
     - As far from the scheme as is practicable
     - Just outside the edge of the outer lane
     - Along the middle of the separation zone
-    - Through the end of the lane at right angles
+    - Inside the outer lane, close to its seaward edge
   answers:
     - As far from the scheme as is practicable
-  explanation: Rule 10(h) asks for as wide a margin as practicable. Skirting the edge puts you close to ships in the lane, perhaps head-on, and leaves neither of you room.
+  explanation: Rule 10(h) tells a vessel that is not using a scheme to avoid it by as wide a margin as practicable. Running just outside the edge may look legal, but it puts you close to the ships in the lane, perhaps head-on, and leaves neither of you room to turn.
   cardId: col-tss-not-using
   citation: Rule 10(h)
 - id: col-q-fish-in-zone
@@ -124,7 +124,7 @@
   stem: A vessel may enter a separation zone in order to fish.
   answers:
     - "true"
-  explanation: Fishing is one of the two exceptions in Rule 10(e). She must not impede any vessel that is following a lane.
+  explanation: "A separation zone is normally kept empty, but Rule 10(e) gives two exceptions: an emergency, to avoid immediate danger, and fishing within the zone. So expect to meet fishing vessels there. They must still not impede any vessel that is following a traffic lane."
   cardId: col-tss-separation-zone
   citation: Rule 10(e)(ii)
 - id: col-q-tss-fog
@@ -132,7 +132,7 @@
   stem: Rule 10 is suspended in fog, when Rule 19 takes its place.
   answers:
     - "false"
-  explanation: Rule 10 is in Section I and applies in any visibility. In fog you obey it together with Rule 19.
+  explanation: Rule 10 is in Section I, which applies in any visibility, so you keep to your lane and cross at right angles in fog too. Rule 19 takes the place only of the in-sight Rules, 11 to 18. In fog you obey Rules 10 and 19 together.
   cardId: col-section-one
   citation: Rule 4; Rule 19(c)
 - id: col-q-heading-quickest
@@ -140,7 +140,7 @@
   stem: With a stream running along the lane, a right-angle heading gets you across sooner than a right-angle ground track.
   answers:
     - "true"
-  explanation: On a right-angle heading all of your speed carries you across. To hold a right-angle track you must spend part of it stemming the stream.
+  explanation: On a right-angle heading all of your speed carries you across, and the stream only moves you along the lane. To hold a right-angle track you must point partly into the stream, which wastes some speed. The track looks shorter on the plotter, but it takes longer.
   cardId: col-tss-why-heading
   citation: Rule 10(c)
 - id: col-q-match-tss-actions
@@ -155,7 +155,7 @@
       right: Wide margin
     - left: Passing a termination
       right: Particular caution
-  explanation: Each method makes your intention obvious or keeps you out of converging traffic. Mixing up the first two leaves other ships guessing whether you will cross or merge.
+  explanation: Crossing and joining are opposites, so that other ships can tell which you intend. A right-angle heading gets you across quickly, and a small angle lets you merge with the flow. The ends need particular caution because traffic converges there, and a vessel not using the scheme stays well away.
   cardId: col-tss-terminations
   citation: Rule 10
 - id: col-q-match-tss-parts
@@ -170,7 +170,7 @@
       right: Local and small craft
     - left: Termination
       right: Normal place to join
-  explanation: Through traffic joins at the end and follows the lane, keeping clear of the separation zone and leaving inshore waters to those entitled to use them.
+  explanation: Through traffic joins at a termination and follows the one-way lane. The two zones are easily confused. The separation zone divides the traffic and is normally kept empty. The inshore traffic zone lies between the scheme and the coast, and is used by local, small, sailing and fishing vessels.
   cardId: col-tss-inshore-vessels
   citation: Rule 10(b); Rule 10(d)
 - id: col-q-crossing-heading
@@ -182,7 +182,7 @@
     - 160T
     - 160°T
     - 160 degrees
-  explanation: Add 90° to the direction of flow, and make no allowance for the stream. The Rule is about your heading.
+  explanation: "Rule 10(c) requires a heading at right angles to the traffic flow: 070° + 90° = 160°. Make no allowance for the 2 knot stream. Steering up into it would give a right-angle track, but it would keep you in the lane longer and show other ships a misleading aspect."
   cardId: col-tss-crossing
   citation: Rule 10(c)
 - id: col-q-set-along-lane
@@ -196,7 +196,7 @@
     - 2 nm
     - 2nm
     - 2 nautical miles
-  explanation: Crossing takes half an hour, in which a 4 knot stream moves you 2 miles. Plan for it by starting up-stream, and not by changing your heading.
+  explanation: On a right-angle heading, crossing takes 6 miles divided by 12 knots, which is half an hour. In that time the stream carries you 4 x 0.5 = 2 miles along the lane. Plan for this by starting up-stream, and do not change your heading to cancel it.
   cardId: col-tss-why-heading
   citation: Rule 10(c)
 - id: col-q-dover-tonnage
@@ -207,6 +207,6 @@
     - three hundred
     - 300 GT
     - 300GT
-  explanation: CALDOVREP applies from 300 GT, which takes in most yachts on which you will keep a watch.
+  explanation: The Dover Strait reporting system, CALDOVREP, is compulsory from 300 GT, so that the shore stations know who is in this crowded water. It is not only for merchant ships, and takes in many large yachts. South-west bound you report to Channel VTS, and north-east bound to Gris-Nez Traffic.
   cardId: col-tss-dover
   citation: MGN 364

@@ -75,7 +75,7 @@
     - pilot-underway
   answers:
     - A WIG craft in flight near the surface
-  explanation: A high-intensity flashing red is used only by a WIG craft when taking off, landing or flying low. Not-under-command and pilot lights are steady, and come in pairs.
+  explanation: A high-intensity all-round flashing red light is shown only by a WIG craft, when she is taking off, landing or flying near the surface. A hovercraft is also fast and also flashes, but her light is yellow. The reds of a pilot vessel or a vessel not under command are steady.
   cardId: lss-wig-craft
   citation: Rule 23(c)
 - id: lss-q-single-white-cannot
@@ -89,7 +89,7 @@
     - A slow 4 m dinghy with an outboard
   answers:
     - A 70 m motor yacht seen from her beam
-  explanation: From the beam, a 70 m yacht underway shows two masthead lights, and at anchor two anchor lights. Each of the others can properly show one white light.
+  explanation: One white light can be a sternlight, the anchor light of a vessel under 50 m, or the only light of a small, slow boat. Even a 70 m yacht shows just one from astern. From her beam, though, she shows two masthead lights when underway, or two anchor lights.
   cardId: lss-power-astern
   citation: Rule 23; Rule 30
 - id: lss-q-heading-limits
@@ -116,7 +116,7 @@
     - A white torch, shown in good time
   answers:
     - An all-round white light and sidelights
-  explanation: The single-light concession depends on maximum speed, not on present speed. She can exceed 7 knots, so she uses the under-12 m arrangement.
+  explanation: "A lone white light is allowed only under 7 m and with a maximum speed of 7 knots or less. What counts is what the boat can do, and not her speed tonight. This tender can make 28 knots, so she needs the under-12 m arrangement: an all-round white and sidelights."
   cardId: lss-under-seven
   citation: Rule 23(d)
 - id: lss-q-party-lights
@@ -124,12 +124,12 @@
   stem: The interior team wants red and green lamps along the rails for a party while underway. What is the objection?
   options:
     - They could be mistaken for navigation lights
-    - Coloured lamps are allowed only after midnight
+    - They may be shown only with a flashing yellow light
     - Deck lights of any kind are banned underway
     - They would need a range of at least two miles
   answers:
     - They could be mistaken for navigation lights
-  explanation: Extra lights are allowed, but not if they can be confused with the prescribed ones, weaken them or hinder the look-out. Red and green lamps would give a false aspect.
+  explanation: Rule 20(b) allows extra lights only if they cannot be mistaken for navigation lights, do not weaken them and do not hinder the look-out. Red and green lamps look like sidelights, so another officer could misread your heading. Deck lights that pass those tests are not banned.
   cardId: lss-other-lights
   citation: Rule 20(b)
 - id: lss-q-proves-making-way
@@ -138,7 +138,7 @@
   stem: These lights prove that the vessel is making way through the water.
   answers:
     - "false"
-  explanation: A power-driven vessel shows the same lights whenever she is underway, moving or stopped. Only bearings or a radar plot can tell you which.
+  explanation: A power-driven vessel shows her masthead light, sidelights and sternlight whenever she is underway, whether moving or stopped. Only bearings or a radar plot can tell you which. Sidelights prove making way for some other vessels, such as those fishing or not under command, but not for her.
   cardId: lss-power-stopped
   citation: Rule 23(a)
 - id: lss-q-small-two-mastheads
@@ -147,7 +147,7 @@
   stem: A 42 m motor yacht may lawfully show these lights.
   answers:
     - "true"
-  explanation: The second masthead light is optional under 50 m. That is why two lights suggest her length but do not prove it.
+  explanation: Rule 23(a) makes the second masthead light compulsory from 50 m, and says that a shorter vessel may show it too. So a 42 m yacht may look exactly like this. That is why two masthead lights mean "probably 50 m or more" and never prove her length.
   cardId: lss-power-large-ahead
   citation: Rule 23(a)(ii)
 - id: lss-q-all-round-fifteen
@@ -156,7 +156,7 @@
   stem: "A 15 m chase boat may use this arrangement: sidelights and one all-round white light."
   answers:
     - "false"
-  explanation: It is allowed only under 12 m. At 15 m she needs a separate masthead light and sternlight, though she may combine her sidelights in one lantern.
+  explanation: One all-round white light may replace the masthead light and sternlight only on a vessel under 12 m. At 15 m she needs both as separate lights. The 20 m limit that you may be thinking of is a different concession, for combining the sidelights in one lantern.
   cardId: lss-under-twelve
   citation: Rule 23(d)(i)
 - id: lss-q-white-before-colour
@@ -164,7 +164,7 @@
   stem: On a clear night you should expect to see a large ship's masthead lights before her sidelights.
   answers:
     - "true"
-  explanation: Her masthead lights must carry 6 miles and her sidelights only 3. At first you may have to judge her aspect from the two white lights alone.
+  explanation: On a vessel of 50 m or more, masthead lights must carry 6 miles and sidelights only 3. So white lights with no colour do not prove that she is anchored or going away. At first, judge her heading from the two whites, remembering that the lower one is forward.
   cardId: lss-ranges-large
   citation: Rule 22(a)
 - id: lss-q-match-masthead-ranges
@@ -179,7 +179,7 @@
       right: 5 miles
     - left: 72 m yacht
       right: 6 miles
-  explanation: The steps come at 12 m, 20 m and 50 m. The one at 20 m affects only the masthead light, which is why it is often forgotten.
+  explanation: "A bigger vessel must be seen sooner, so the range rises in steps: 2 miles under 12 m, 3 miles from 12 m, 5 miles from 20 m and 6 miles from 50 m. The step at 20 m is often forgotten, because it affects only the masthead light."
   cardId: lss-ranges-medium
   citation: Rule 22
 - id: lss-q-match-arc-sectors
@@ -210,7 +210,7 @@
       right: 2 m
     - left: After masthead above forward
       right: 4.5 m
-  explanation: These spacings keep lights and shapes from merging at a distance. Only vessels under 20 m may reduce them.
+  explanation: "These sizes stop signals from merging at a distance. The two that get swapped are the gaps: shapes need 1.5 m, and lights in a vertical line need 2 m. The masthead lights need the most, 4.5 m, so that you can tell forward from aft. The ball itself is 0.6 m across."
   cardId: lss-shape-size
   citation: Annex I 2; Annex I 6
 - id: lss-q-vertical-gap
@@ -225,7 +225,7 @@
     - 4.5m
     - 4.5 metres
     - 4.5 meters
-  explanation: The difference keeps the lights separate from ahead and shows you which is the bow, whatever her normal trim.
+  explanation: COLREGs Annex I puts the after masthead light at least 4.5 m above the forward one. That keeps the two separate when seen from ahead, and makes it clear that the lower one marks the bow. The 2 m spacing is for lights carried in one vertical line.
   cardId: lss-masthead-spacing
   citation: Annex I 2(a)(ii)
 - id: lss-q-red-range
@@ -239,7 +239,7 @@
     - 2 nm
     - 2nm
     - 2 nautical miles
-  explanation: From 12 m to under 50 m, sidelights need 2 miles. Her masthead light needs 5, so it appears first.
+  explanation: The coloured light is a sidelight. From 12 m to under 50 m, Rule 22 requires it to be visible for 2 miles. The 3 mile range begins only at 50 m. Her masthead light must carry 5 miles, so you will see the white well before the red.
   cardId: lss-ranges-medium
   citation: Rule 22(b)
 - id: lss-q-flash-rate
@@ -251,6 +251,6 @@
     - one hundred and twenty
     - a hundred and twenty
     - 120 times
-  explanation: A flashing light under Rule 21 gives 120 or more flashes a minute, about twice the rate of a quick-flashing buoy.
+  explanation: This is an air-cushion vessel, and Rule 21(f) defines a flashing light as 120 or more flashes a minute, or at least two a second. That is about twice the rate of a quick-flashing buoy, so do not borrow the buoyage figure of 50 or 60.
   cardId: lss-air-cushion
   citation: Rule 21(f)

@@ -14,7 +14,7 @@
     - aground-under-50m
   answers:
     - Not under command, making way
-  explanation: Two reds with a green sidelight and no white light mean not under command and making way. A vessel aground has no sidelights and would show a white anchor light.
+  explanation: Two all-round reds mean not under command, and her green sidelight shows that she is making way. She shows no masthead light. A small vessel aground also has two reds, but with a white anchor light and no sidelights. A restricted vessel has a white between her reds.
   cardId: lss-nuc-making-way
   citation: Rule 27(a)
 - id: lss-q-identify-ram-astern
@@ -33,7 +33,7 @@
     - fishing-making-way
   answers:
     - One restricted in her ability to manoeuvre
-  explanation: Red, white, red in line is the restricted signal, and the low white is her sternlight. Her masthead lights are hidden from astern, so you cannot judge her length.
+  explanation: All-round red, white, red in a vertical line means restricted in her ability to manoeuvre. The low white is her sternlight, and her masthead lights are hidden from astern. Look for the white between the reds, because without it she would be not under command.
   cardId: lss-ram-making-way
   citation: Rule 27(b)
 - id: lss-q-identify-cbd
@@ -52,7 +52,7 @@
     - aground-100m-or-more
   answers:
     - Her draught stops her leaving her course
-  explanation: Three reds in line, with full power-driven lights, mean constrained by her draught. A breakdown would be two reds with the masthead lights put out.
+  explanation: "Three all-round reds in line, with full power-driven lights, mean that she is constrained by her draught. She has no room to turn, so avoid impeding her. Count the reds carefully: a breakdown would be only two, and her masthead lights would be switched off."
   cardId: lss-cbd-night
   citation: Rule 28
 - id: lss-q-dredger-pass-night
@@ -80,7 +80,7 @@
     - To port, away from the two diamonds
   answers:
     - To starboard, towards the two diamonds
-  explanation: "The diamonds, on the right of the picture, mark the clear side. It is the signal that decides: if they were on the left, you would pass on the left."
+  explanation: "A dredger shows two diamonds on the side where you may pass, and two balls on the side with the obstruction. The diamonds are on your right, so alter to starboard. It is the signal that decides, and not the usual channel habit: with diamonds on the left, you would go left."
   cardId: lss-dredger-day
   citation: Rule 27(d)
 - id: lss-q-identify-ram-anchored
@@ -113,7 +113,7 @@
     - Yes, as the danger extends only 500 m
   answers:
     - No, you need more than about 0.54 miles
-  explanation: Three balls in a triangle mean mine clearance, which is dangerous within 1,000 m in any direction. That is 0.54 miles, and your CPA is only about 740 m.
+  explanation: Three balls in a triangle mean mine clearance, and it is dangerous to come within 1,000 m in any direction, even ahead. That is a little over half a mile, or 0.54 miles. Your CPA of 0.4 miles is only about 740 m, which is well inside the danger area.
   cardId: lss-mine-day
   citation: Rule 27(f)
 - id: lss-q-dive-tender-seen
@@ -122,12 +122,12 @@
   stem: A small boat near your anchorage shows this. What should your tender driver do?
   options:
     - Keep well clear, at slow speed
-    - Go alongside, as she needs help
+    - Pass close, but with the engine at idle
     - Pass close, as she is only at anchor
-    - Follow her, as she carries a pilot
+    - Keep clear of her stern only, at any speed
   answers:
     - Keep well clear, at slow speed
-  explanation: A rigid flag A means that she has divers down. They may surface some way from the boat, so give her a wide berth and keep a sharp look-out.
+  explanation: A rigid flag A means that she has divers down. They may surface some way from the boat, so your tender must keep well clear at slow speed, with a sharp look-out. The boat may look simply anchored, but passing close would put a propeller over people in the water.
   cardId: lss-diving-flag
   citation: Rule 27(e); Code of Signals
 - id: lss-q-blackout-switches
@@ -140,7 +140,7 @@
     - Anchor lights fore and aft
   answers:
     - Sidelights and sternlight
-  explanation: While making way you keep the sidelights and sternlight, but the masthead lights go off. Keeping them on is correct only for a restricted vessel.
+  explanation: You are not under command. While still making way, you show sidelights and a sternlight with the two reds, and you switch the masthead lights off. Leaving them on is the usual mistake. That is right for a restricted vessel, but on you it could suggest a deep-draught ship.
   cardId: lss-nuc-making-way
   citation: Rule 27(a)(iii)
 - id: lss-q-identify-mine-anchor
@@ -159,7 +159,7 @@
     - trawling-50m-or-more-not-making-way
   answers:
     - A mine clearance vessel at anchor
-  explanation: Three greens in a triangle mean mine clearance. There are no sidelights, so the white lights are anchor lights. The 1,000 m warning still applies.
+  explanation: Three all-round greens in a triangle mean mine clearance. Underway she would show you both sidelights from this direction, and there are none, so the whites are anchor lights. A dredger's greens are a vertical pair. The 1,000 m danger area still applies while she is anchored.
   cardId: lss-mine-night
   citation: Rule 27(f)
 - id: lss-q-two-balls-distress
@@ -168,7 +168,7 @@
   stem: A yacht showing these shapes is signalling that she needs immediate assistance.
   answers:
     - "false"
-  explanation: Two balls mean not under command. If she needs help she must make a distress or urgency signal as well.
+  explanation: "Two balls mean not under command: she cannot manoeuvre, so you must keep clear. Rule 27(h) says that this is not a distress signal, because a disabled yacht may be in no danger. If she needs help, she must make a distress or urgency signal as well."
   cardId: lss-nuc-day
   citation: Rule 27(h)
 - id: lss-q-dredger-maybe-anchored
@@ -177,7 +177,7 @@
   stem: This vessel may be at anchor, although she shows no anchor light.
   answers:
     - "true"
-  explanation: When a dredger shows her obstruction signals at anchor, they replace the anchor lights. She looks the same anchored as stopped.
+  explanation: Most restricted vessels add anchor lights when anchored, but a dredger showing her obstruction signals is the exception. Rule 27(d) has her show those signals instead of anchor lights. She therefore looks the same whether she is anchored or underway and stopped. Pass on the side with the two greens.
   cardId: lss-dredger-anchored
   citation: Rule 27(d)(iii)
 - id: lss-q-nuc-length
@@ -186,7 +186,7 @@
   stem: The absence of masthead lights shows that this vessel is under 50 m.
   answers:
     - "false"
-  explanation: No vessel that is not under command shows masthead lights. She could be a small yacht or a supertanker.
+  explanation: Two reds with a sidelight mean not under command and making way. Such a vessel shows no masthead lights whatever her size, so their absence tells you nothing about her length. She could be a small yacht or a supertanker, so allow room for the larger.
   cardId: lss-nuc-making-way
   citation: Rule 27(a)
 - id: lss-q-small-dive-tender
@@ -195,7 +195,7 @@
   stem: A 6 m tender engaged in diving at night must show these lights.
   answers:
     - "true"
-  explanation: Vessels under 12 m are excused the Rule 27 signals, except when diving. She must show all-round red, white, red.
+  explanation: Vessels under 12 m are excused the Rule 27 signals, except when they are engaged in diving, because people in the water need protecting whatever the size of the boat. So this tender must show all-round red, white, red at night, and a rigid flag A by day.
   cardId: lss-small-exempt
   citation: Rule 27(e); Rule 27(g)
 - id: lss-q-match-lights-to-shapes
@@ -212,7 +212,7 @@
       right: Two diamonds
     - left: Three greens
       right: Three balls in a triangle
-  explanation: A red light usually becomes a ball. Three reds are the exception, because three balls in line already mean aground.
+  explanation: A red light usually becomes a ball, so two reds are two balls, and red, white, red is ball, diamond, ball. Three reds become a cylinder, because three balls in line mean aground. A dredger's two greens become diamonds, while the three greens of mine clearance become balls in the same triangle.
   cardId: lss-ram-day
   citation: Rule 27; Rule 28
 - id: lss-q-match-added-lights
@@ -227,7 +227,7 @@
       right: Anchor lights
     - left: Restricted, underway but stopped
       right: None
-  explanation: Sidelights mean making way for both kinds of vessel, but only the restricted one shows masthead lights with them.
+  explanation: For both kinds of vessel, sidelights and a sternlight mean making way. The difference is the masthead lights, which the restricted vessel shows and the vessel not under command never does. When a restricted vessel stops, all of those go off, and she adds anchor lights only if she anchors.
   cardId: lss-ram-stopped
   citation: Rule 27(a); Rule 27(b)
 - id: lss-q-flag-height
@@ -242,7 +242,7 @@
     - 1m
     - 1 metre
     - 1 meter
-  explanation: The replica of flag A must be at least 1 m high and visible all round. A small cloth flag hanging limp does not comply.
+  explanation: Rule 27(e) requires a rigid replica of flag A at least 1 m high, visible all round, so that other craft know in time that divers are down. It is rigid so that it can be read in a calm. A small cloth flag hanging limp does not comply.
   cardId: lss-diving-flag
   citation: Rule 27(e)(ii)
 - id: lss-q-cylinder-meaning
@@ -252,7 +252,7 @@
   answers:
     - draught
     - draft
-  explanation: A cylinder is the day signal that matches three all-round reds. Avoid impeding her safe passage.
+  explanation: A cylinder is the day signal of a vessel constrained by her draught, and matches three all-round reds at night. She is too deep to leave the channel, so avoid impeding her safe passage. A vessel restricted by her work would show ball, diamond, ball instead.
   cardId: lss-cbd-night
   citation: Rule 28
 - id: lss-q-two-reds-shape
@@ -264,6 +264,6 @@
     - black balls
     - spheres
     - ball shapes
-  explanation: Two all-round reds alone mean not under command and not making way. The day signal is the same whether she is moving or not.
+  explanation: Two all-round reds mean not under command, and by day each red is replaced by a black ball. With no sternlight she is not making way, but the day signal is the same whether she moves or not. Three balls would mean aground, and one would mean at anchor.
   cardId: lss-nuc-stopped
   citation: Rule 27(a)(ii)

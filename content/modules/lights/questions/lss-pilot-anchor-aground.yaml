@@ -14,7 +14,7 @@
     - sailing-red-over-green
   answers:
     - A pilot vessel on duty
-  explanation: White over red at the masthead is the pilot signal, and the green light is her starboard sidelight. A fishing vessel has the red on top.
+  explanation: Read all-round lights from the top. White over red is a pilot vessel on duty, and the green light is her starboard sidelight. A fishing vessel has the same colours with the red on top. To keep them apart, picture a pilot's white cap above a red face.
   cardId: lss-pilot-underway
   citation: Rule 29(a)
 - id: lss-q-identify-pilot-anchor
@@ -33,7 +33,7 @@
     - ram-stopped
   answers:
     - A pilot vessel on duty, at anchor
-  explanation: The pair in line is white over red, so she is a pilot vessel. The separate white, with no sidelight, can be her anchor light. Aground would need two reds.
+  explanation: The pair in a vertical line is white over red, so she is a pilot vessel on duty. The separate white, with no sidelight, fits an anchor light. A fishing vessel with outlying gear also shows a separate white, but her pair is red over white. Aground would need two reds.
   cardId: lss-pilot-anchored
   citation: Rule 29(a)(iii)
 - id: lss-q-anchored-aspect
@@ -66,7 +66,7 @@
     - constrained-by-draught
   answers:
     - Aground, probably 50 m or more
-  explanation: Two reds with two white anchor lights mean aground. A vessel not under command never shows two whites, and the restricted signal has a white between the reds.
+  explanation: A vessel aground shows her anchor lights with two all-round reds. Here there are two anchor lights, so she is probably 50 m or more. The reds alone might suggest not under command, but that vessel never shows two whites, and when making way she would show you a sidelight from here.
   cardId: lss-aground-large
   citation: Rule 30(d)
 - id: lss-q-two-reds-one-white
@@ -90,11 +90,11 @@
   options:
     - Take your way off and check your position and depth
     - Alter ten degrees and pass her at your present speed
-    - Close her at full speed so that you can offer a tow
+    - Close her on your present track so that you can offer a tow
     - Hold your track, since the passage plan was checked
   answers:
     - Take your way off and check your position and depth
-  explanation: Three balls mean that she is aground, so there is a shoal on or near your track. You cannot know which side is safe until you have fixed your position.
+  explanation: Three balls in line mean aground, so there is a shoal on or near your track. Either she or you is not where the navigator intended. Stop, fix your position and check the depth. A small alteration is only a guess, because you do not yet know which side is safe.
   cardId: lss-aground-day
   citation: Rule 30(d)(ii); Rule 2(a)
 - id: lss-q-pass-anchored-ship
@@ -104,11 +104,11 @@
   options:
     - Well astern of her
     - Close across her bow
-    - Ahead of her, over her cable
+    - Ahead of her, where her bridge can see you
     - Either end, at the same distance
   answers:
     - Well astern of her
-  explanation: The ball shows that she is at anchor, heading into the stream. If you cross ahead, the stream sets you down onto her cable and bow. Astern, it carries you clear.
+  explanation: The ball shows that she is at anchor, so she lies with her bow into the stream and her cable out ahead. If you cross ahead, the stream sets you down onto her cable and bow. The same distance astern is much safer, because there the stream carries you clear.
   cardId: lss-anchor-ball
   citation: Rule 30(a); Rule 2(a)
 - id: lss-q-identify-fishing-astern
@@ -127,7 +127,7 @@
     - towing-under-50m-tow-200m-or-less
   answers:
     - A fishing vessel making way, from astern
-  explanation: The upper pair is red over white, which is fishing other than trawling, and the low white is a sternlight. A pilot vessel from astern reads white, red, white.
+  explanation: "Read from the top: red over white is fishing other than trawling. The low white is her sternlight, so she is making way and you are astern of her. A pilot vessel from astern reads white, red, white, a trawler has green on top, and a tug shows yellow."
   cardId: lss-pilot-or-fishing
   citation: Rule 26(c)
 - id: lss-q-own-anchor-lights
@@ -140,7 +140,7 @@
     - Two white lights, and all her deck lights
   answers:
     - A white light forward and a lower one aft
-  explanation: From 50 m she needs both all-round lights, with the forward one higher. Deck lighting is compulsory only from 100 m.
+  explanation: From 50 m, a vessel at anchor needs two all-round white lights, one forward and a lower one aft. That is the opposite slope to masthead lights, where the higher one is aft. One light is enough only under 50 m, and deck lighting is compulsory only from 100 m.
   cardId: lss-anchor-two-lights
   citation: Rule 30(a); Rule 30(c)
 - id: lss-q-tender-anchored
@@ -153,7 +153,7 @@
     - Sidelights and a sternlight
   answers:
     - An all-round white light
-  explanation: The exemption under 7 m applies only away from anchorages, channels and normal traffic. Here she needs an anchor light like anyone else.
+  explanation: A boat under 7 m may anchor without a light only when she is away from channels, fairways, anchorages and normal traffic. A busy anchorage is exactly where someone could hit her, so she needs an all-round white light. Having nobody aboard makes no difference.
   cardId: lss-anchor-exempt
   citation: Rule 30(b); Rule 30(e)
 - id: lss-q-pilot-may-be-stopped
@@ -162,7 +162,7 @@
   stem: This pilot vessel may be stopped in the water.
   answers:
     - "true"
-  explanation: A pilot vessel shows sidelights and a sternlight whenever she is underway. They do not prove that she is making way.
+  explanation: Rule 29 gives a pilot vessel sidelights and a sternlight whenever she is underway, and underway includes lying stopped while she waits for a ship. So the red sidelight does not prove that she is moving. That differs from a fishing vessel, whose sidelights do mean making way.
   cardId: lss-pilot-underway
   citation: Rule 29(a)(ii)
 - id: lss-q-one-light-large
@@ -171,7 +171,7 @@
   stem: This is a correct anchor signal for a 55 m yacht.
   answers:
     - "false"
-  explanation: One light is enough only under 50 m. She needs one forward and a lower one at or near the stern.
+  explanation: A single all-round white light is enough only under 50 m. At 55 m she needs one in the fore part and a lower one at or near the stern, so that others can see how long she is and which way she is lying.
   cardId: lss-anchor-one-light
   citation: Rule 30(a); Rule 30(b)
 - id: lss-q-pilot-going-home
@@ -180,7 +180,7 @@
   stem: A pilot launch that has finished duty and is going for fuel should keep these lights on.
   answers:
     - "false"
-  explanation: White over red is only for pilotage duty. Off duty she shows the masthead light, sidelights and sternlight of an ordinary power-driven vessel.
+  explanation: White over red says what a vessel is doing, and not what she was built for. It is shown only on pilotage duty. Once off duty, the launch must show the ordinary lights of a power-driven vessel of her length, or a ship may take her for the pilot.
   cardId: lss-pilot-off-duty
   citation: Rule 29(b)
 - id: lss-q-seaplane-similar
@@ -188,7 +188,7 @@
   stem: A seaplane on the water may place her lights differently from a ship if the standard positions are impracticable.
   answers:
     - "true"
-  explanation: Rule 31 asks her to get as close as possible to the standard characteristics and positions.
+  explanation: An aircraft's shape may leave nowhere to put lights where a ship would carry them. Rule 31 accepts this for seaplanes and WIG craft, but it does not excuse them from showing lights. They must show ones as closely similar as possible, in both character and position.
   cardId: lss-seaplane-lights
   citation: Rule 31
 - id: lss-q-match-balls
@@ -203,7 +203,7 @@
       right: Aground
     - left: Three in a triangle
       right: Mine clearance
-  explanation: Aground is the anchor ball added to the two of a vessel that cannot manoeuvre. Check the layout as well as the number.
+  explanation: "One ball is at anchor and two are not under command. Add them together for a vessel aground, which is both held fast and unable to manoeuvre. Mine clearance also uses three, so check the layout: a vertical line means aground, and a triangle means mines."
   cardId: lss-aground-day
   citation: Rule 27; Rule 30
 - id: lss-q-match-anchor-lengths
@@ -218,7 +218,7 @@
       right: One anchor light is enough
     - left: 100 m or more
       right: Decks must be lit
-  explanation: Each is the limit at which that particular requirement changes. The 12 m concession covers only the extra signals for being aground.
+  explanation: "The duties grow with length. The two small limits are easily swapped: under 7 m may omit the anchor light when clear of traffic, while under 12 m may omit only the extra signals for being aground. The second anchor light begins at 50 m, and compulsory deck lighting at 100 m."
   cardId: lss-aground-exempt
   citation: Rule 30
 - id: lss-q-match-look-alikes
@@ -234,7 +234,7 @@
       right: Not under command, stopped
     - left: D
       right: Aground
-  explanation: A is red over white. B is white over red with a sidelight. C is two reds alone, and D adds two anchor lights to them.
+  explanation: "A and B have the same two colours, so read from the top: red over white is fishing, and white over red is a pilot. C and D both have two reds. Alone, they mean not under command and stopped. With white anchor lights added, they mean aground."
   cardId: lss-pilot-or-fishing
   citation: Rule 26; Rule 27; Rule 29; Rule 30
 - id: lss-q-deck-light-length
@@ -250,7 +250,7 @@
     - 100m
     - 100 metres
     - 100 meters
-  explanation: From 100 m the two anchor lights are so far apart that they could be taken for two small vessels with clear water between them.
+  explanation: Rule 30(c) lets any anchored vessel light her decks, and requires it from 100 m. On a ship that long, the two anchor lights could be taken for two small vessels with clear water between them. The 50 m limit is for the second anchor light.
   cardId: lss-anchor-deck-lights
   citation: Rule 30(c)
 - id: lss-q-pilot-identity
@@ -260,6 +260,6 @@
   answers:
     - 4
     - four
-  explanation: She is a pilot vessel, seen from astern. The four short blasts are added to her ordinary fog signal.
+  explanation: White over red, with a sternlight below, is a pilot vessel seen from astern. On duty she may add four short blasts to her ordinary fog signal, so that a ship can find her. That is Morse H, like her flag. Five or more would be the signal of doubt.
   cardId: lss-fog-pilot
   citation: Rule 35(k)

@@ -14,7 +14,7 @@
     - pilot-underway
   answers:
     - A sailing vessel
-  explanation: Red over green, with a sidelight below, is the optional signal of a vessel under sail. Each of the others has a white light in her all-round pair.
+  explanation: All-round red over green, with a sidelight below, is the optional signal of a vessel under sail. Red over white, for fishing, is the easy one to confuse with it. A trawler, a line fishing vessel and a pilot vessel all have a white light in their pair, and she has none.
   cardId: lss-sail-red-green
   citation: Rule 25(c)
 - id: lss-q-identify-trawler-astern
@@ -28,7 +28,7 @@
     - A tug with a short tow, from astern
   answers:
     - A trawler making way, from astern
-  explanation: Green over white is trawling. The low white light with no sidelight is her sternlight, so she is making way and you are behind her, where her gear is.
+  explanation: "All-round green over white means trawling. The low white light is her sternlight, which she shows only when making way, so you are behind her, where her gear is. Do not take the green for a starboard sidelight: it is high up, and shows in every direction."
   cardId: lss-trawler-making-way
   citation: Rule 26(b)
 - id: lss-q-identify-large-trawler
@@ -80,7 +80,7 @@
     - pilot-underway
   answers:
     - Hauling her trawl
-  explanation: Green over white makes her a trawler, and the lower white over red means hauling. The same pair means a pilot vessel only when it stands alone at the masthead.
+  explanation: "Green over white makes her a trawler. The extra pair below says what her net is doing: two whites for shooting, white over red for hauling, and two reds for caught fast. White over red means a pilot vessel only when it stands alone at the masthead."
   cardId: lss-trawler-hauling
   citation: Annex II 2(a)(ii)
 - id: lss-q-identify-net-fast
@@ -99,7 +99,7 @@
     - aground-under-50m
   answers:
     - A trawler with her net caught on an obstruction
-  explanation: Two reds below a trawler's green over white mean that her net has come fast. She is held by her gear and may swing or move astern without warning.
+  explanation: Green over white is a trawler, and two reds below it mean that her net has come fast on an obstruction. She is held by her gear and may swing without warning. Hauling would be white over red. A dredger or a vessel aground shows two reds, but never green over white.
   cardId: lss-trawler-fast
   citation: Annex II 2(a)(iii)
 - id: lss-q-identify-seiner
@@ -113,7 +113,7 @@
     - Spray from her air cushion
   answers:
     - A ring of net at the surface
-  explanation: Alternating yellows under red over white mark a purse seiner hampered by her gear, which she sets in a circle round the fish. A hovercraft has only one flashing yellow.
+  explanation: Two yellow lights flashing in turn, below red over white, mark a purse seiner hampered by her gear. She sets her net in a ring round the fish, so keep well away. A hovercraft has only one flashing yellow, and a towing light is steady.
   cardId: lss-purse-seiner
   citation: Annex II 3
 - id: lss-q-searchlight-pair
@@ -123,11 +123,11 @@
   options:
     - Pass well outside both of them
     - Pass midway between the two
-    - Close them to offer assistance
+    - Pass between them, nearer the leading boat
     - Stand on, as they are only searching
   answers:
     - Pass well outside both of them
-  explanation: They are pair trawling, with one net towed between them. The searchlights are there to show that the gap is closed.
+  explanation: Two trawlers that point searchlights forward and towards each other are pair trawling, with one net towed between them. The beams show that the gap is closed, so pass well outside both. The middle looks like two cables of clear water, but it leads across their gear.
   cardId: lss-pair-trawling
   citation: Annex II 2(b)(i)
 - id: lss-q-start-engine-lights
@@ -140,7 +140,7 @@
     - Nothing, while the sails are still set
   answers:
     - Red over green off, masthead light on
-  explanation: You are now power-driven and must look it. Leaving red over green on would claim a status that you no longer have.
+  explanation: With the engine in gear you are power-driven, even with sails set, so you need a masthead light with your sidelights and sternlight. Red over green means a sailing vessel and must go off. Leaving it on would tell a motor yacht to keep clear when you may have to give way.
   cardId: lss-sail-cone
   citation: Rule 23(a); Rule 25(c)
 - id: lss-q-flag-on-trawler
@@ -154,7 +154,7 @@
     - I am pair trawling
   answers:
     - I am shooting my nets
-  explanation: On the fishing grounds, Z means shooting nets, which at night is two extra white lights. Hauling is G, nets fast is P and pair trawling is T.
+  explanation: Among a fishing fleet, flag Z means "I am shooting nets", which is putting them out, so keep clear of her stern. At night the same message is two extra white lights. Hauling nets in is flag G, nets caught fast is P, and pair trawling is T.
   cardId: lss-trawler-shooting
   citation: Code of Signals
 - id: lss-q-tricolour-large
@@ -163,7 +163,7 @@
   stem: A 24 m sloop may show these lights from a single masthead lantern.
   answers:
     - "false"
-  explanation: The combined lantern is allowed only under 20 m. She needs separate sidelights and a sternlight, and may add red over green.
+  explanation: Rule 25(b) allows the combined masthead lantern, or tricolour, only on a sailing vessel under 20 m. At 24 m she needs separate sidelights and a sternlight. If she wants lights high on the mast as well, she may add all-round red over green, which is allowed at any length.
   cardId: lss-sail-tricolour
   citation: Rule 25(b)
 - id: lss-q-fishing-at-anchor
@@ -172,7 +172,7 @@
   stem: This vessel could be at anchor.
   answers:
     - "true"
-  explanation: A vessel engaged in fishing shows only her fishing lights, whether underway or at anchor. With no sidelights or sternlight, she may be doing either.
+  explanation: Red over white is a vessel fishing, and Rule 26(a) has her show only her fishing lights, whether underway or at anchor. So do not expect an anchor light. With no sidelights or sternlight she is not making way, and she may be either drifting or anchored.
   cardId: lss-fishing-stopped
   citation: Rule 26(a)
 - id: lss-q-cones-mean-trawl
@@ -181,7 +181,7 @@
   stem: This shape tells you that the vessel is trawling, and not using lines or drift nets.
   answers:
     - "false"
-  explanation: Two cones with their points together are shown for every kind of fishing. Only the night signals separate trawling from the rest.
+  explanation: "Two cones with their points together are the day shape for every kind of fishing, so they do not tell you what gear she has out. Only the night signals make that difference: green over white for trawling, and red over white for the rest. By day, pass wide and look for gear."
   cardId: lss-fishing-cones
   citation: Rule 26(b)(i); Rule 26(c)(i)
 - id: lss-q-motor-sailer-night
@@ -190,7 +190,7 @@
   stem: These could be the lights of a 30 m ketch that is motor-sailing.
   answers:
     - "true"
-  explanation: At night a motor-sailing yacht looks like any power-driven vessel, and under the steering Rules she is one.
+  explanation: "A yacht using her engine is power-driven, even with her sails set, so she shows a masthead light with her sidelights and sternlight. At 30 m one masthead light is enough. There is no special night signal for motor-sailing: the cone, point down, is only for daytime."
   cardId: lss-sail-cone
   citation: Rule 23(a)
 - id: lss-q-match-trawler-extras
@@ -207,7 +207,7 @@
       right: Purse seining
     - left: Searchlight towards another
       right: Pair trawling
-  explanation: The first three appear below a trawler's green over white. The yellows go with red over white, because seining is not trawling.
+  explanation: "For a trawler's extra pair, the reds increase with her trouble: none when shooting the net, one when hauling it and two when it is stuck. Alternating yellows belong to a purse seiner, which is not trawling. A searchlight aimed towards another boat shows that they share one net."
   cardId: lss-trawler-shooting
   citation: Annex II
 - id: lss-q-match-cones
@@ -222,7 +222,7 @@
       right: Engaged in fishing
     - left: Two, bases together
       right: Tow over 200 m
-  explanation: Two cones base to base make a diamond. A single cone changes its meaning completely when it is turned over.
+  explanation: "A single cone changes its meaning when turned over: point down is a yacht motor-sailing, and point up shows the direction of fishing gear. With two cones, look at how they join. Points together mean fishing, and bases together make the diamond of a tow over 200 m."
   cardId: lss-fishing-cones
   citation: Rule 24(a)(v); Rule 25(e); Rule 26
 - id: lss-q-gear-distance
@@ -236,7 +236,7 @@
     - 150m
     - 150 metres
     - 150 meters
-  explanation: Gear reaching more than 150 m horizontally is marked by an all-round white light in its direction.
+  explanation: Red over white is a vessel fishing other than trawling. When her gear extends more than 150 m horizontally, she shows an extra all-round white light in its direction, so pass on the other side. The gear may run for miles. The 200 m figure belongs to towing.
   cardId: lss-fishing-gear
   citation: Rule 26(c)(ii)
 - id: lss-q-sail-aspect
@@ -248,7 +248,7 @@
     - stbd
     - right
     - starboard side
-  explanation: Green is the starboard sidelight. With no masthead lights to compare, you know only that you are somewhere in its 112.5° sector.
+  explanation: Green is always the starboard sidelight and red the port, so you are looking at her starboard side. It is her side that counts, and not which side of your own bow she is on. With no masthead lights to compare, you know only that you are somewhere in that 112.5° sector.
   cardId: lss-sail-side
   citation: Rule 25(a)
 - id: lss-q-oars-torch
@@ -256,6 +256,6 @@
   stem: A dinghy under oars with no fixed lights must have ready a torch that shows a ____ light.
   answers:
     - white
-  explanation: It must be shown in time to prevent collision. A coloured torch could be taken for a sidelight.
+  explanation: Rule 25(d) lets a boat under oars go without fixed lights if she has a white torch or lantern ready, and shows it in time to prevent collision. Its only job is to show that she is there. A red or green torch could be taken for a sidelight.
   cardId: lss-sail-torch
   citation: Rule 25(d)(ii)

@@ -14,7 +14,7 @@
     - towing-under-50m-tow-200m-or-less
   answers:
     - Tug probably 50 m or more, tow over 200 m
-  explanation: Read the stack and the single light separately. Three in line give a tow over 200 m, and the extra masthead light suggests a tug of 50 m or more.
+  explanation: "Read the stack and the single light separately. Three masthead lights in a vertical line give the tow: more than 200 m. The separate masthead light gives the tug: probably 50 m or more. A smaller tug with the same tow needs only the stack, and a short tow needs only two in it."
   cardId: lss-tug-large
   citation: Rule 24(a); Rule 24(d)
 - id: lss-q-identify-stack-of-two
@@ -47,7 +47,7 @@
     - She is pushing something ahead
   answers:
     - She is towing something astern
-  explanation: The yellow towing light is shown for any tow astern, and never for pushing. Both lengths are signalled by masthead lights, which you cannot see from here.
+  explanation: A yellow towing light above the sternlight is shown for any tow astern, and never for pushing. That is all it tells you. It is tempting to guess at lengths, but both the tug's length and the tow's are signalled by masthead lights, which you cannot see from astern.
   cardId: lss-tug-astern
   citation: Rule 24(a)(iv)
 - id: lss-q-three-ahead-alternative
@@ -61,7 +61,7 @@
     - A ship constrained by her draught
   answers:
     - A tug of 50 m or more with a short tow
-  explanation: End-on, a larger tug's stack of two lines up with her other masthead light to make three. With a long tow she would show four.
+  explanation: From right ahead, all her masthead lights fall into one line. A tug of 50 m or more with a short tow has a stack of two plus her other masthead light, which also makes three. With a long tow she would show four. A ship constrained by her draught shows three reds.
   cardId: lss-tug-three-ahead
   citation: Rule 24(a); Rule 24(d)
 - id: lss-q-barge-diamond
@@ -75,7 +75,7 @@
     - A tug, made fast at her stern
   answers:
     - A tug, some way ahead of her
-  explanation: A single diamond marks a tow of more than 200 m. The tug ahead will show one too, and the towline lies between them. A pushed barge shows no shape.
+  explanation: A single diamond marks a tow of more than 200 m, so a tug is some way ahead of her, showing a diamond too. Find the tug and never pass between them. A barge pushed by a tug at her stern shows no shape, and one at anchor shows a ball.
   cardId: lss-tow-diamond
   citation: Rule 24(e)(iii)
 - id: lss-q-green-behind-tug
@@ -89,7 +89,7 @@
     - Pass close astern of the tug to clear it
   answers:
     - Treat it as her tow and pass astern of it
-  explanation: A tow shows the same lights as a sailing vessel, and the tug has told you that hers is over 200 m long. Every other choice takes you across the towline.
+  explanation: A vessel being towed shows sidelights and a sternlight, just like a sailing vessel. But the tug's three masthead lights tell you that her tow is over 200 m long, and this light is keeping pace with her. Pass astern of it, because any route between them crosses the towline.
   cardId: lss-towed-lights
   citation: Rule 24(e)
 - id: lss-q-restricted-tug-duty
@@ -103,7 +103,7 @@
     - Give way only if her tow is over 200 m
   answers:
     - Keep out of the way of her and her tow
-  explanation: Besides her towing lights she shows red, white, red, so she is restricted in her ability to manoeuvre. Without those three lights you would stand on.
+  explanation: Besides her towing lights she shows all-round red, white, red, so her tow restricts her ability to manoeuvre. Rule 18 makes you keep out of her way, whichever side she is on. Towing alone gives no priority, and without those three lights you would indeed stand on.
   cardId: lss-restricted-tow
   citation: Rule 27(c); Rule 18(a)(ii)
 - id: lss-q-row-of-whites
@@ -117,7 +117,7 @@
     - The sternlights of three escorting boats
   answers:
     - A partly submerged tow over 100 m long
-  explanation: A partly submerged tow has a white light at each end, and extra ones so that no gap exceeds 100 m. Ordinary barges would show you sidelights from the beam.
+  explanation: A partly submerged tow shows an all-round white light at each end. If it is over 100 m long, it has extra ones between them so that no gap exceeds 100 m. These are one object, with no way through. Ordinary barges under tow would show you coloured sidelights from the beam.
   cardId: lss-submerged-tow
   citation: Rule 24(g)(iii)
 - id: lss-q-chase-boat-lights
@@ -143,7 +143,7 @@
     - Slip the tow at sunset and stand by until daylight
   answers:
     - Keep your normal lights and illuminate the towline
-  explanation: A vessel that does not normally tow is excused the lights when assisting, but must show the connection. You are not "not under command", and strobes are to be avoided.
+  explanation: Rule 24(i) excuses a vessel that does not normally tow from the towing lights while she helps a casualty, if showing them is impracticable. She must still show the connection, especially by lighting the towline. Two reds would be wrong, because you can still manoeuvre, and strobes are to be avoided.
   cardId: lss-casualty-tow
   citation: Rule 24(i); Rule 36
 - id: lss-q-composite-lights
@@ -152,7 +152,7 @@
   stem: A pusher and barge that are rigidly connected as one unit may correctly show these lights.
   answers:
     - "true"
-  explanation: A composite unit is regarded as a single power-driven vessel, so she shows ordinary masthead lights and no towing stack.
+  explanation: A pusher and barge that are rigidly connected form a composite unit and handle as one ship. Rule 24(b) therefore gives them the ordinary lights of a power-driven vessel. Two masthead lights in a vertical line are needed only when the pusher is not rigidly connected.
   cardId: lss-composite-unit
   citation: Rule 24(b)
 - id: lss-q-alongside-yellow
@@ -161,7 +161,7 @@
   stem: This tug is towing a barge alongside. She should also be showing a yellow light above this sternlight.
   answers:
     - "false"
-  explanation: The yellow light is only for towing astern. Alongside, she shows a plain sternlight, and so does the barge.
+  explanation: The yellow towing light warns of a towline and tow astern, so it is shown only when towing astern. With the barge alongside there is nothing behind the tug to warn you about. She shows a plain sternlight, and the barge shows one too.
   cardId: lss-pusher-astern
   citation: Rule 24(c)
 - id: lss-q-submerged-short-diamond
@@ -170,7 +170,7 @@
   stem: A partly submerged object on a tow of only 120 m must still show this shape.
   answers:
     - "true"
-  explanation: An inconspicuous tow always carries a diamond at its after end. The 200 m limit decides only whether it needs a second one forward.
+  explanation: A partly submerged tow is hard to see at any length, so it always carries a diamond at its after end. An ordinary tow needs a diamond only over 200 m, which is the tempting rule here. For this kind, exceeding 200 m just adds a second diamond forward.
   cardId: lss-submerged-diamond
   citation: Rule 24(g)(iv)
 - id: lss-q-exactly-two-hundred
@@ -178,7 +178,7 @@
   stem: A tow measuring exactly 200 m requires three masthead lights in a vertical line.
   answers:
     - "false"
-  explanation: The third light and the diamonds are required only when the tow exceeds 200 m.
+  explanation: Rule 24(a) requires the third masthead light only when the tow exceeds 200 m, measured from the tug's stern to the after end of the tow. Exactly 200 m does not exceed it, so she shows two. This differs from limits worded "50 m or more", which include the figure itself.
   cardId: lss-tow-length
   citation: Rule 24(a)(i)
 - id: lss-q-match-tow-lights
@@ -193,7 +193,7 @@
       right: All-round white at each end
     - left: Tug, seen from astern
       right: Yellow over white
-  explanation: A pushed barge needs no sternlight, because the pusher's marks the after end. A raft that is awash is outlined in white lights.
+  explanation: The two barges differ by the sternlight. A pushed barge needs none, because the pusher's marks the after end, but a barge towed astern is the after end. The yellow towing light belongs on the tug and never on the tow. A raft that is awash is outlined in white lights.
   cardId: lss-pushed-lights
   citation: Rule 24
 - id: lss-q-match-tow-thresholds
@@ -208,7 +208,7 @@
       right: Lights at its sides
     - left: Awash tow over 100 m long
       right: Lights between its ends
-  explanation: Four different lengths appear in Rule 24. Ask each time whether the figure belongs to the tug, the whole tow or the object.
+  explanation: Ask what each figure measures. The tug's own length adds a separate masthead light, while the length of the whole tow adds a third light to the stack. For an object awash, width adds lights at its sides and length adds lights between its ends, so that its outline shows.
   cardId: lss-submerged-tow
   citation: Rule 24
 - id: lss-q-measure-tow
@@ -222,7 +222,7 @@
     - 210m
     - 210 metres
     - 210 meters
-  explanation: Add the 150 m towline and the 60 m barge, and leave out the tug. At 210 m, she needs three masthead lights and both need a diamond.
+  explanation: "The tow is measured from the stern of the tug to the after end of the last thing towed: 150 m of line + 60 m of barge = 210 m. Leave out the tug, but do not forget the barge. It takes the tow over 200 m, so she needs three masthead lights."
   cardId: lss-tow-length
   citation: Rule 24(a)(i)
 - id: lss-q-long-tow-lights
@@ -236,7 +236,7 @@
     - 200m
     - 200 metres
     - 200 meters
-  explanation: Three in line, seen from the side, mean more than 200 m. There is no upper limit, and ocean tows can be over half a mile long.
+  explanation: A vessel towing shows two masthead lights in a vertical line, and a third when the tow exceeds 200 m. There is no upper limit, and an ocean tow can be over half a mile long, so find its end before you pass astern. The 150 m figure belongs to fishing gear.
   cardId: lss-tug-long
   citation: Rule 24(a)(i)
 - id: lss-q-stack-arc
@@ -247,6 +247,6 @@
     - 225
     - 225°
     - 225 degrees
-  explanation: They are masthead lights, and not all-round lights. That is why they disappear when you move round astern of her.
+  explanation: A tug's stacked white lights are masthead lights, so each shows over 225°, from right ahead to 22.5° abaft the beam on both sides. Lights in a vertical line are usually all-round, but these are not. From astern they vanish, and you see only yellow over white.
   cardId: lss-tug-short
   citation: Rule 21(a); Rule 24(a)(i)

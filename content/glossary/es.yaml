@@ -110,7 +110,7 @@ occluded-front: Frente ocluido. El que se forma cuando un frente frío alcanza a
 veering: Role a la derecha. Cambio de la dirección del viento en sentido horario, por ejemplo de suroeste a noroeste.
 backing: Role a la izquierda. Cambio de la dirección del viento en sentido antihorario, por ejemplo de oeste a suroeste.
 buys-ballots-law: Ley de Buys Ballot. De espaldas al viento, la baja presión queda a tu izquierda en el hemisferio norte y a tu derecha en el hemisferio sur.
-dew-point: Punto de rocío. Temperatura a la que debe enfriarse el aire para saturarse, de modo que empiece a formarse niebla, nubes o rocío.
+dew-point: Punto de rocío. Temperatura a la que debe enfriarse el aire para saturarse, de modo que empiecen a formarse niebla, nubes o rocío.
 advection-fog: Niebla de advección. La que se forma cuando aire cálido y húmedo pasa sobre un mar más frío. Puede durar días, incluso con viento fresquito.
 radiation-fog: Niebla de radiación. La que se forma sobre tierra en noches despejadas y en calma, al enfriarse el suelo. Puede extenderse a ríos y aguas costeras.
 katabatic-wind: Viento catabático. Viento de aire frío y denso que baja por una ladera, a menudo de noche, y puede caer de repente sobre un fondeadero.

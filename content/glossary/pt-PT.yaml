@@ -32,7 +32,7 @@ index-error: Erro de índice. Erro do sextante quando os dois espelhos não fica
 colregs: Regulamento Internacional para Evitar Abalroamentos no Mar (RIEAM). As regras de manobra, faróis, balões e sinais que todos os navios cumprem.
 power-driven-vessel: Navio de propulsão mecânica. Qualquer navio movido por máquina. Um veleiro passa a sê-lo sempre que o motor o esteja a propulsionar.
 sailing-vessel: Navio à vela. O que navega à vela sem utilizar o motor, caso o tenha, para a propulsão.
-underway: A navegar. Que não está fundeado, amarrado a terra nem encalhado. Um navio à deriva continua a estar a navegar.
+underway: A navegar. Que não está fundeado, amarrado a terra nem encalhado. Um navio à deriva também está a navegar.
 making-way: Com seguimento. A deslocar-se em relação à água, em vez de parado. Um navio pode estar a navegar sem ter seguimento.
 not-under-command: Desgovernado. Incapaz de manobrar como as Regras exigem devido a uma circunstância excecional, como uma avaria na máquina ou no leme, e, por isso, de se afastar.
 restricted-in-her-ability-to-manoeuvre: Com capacidade de manobra reduzida. Incapaz de se afastar do caminho de outro navio porque a natureza do seu trabalho, como dragar ou lançar cabos, lhe limita a manobra.
@@ -98,7 +98,7 @@ bnwas: Sistema de alarme do quarto de navegação na ponte. Equipamento que aler
 ais: Sistema de identificação automática. Equipamento de VHF que troca automaticamente a identidade, a posição, o rumo e a velocidade com outros navios e estações em terra.
 vessel-traffic-service: Serviço de controlo de tráfego marítimo. Serviço em terra que acompanha os navios num porto ou numa zona movimentada e lhes dá informações, conselhos ou instruções.
 pilot-card: Ficha do piloto. Resumo das dimensões, do calado, das máquinas e das qualidades de manobra do navio, entregue ao piloto da barra quando embarca.
-non-follow-up: Governo sem seguimento automático do leme. Modo em que o leme se move enquanto se aciona um manípulo e fica onde está quando este é largado.
+non-follow-up: Governo direto. Modo em que o leme se move enquanto se aciona um manípulo e fica onde está quando este é largado.
 echo-sounder: Sonda acústica. Instrumento que mede a profundidade pelo tempo que um impulso sonoro demora a ir ao fundo e a regressar.
 anchor-watch: Quarto de fundeadouro. O que se faz com o navio fundeado para verificar a posição, o tempo, o tráfego próximo e os seus faróis e balões.
 isobar: Isóbara. Linha de uma carta meteorológica que une pontos de igual pressão. Quanto mais apertadas as isóbaras, mais forte é o vento.

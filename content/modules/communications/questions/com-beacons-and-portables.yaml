@@ -9,7 +9,7 @@
     - Anywhere along the line of the dots
   answers:
     - About 3 miles off, on the starboard bow
-  explanation: The line of 12 dots is a SART, which lies at the dot nearest to you, here on the first ring. The others are delayed replies and mark nothing.
+  explanation: A SART answers each radar pulse with 12 replies, and the radar draws the later ones further out. Only the nearest dot marks the raft, and here it is on the first ring, at 3 miles. The middle and far end of the line are just delayed replies, with nothing there.
   cardId: com-sart-picture
   citation: IAMSAR Volume III
 - id: com-radar-for-sart
@@ -22,7 +22,7 @@
     - S-band, on the 48 mile range
   answers:
     - X-band, on the 12 mile range
-  explanation: A SART replies only to X-band. Its dots stretch about 8 miles, so a very short range would show one at most.
+  explanation: A radar SART replies only to X-band radar, so an S-band set shows nothing at any range. Its 12 dots stretch for about 8 miles, and the 12 mile range lets you recognise the line. On a very short range you would see one dot at most, and could take it for clutter.
   cardId: com-sart-picture
   citation: IAMSAR Volume III
 - id: com-lanyard-on-rail
@@ -35,7 +35,7 @@
     - The lanyard would part at its weak link
   answers:
     - The beacon would go down with the yacht
-  explanation: An EPIRB lanyard has no weak link and is not a painter. It stays coiled on the beacon, for tying to a raft or a person.
+  explanation: A float-free EPIRB must be able to reach the surface when its hydrostatic release lets it go. Tied to the rail, it would sink with the yacht. A liferaft's painter has a weak link, but this lanyard has none. It stays coiled on the beacon, for tying to the raft.
   cardId: com-epirb-release
   citation: MSC.471(101)
 - id: com-save-epirb-battery
@@ -48,7 +48,7 @@
     - Switch it off, as the alert has been sent
   answers:
     - Leave it on until rescuers say otherwise
-  explanation: Rescuers need continuous updates as you drift, and the homing signal when they arrive. The battery lasts at least 48 hours.
+  explanation: The first alert is only the start. You keep drifting, so rescuers need fresh positions, and then the homing signal when they arrive. Running the beacon for part of each hour interrupts both. There is no need to save it after six hours, because the battery lasts at least 48.
   cardId: com-epirb-in-raft
   citation: Standard practice
 - id: com-washdown-alert
@@ -58,10 +58,10 @@
     - Switch it off and call the rescue centre
     - Switch it off and put it back in its bracket
     - Leave it running and wait to be called
-    - Take it below, where the signal is blocked
+    - Run its self-test to cancel the alert it sent
   answers:
     - Switch it off and call the rescue centre
-  explanation: The first burst may already have been received. Only a call to the rescue centre stops the response.
+  explanation: The flashing means that the beacon is on, and its first burst may already have reached a rescue centre. Switching off stops further bursts but cannot recall that one, so putting it quietly back would leave a search starting. Call the centre at once and give the hex ID and your position.
   cardId: com-epirb-false-alert
   citation: Standard practice
 - id: com-target-972
@@ -70,11 +70,11 @@
   options:
     - A man overboard beacon
     - A liferaft's AIS-SART
-    - A virtual wreck marker
+    - A float-free EPIRB with AIS
     - A search and rescue aircraft
   answers:
     - A man overboard beacon
-  explanation: 972 is a man overboard device. An AIS-SART has the same symbol but begins 970. Treat either as a distress.
+  explanation: The circle with a cross is shared by all AIS locating beacons, so the first three digits tell you which it is. 972 is a man overboard beacon, which means a person in the water. A liferaft's AIS-SART begins 970, and an EPIRB 974. Treat any of them as a distress.
   cardId: com-ais-beacons
   citation: ITU-R M.585
 - id: com-beacon-for-deck-crew
@@ -87,7 +87,7 @@
     - A radar reflector on the lifejacket
   answers:
     - An AIS man overboard beacon
-  explanation: The AIS beacon puts an alarm and a position on your own display. A 406 MHz alert goes ashore by satellite, and your bridge cannot receive it.
+  explanation: Your own yacht is usually the quickest rescuer, and an AIS beacon puts an alarm and a position directly on her display. A 406 MHz beacon reaches much further, but its alert goes by satellite to a rescue centre, and your bridge cannot receive it. A strobe helps only if someone is already looking.
   cardId: com-personal-beacons
   citation: Standard practice
 - id: com-sart-on-floor
@@ -100,7 +100,7 @@
     - Switch it off until a ship is in sight
   answers:
     - Raise it upright on its pole outside
-  explanation: Radar is line of sight, so height gives range. The EPIRB is the one that floats, and a reflector can shield the SART.
+  explanation: Radar works by line of sight, so a SART's range depends on its height. Upright and at least 1 m above the sea, it should reach a ship at 5 miles, but on the floor perhaps less than 2. It is the EPIRB that floats on a lanyard, and a reflector can shield the SART.
   cardId: com-sart-mounting
   citation: IAMSAR Volume III
 - id: com-yacht-sold
@@ -109,32 +109,32 @@
   options:
     - Update the details in the beacon registry
     - Nothing, as it sends the new name
-    - Replace its hydrostatic release
+    - Have it recoded to send the new name
     - Activate it once to reset the record
   answers:
     - Update the details in the beacon registry
-  explanation: The beacon sends only a code. Unless the register is updated, the rescue centre will ring the old owner and look for the wrong name.
+  explanation: An EPIRB sends a code, its hex ID, and never the yacht's name. The rescue centre looks that code up in the register, so an old entry has it ringing the previous owner and searching for the wrong name. The flag is unchanged, so the beacon itself needs no recoding.
   cardId: com-epirb-registration
   citation: MSN 1924
 - id: com-satellites-hear-homing
   type: tf
   stem: Satellites detect an EPIRB by its 121.5 MHz signal.
   answers: ['false']
-  explanation: Satellites receive 406 MHz. The weak 121.5 MHz signal is for aircraft and lifeboats to home on.
+  explanation: An EPIRB sends two signals for two jobs. The 406 MHz burst reaches the Cospas-Sarsat satellites and raises the alarm. The weak 121.5 MHz signal is only for aircraft and lifeboats to home on once they are close, and satellites do not listen to it.
   cardId: com-epirb-frequencies
   citation: MSC.471(101)
 - id: com-self-test-silent
   type: tf
   stem: The monthly EPIRB self-test can be run without raising a distress alert.
   answers: ['true']
-  explanation: The test function checks the battery and transmitter without sending an alert. Never test by switching the beacon on or putting it in water.
+  explanation: The self-test checks the beacon without sending an alert, so you can run it every month and log the result. Use only that function. Switching the beacon on, or putting it in water to see whether it works, sends a real alert that you would have to report to the rescue centre.
   cardId: com-epirb-tests
   citation: SOLAS IV/15
 - id: com-drill-with-sealed-battery
   type: tf
   stem: The sealed battery of a survival craft VHF should be fitted for each drill, to prove that it works.
   answers: ['false']
-  explanation: Once the seal is broken its charge is unknown and it must be replaced. Drills use the rechargeable battery.
+  explanation: The sealed battery is kept only for distress, and its unbroken seal is your proof that the full charge is there. Using it in a drill would prove that it worked then, but leave an unknown charge for the liferaft. Test the radio with its rechargeable battery instead.
   cardId: com-survival-vhf-battery
   citation: SOLAS IV/7
 - id: com-match-alert-chain
@@ -149,7 +149,7 @@
       right: Routes the alert
     - left: Rescue centre
       right: Sends the help
-  explanation: The alert passes down this chain in order. Only the rescue centre tasks ships and aircraft.
+  explanation: 'The alert passes along a chain. The satellite hears the beacon and sends the signal down to a local user terminal, which is only a ground station. The two centres are easily confused: the mission control centre sorts and forwards the alert, while the rescue centre sends ships and aircraft.'
   cardId: com-epirb-alert-path
   citation: IAMSAR Volume III
 - id: com-match-sart-ranges
@@ -164,7 +164,7 @@
       right: Radar SART very close
     - left: Circle with a cross
       right: AIS-SART
-  explanation: As you close, the radar's side lobes trigger the SART over a wider angle, spreading the dots into rings. An AIS-SART is a plotted symbol and gives no echo.
+  explanation: The nearer you are, the wider the angle over which your radar triggers a SART. Its dots therefore spread into arcs at about a mile, and into full circles when you are very close. A circle with a cross is no radar echo at all, but the symbol plotted for an AIS-SART.
   cardId: com-sart-picture
   citation: IAMSAR Volume III
 - id: com-epirb-hours
@@ -177,7 +177,7 @@
     - 48 hours
     - 48 h
     - 48h
-  explanation: It runs for two days. The 96 hours often quoted is a radar SART's standby time.
+  explanation: An EPIRB must transmit for at least 48 hours, because rescue far from land can take a long time and the searchers need your position as you drift. So leave it switched on. The tempting 96 hours is a radar SART's standby time, and a personal beacon typically lasts only 24.
   cardId: com-epirb-frequencies
   citation: MSC.471(101)
 - id: com-sart-standby
@@ -190,6 +190,6 @@
     - 96 hours
     - 96 h
     - 96h
-  explanation: It uses little power until a radar triggers it, so you can switch it on early and leave it.
+  explanation: A SART stays silent until a radar pulse strikes it, so it uses little power and can wait for 96 hours, then still reply for 8. You can therefore switch it on early and leave it. The 48 hour figure belongs to the EPIRB, which transmits regularly from the start.
   cardId: com-sart-mounting
   citation: IAMSAR Volume III

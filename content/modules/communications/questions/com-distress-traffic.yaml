@@ -9,7 +9,7 @@
     - Call the casualty by voice on channel 70
   answers:
     - Listen on channel 16 and call the Master
-  explanation: The voice message and the coast station's reply will come on 16. A DSC acknowledgement would stop her alert, and an all-ships DSC relay only multiplies alarms.
+  explanation: The spoken Mayday and the coast station's reply will both come on 16, so listen, write it down and call the Master. This close inshore, the coast station should answer first. Pressing acknowledge feels helpful, but it stops her alert repeating, perhaps before anyone ashore has heard it.
   cardId: com-alert-received
   citation: ITU-R M.541
 - id: com-priority-for-breakdown
@@ -22,7 +22,7 @@
     - Mayday Relay
   answers:
     - Pan-Pan
-  explanation: The yacht's safety is concerned, but the danger is not grave and imminent. Drifting on to rocks would make it a Mayday.
+  explanation: The call depends on how great and how near the danger is. Being disabled concerns the yacht's safety, which makes it urgent, so you use Pan-Pan. Mayday needs grave and imminent danger, and in calm weather 15 miles offshore there is none yet. Upgrade the call if you drift towards rocks.
   cardId: com-pan-pan-meaning
   citation: Radio Regulations
 - id: com-priority-for-container
@@ -35,7 +35,7 @@
     - Seelonce
   answers:
     - Securite
-  explanation: It is a navigational warning for others. Pan-Pan would mean that a particular vessel or person urgently needs help.
+  explanation: Securite introduces a navigational or weather warning, and this container is a hazard that others need to know about. Call on 16 and read the warning on a working channel. Pan-Pan may feel right for something so dangerous, but it is for a particular vessel or person whose safety is already in question.
   cardId: com-securite-meaning
   citation: Radio Regulations
 - id: com-after-identity
@@ -48,7 +48,7 @@
     - The help required
   answers:
     - Your position
-  explanation: Position comes first, so that help can find you even if the rest is lost. Nature, assistance and numbers follow.
+  explanation: The message is ordered so that the most important part goes first, in case the radio fails. Rescuers can come without knowing what is wrong, but not without knowing where you are. It is natural to start with the problem, but that follows the position, and then come the help required and the numbers.
   cardId: com-mayday-order
   citation: Radio Regulations
 - id: com-faint-mayday
@@ -57,11 +57,11 @@
   options:
     - Pass it to the coastguard as a Mayday Relay
     - Send a DSC distress alert with your red button
-    - Broadcast Seelonce Feenee to clear the channel
+    - Repeat her message to all stations as a Pan-Pan
     - Wait for her to call again with a better signal
   answers:
     - Pass it to the coastguard as a Mayday Relay
-  explanation: You may be the only station that heard her, so relay it. Your own red button would report your yacht as the casualty, at your position.
+  explanation: Nobody else answered, so you may be the only station that heard her. A Mayday Relay passes her message to those who can organise help, and makes clear that you are not the casualty. Your red button would send your own identity and position, and bring rescuers to the wrong vessel.
   cardId: com-mayday-relay
   citation: Radio Regulations
 - id: com-accidental-alert
@@ -74,7 +74,7 @@
     - Log it and wait to see whether anyone calls
   answers:
     - Stop the repeats, then cancel by voice on 16
-  explanation: The alert has already been received, so it must be cancelled to all stations. Silence after an alert looks like a sinking and starts a search.
+  explanation: An alert is received within seconds and cannot be called back, so you must tell everyone that it was false. Stop it repeating, then cancel to all stations on 16 with your identity and the time. Switching off is the worst choice, because silence after an alert looks like a sinking.
   cardId: com-false-alert
   citation: Radio Regulations
 - id: com-seelonce-heard
@@ -87,7 +87,7 @@
     - Carry on, as the distress has ended
   answers:
     - Stop transmitting and keep a listening watch
-  explanation: You are interfering with distress traffic. Stay silent until you hear Seelonce Feenee, unless you can help.
+  explanation: '"Seelonce Mayday" orders silence, because distress traffic is running and your call is interfering with it. Keep off the channel and listen, in case you can help. Even a low-power call or an acknowledgement could cover the casualty''s words. It is "Seelonce Feenee" that says the distress traffic has ended.'
   cardId: com-radio-silence
   citation: Radio Regulations
 - id: com-voice-acknowledgement
@@ -97,10 +97,10 @@
     - Received Mayday
     - Mayday Relay
     - Seelonce Mayday
-    - Roger and out
+    - Seelonce Feenee
   answers:
     - Received Mayday
-  explanation: After Mayday and both vessels' names, say Received Mayday. Mayday Relay passes the message to others, and Seelonce Mayday imposes silence.
+  explanation: Distress traffic uses fixed words so that nobody can mistake them. You say "Mayday", her name and yours, and then "Received Mayday", which tells her that she has been heard. "Mayday Relay" is what you may need next, to pass her message to others, and "Seelonce Mayday" imposes silence.
   cardId: com-no-dsc-acknowledgement
   citation: ITU-R M.541
 - id: com-stable-patient
@@ -110,24 +110,24 @@
     - Pan-Pan, to the coastguard
     - Mayday, to all stations
     - Securite, to the coastguard
-    - A routine call to a marina
+    - Routine, to the nearest port
   answers:
     - Pan-Pan, to the coastguard
-  explanation: Medical advice takes urgency priority, and the coastguard connects the doctor. Mayday is for a life in immediate danger.
+  explanation: A request for medical advice concerns a person's safety, so it takes urgency priority. Call the coastguard with Pan-Pan, and it will move you to a working channel and connect a doctor. Mayday is for a life in immediate danger, which a stable patient's is not, and Securite is for warnings.
   cardId: com-medical-call
   citation: Radio Regulations
 - id: com-person-overboard-mayday
   type: tf
   stem: A Mayday may be sent for one person lost overboard, even though the yacht herself is safe.
   answers: ['true']
-  explanation: Distress covers grave and imminent danger to a person as well as to a vessel.
+  explanation: Distress means grave and imminent danger to a vessel or to a person. Someone lost in the water may drown within minutes and needs immediate help, so a Mayday is right even though the yacht is sound. Do not settle for Pan-Pan merely because only one life is at risk.
   cardId: com-mayday-meaning
   citation: Radio Regulations
 - id: com-alert-is-enough
   type: tf
   stem: Once the DSC distress alert has gone, there is no need for a spoken Mayday.
   answers: ['false']
-  explanation: The alert gives little more than identity and position. The voice message adds what you need and how many you are, and reaches boats without DSC.
+  explanation: The DSC alert rings alarms and gives your identity and position, but little more. The spoken Mayday on 16 adds what help you need and how many people are aboard. It also reaches nearby boats that have no DSC, so always follow the alert with your voice.
   cardId: com-alert-then-voice
   citation: ITU-R M.541
 - id: com-match-priorities
@@ -142,7 +142,7 @@
       right: Pan-Pan
     - left: A buoy is adrift
       right: Securite
-  explanation: Your own grave danger is Mayday and someone else's is a relay. Urgent trouble short of that is Pan-Pan, and a hazard to others is Securite.
+  explanation: Ask who is in danger, and how badly. Your own grave danger is Mayday, while someone else's, when they cannot call, is Mayday Relay. Lost steering in open water is urgent but not yet grave, so it is Pan-Pan. A drifting buoy is only a hazard to warn others about.
   cardId: com-mayday-meaning
   citation: Radio Regulations
 - id: com-match-distress-words
@@ -157,7 +157,7 @@
       right: Ends distress traffic
     - left: Cancel my distress alert
       right: Withdraws a false alarm
-  explanation: Seelonce is the French for silence and Feenee for finished. Only the vessel that sent a false alert cancels it.
+  explanation: Both "Seelonce" phrases come from the French for silence. With "Mayday" it starts the silence, and with "Feenee", meaning finished, it ends it. Ending real distress traffic differs from cancelling, which withdraws an alert that should never have been sent. "Received Mayday" tells a casualty that you have heard her.
   cardId: com-radio-silence
   citation: Radio Regulations
 - id: com-update-position
@@ -169,7 +169,7 @@
     - 4 hours
     - 4 h
     - 4h
-  explanation: At 12 knots, even a four-hour-old position is 48 miles out, so update it more often if you can.
+  explanation: A distress alert sends whatever position the set last held, so without GNSS you must enter one at least every four hours. That is only the minimum. At 12 knots a position that old is 4 x 12 = 48 miles out, so update it more often if you can.
   cardId: com-manual-position
   citation: SOLAS IV/18
 - id: com-screen-voice-channel
@@ -182,7 +182,7 @@
     - ch 16
     - channel 16
     - ch16
-  explanation: The alert came on channel 70, which carries no speech. Most sets change to 16 for you.
+  explanation: DSC only rings the bell, and speech follows on the paired voice channel, which on VHF is 16. Listen there for the Mayday and the coast station's reply. The alert itself arrived on channel 70, but that channel carries digital calls only and is never used for voice.
   cardId: com-alert-then-voice
   citation: ITU-R M.541
 - id: com-mayday-repeats
@@ -191,6 +191,6 @@
   answers:
     - "3"
     - three
-  explanation: It is said three times in the call, and once more to begin the message that follows.
+  explanation: The call opens with "Mayday" three times, so that a listener who misses the first still recognises it and is ready to write. You then give your name three times. If you counted four, you included the single "Mayday" that begins the distress message after the call.
   cardId: com-mayday-order
   citation: Radio Regulations

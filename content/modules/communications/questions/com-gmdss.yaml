@@ -9,7 +9,7 @@
     - Channel 16
   answers:
     - 2187.5 kHz
-  explanation: She is outside VHF coverage but inside MF coverage, in area A2. The MF DSC frequency is 2187.5 kHz. She then speaks on 2182 kHz.
+  explanation: She is beyond the VHF ring but inside the MF ring, so she is in sea area A2 and the coast station cannot hear channel 70. On MF, the DSC alert goes on 2187.5 kHz. The more familiar 2182 kHz is the voice frequency, which she uses afterwards for the spoken Mayday.
   cardId: com-area-a2
   citation: SOLAS IV/2
 - id: com-independent-pair
@@ -22,7 +22,7 @@
     - The EPIRB and the NAVTEX
   answers:
     - VHF DSC and the 406 MHz EPIRB
-  explanation: The two means must use different radio services. Two VHFs share one, a SART only answers a nearby radar, and NAVTEX cannot transmit.
+  explanation: The two means must use different radio services, so that one weakness cannot defeat both. VHF DSC goes directly to a coast station, while the EPIRB goes by satellite. Two VHF sets share one service and the same short range. A SART only answers a nearby radar, and NAVTEX cannot transmit.
   cardId: com-two-means
   citation: SOLAS IV/4
 - id: com-arctic-with-iridium
@@ -35,7 +35,7 @@
     - A1
   answers:
     - A3
-  explanation: Since 2024, A3 is the coverage of the recognised service that the ship carries, and Iridium reaches the poles. With only Inmarsat she would be in A4.
+  explanation: Since 2024, A3 is the coverage of the recognised satellite service that the ship herself carries. Iridium's satellites pass over the poles, so she is in A3 even at 81° N. A4 would be right under the old rule, or for a yacht with only Inmarsat, whose cover ends at about 76°.
   cardId: com-area-a3
   citation: SOLAS IV/2
 - id: com-coast-without-dsc
@@ -48,7 +48,7 @@
     - No, since A1 begins outside territorial waters
   answers:
     - No, since A1 needs continuous VHF DSC cover
-  explanation: A1 exists only where a coast station keeps continuous VHF DSC alerting. The 20 to 30 miles often quoted is just such a station's usual range.
+  explanation: Sea areas are defined by whether the shore can hear your alert. A1 exists only within range of a VHF coast station that keeps continuous DSC alerting, and this island has none. The 20 to 30 miles often quoted is just such a station's usual range, so being close to land proves nothing.
   cardId: com-area-a1
   citation: SOLAS IV/2
 - id: com-broadband-as-gmdss
@@ -58,10 +58,10 @@
     - No, as it is not a service recognised for the GMDSS
     - Yes, as it covers the whole of our cruising area
     - Yes, as long as it has a battery backup
-    - No, as satellites may be used only in area A4
+    - Yes, as long as it can telephone a rescue centre
   answers:
     - No, as it is not a service recognised for the GMDSS
-  explanation: Only approved terminals on a recognised service give distress priority and routing to a rescue centre. Coverage or a battery does not make a system recognised.
+  explanation: Only an approved terminal on a recognised service counts, because it gives your alert distress priority and sends it to a rescue centre. Guest broadband does neither, and may die with the main power. Wide coverage makes it a useful extra, but neither coverage nor a battery makes it GMDSS equipment.
   cardId: com-recognised-services
   citation: SOLAS chapter IV
 - id: com-hf-after-dark
@@ -74,7 +74,7 @@
     - VHF channel 16 on high power
   answers:
     - A lower band, such as 8 MHz
-  explanation: At night the ionosphere is weaker and higher frequencies pass through it. A lower band is still bent back to earth.
+  explanation: HF reaches a distant station because the ionosphere bends it back to earth. Without sunlight the ionosphere weakens, and high frequencies pass through it, while lower ones still return. So go lower at night. A higher band suits long distances by day, but now it would make matters worse.
   cardId: com-hf-band-choice
   citation: Standard practice
 - id: com-near-station-silent
@@ -87,7 +87,7 @@
     - Your power is too low to reach her
   answers:
     - She is lying inside the skip zone
-  explanation: The ground wave has died out before it reaches her, and the sky wave comes down beyond her. More power would not close that gap, but a lower band might.
+  explanation: HF travels in two ways. The ground wave dies out before it reaches the ship, and the sky wave first comes down beyond her, leaving her in the skip zone between them. Low power is not the cause, since a station much further away hears you. A lower band may reach her.
   cardId: com-wave-paths
   citation: Standard theory
 - id: com-read-mmsi
@@ -100,7 +100,7 @@
     - An AIS-SART in a raft
   answers:
     - A UK coast station
-  explanation: Two leading zeros mark a coast station, and 232 is a UK code. A ship's number would begin with 232 itself, and a group's with one zero.
+  explanation: The first digits of an MMSI tell you the kind of station. Two leading zeros mark a coast station, and the 232 that follows is a UK code. A UK ship's number would begin with 232 itself, and a group of ships has only one zero in front.
   cardId: com-mmsi-form
   citation: ITU-R M.585
 - id: com-certificate-for-crossing
@@ -113,21 +113,21 @@
     - Ship Radio Licence
   answers:
     - General Operator's Certificate
-  explanation: The crossing goes beyond A1, so it needs the general certificate. The radio licence belongs to the yacht and qualifies nobody.
+  explanation: An ocean crossing takes you beyond sea area A1, and the General Operator's Certificate is the one that covers every area. The Restricted Operator's Certificate is also a GMDSS qualification, but for A1 only. The ship radio licence is needed too, but it belongs to the yacht and qualifies nobody.
   cardId: com-operator-certificates
   citation: STCW IV/2
 - id: com-vhf-in-mid-ocean
   type: tf
   stem: In mid-ocean it is still worth sending a distress alert on VHF channel 70.
   answers: ['true']
-  explanation: No coast station will hear it, but a ship within VHF range will, and she is your quickest help. Send it as well as the satellite alert.
+  explanation: No coast station will hear VHF in mid-ocean, but ships keep a continuous DSC watch on channel 70. One just over the horizon could reach you days before any help from the shore. Send the VHF alert as well as the satellite alert, and never in place of it.
   cardId: com-two-means
   citation: SOLAS IV/4
 - id: com-epirb-only-offshore
   type: tf
   stem: A GMDSS ship that stays within sea area A1 need not carry an EPIRB.
   answers: ['false']
-  explanation: The 406 MHz EPIRB is part of the basic outfit in every area. It floats free and alerts even if nobody reaches the radio.
+  explanation: A float-free EPIRB is part of the basic outfit in every sea area. Being within VHF range helps only if someone reaches the radio and it still works. If the vessel sinks suddenly, the EPIRB releases itself and raises the alarm by satellite, inshore just as in mid-ocean.
   cardId: com-basic-outfit
   citation: SOLAS IV/7
 - id: com-match-sea-areas
@@ -142,7 +142,7 @@
       right: Recognised satellite service
     - left: A4
       right: HF DSC
-  explanation: Each step outwards needs a longer-range system. A4 is what remains outside the others, and there only the HF sky wave gives two-way contact.
+  explanation: 'Each step outwards needs a system with longer range: VHF near the coast, then MF, then satellite. It is tempting to put satellite last, as the most modern. But A4 is whatever your satellite service does not cover, so there you depend on the HF sky wave.'
   cardId: com-area-a3
   citation: SOLAS IV/2
 - id: com-match-frequencies
@@ -159,7 +159,7 @@
       right: MF voice
     - left: 8414.5 kHz
       right: HF alert
-  explanation: Each band has one frequency for the digital alert and another for speech. The MF and HF alerting frequencies shown here end in .5.
+  explanation: 'Each band has one frequency for the digital alert and another for speech. On VHF you alert on 70 and speak on 16. The MF pair look alike, so notice the ending: the alerting frequencies here end in .5, and 2182 is voice. 8414.5 kHz is in the 8 MHz band, which is HF.'
   cardId: com-frequency-pairs
   citation: Radio Regulations
 - id: com-mmsi-digits
@@ -168,7 +168,7 @@
   answers:
     - "9"
     - nine
-  explanation: All have nine. For a ship, the first three show the flag State, which is why a change of flag needs a new number.
+  explanation: Every MMSI has nine digits, whether it belongs to a ship, a group or a coast station. A ship's first three show her flag, which is why a change of flag needs a new number. Do not confuse it with an EPIRB's hex ID, which has 15 characters.
   cardId: com-mmsi-form
   citation: ITU-R M.585
 - id: com-radio-tonnage
@@ -179,7 +179,7 @@
     - three hundred
     - 300 GT
     - 300GT
-  explanation: Radio starts at 300 GT, below the 500 GT at which most of SOLAS begins.
+  explanation: SOLAS chapter IV applies from 300 GT on international voyages, so a 499 GT commercial yacht is covered. The tempting figure is 500 GT, where most of SOLAS begins, but radio starts earlier. Smaller commercial yachts still need a radio outfit, which the Yacht Code sets.
   cardId: com-radio-threshold
   citation: SOLAS IV/1
 - id: com-mf-wave
@@ -189,6 +189,6 @@
     - ground
     - surface
     - ground wave
-  explanation: The ground wave follows the curve of the sea. The MF sky wave is absorbed in daylight and returns only at night.
+  explanation: The MF ground wave follows the curve of the sea for 100 miles or more, which is why MF reaches beyond line-of-sight VHF and covers sea area A2. The sky wave is how HF travels. MF gains one only at night, when you may hear very distant alerts.
   cardId: com-wave-paths
   citation: Standard theory

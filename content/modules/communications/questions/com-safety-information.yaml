@@ -9,7 +9,7 @@
     - A search and rescue notice
   answers:
     - A weather warning
-  explanation: The second letter is the subject, and B is a weather warning. The G before it identifies only the transmitting station.
+  explanation: After ZCZC, the first letter is the station, the second is the subject and the two figures are the serial number. GB17 is therefore station G, subject B, message 17, and B means a weather warning. A navigational warning would have A or L in that place, and a routine forecast E.
   cardId: com-navtex-header
   citation: NAVTEX Manual
 - id: com-silent-navtex
@@ -22,7 +22,7 @@
     - NAVTEX does not cover that coast
   answers:
     - The local stations are not selected
-  explanation: The receiver shows only the stations chosen, and the letters differ from area to area. Subject A cannot be rejected, and 518 kHz is the right frequency for English.
+  explanation: The receiver shows only the stations that you select, and their letters differ from area to area. Still set for Holland, it is working properly but ignoring the local broadcasts. Subject A cannot be the cause, because it cannot be rejected, and 518 kHz is the right frequency for messages in English.
   cardId: com-navtex-stations
   citation: Standard practice
 - id: com-mid-atlantic-warning
@@ -35,7 +35,7 @@
     - By the weekly Notices to Mariners
   answers:
     - By satellite enhanced group call
-  explanation: NAVAREA warnings are broadcast by satellite. NAVTEX reaches only a few hundred miles, and notices are too slow for urgent dangers.
+  explanation: Beyond the coast, NAVAREA warnings are broadcast by satellite as enhanced group calls, and your terminal picks the area from your position. NAVTEX is the familiar source, but it typically reaches only 250 to 400 miles. Notices to Mariners take far too long for an urgent danger.
   cardId: com-ocean-warnings
   citation: SOLAS IV/7
 - id: com-which-needs-danger-message
@@ -48,7 +48,7 @@
     - Dense fog that was not in the forecast
   answers:
     - Force 10 with no storm warning received
-  explanation: The duty applies to winds of force 10 or more for which no storm warning has been received. An unforecast gale or fog is worth reporting but is not on the list.
+  explanation: 'A danger message tells others of a serious danger that they do not know about. For wind, both tests must be met: force 10 or more, and no storm warning received. Force 11 is stronger, but ships have already been warned of it. An unforecast gale or fog is not on the SOLAS list.'
   cardId: com-danger-message
   citation: SOLAS V/31
 - id: com-prove-mf-transmits
@@ -61,7 +61,7 @@
     - Listen for traffic on 2182 kHz
   answers:
     - Send a test call to a coast station
-  explanation: Only a live call, answered by an acknowledgement, proves the transmitter and aerial. The internal test radiates nothing, and listening tests only the receiver.
+  explanation: Only a signal that reaches someone proves the transmitter and aerial, so you send a DSC test call and wait for the coast station's acknowledgement. The internal self-test is the daily check, and radiates nothing. Listening proves only the receiver, and the distress button is never used for testing.
   cardId: com-weekly-test
   citation: GMDSS log book
 - id: com-battery-on-load
@@ -74,7 +74,7 @@
     - The green lamp on the front of the charger
   answers:
     - Voltage while transmitting, charger off
-  explanation: With the charger on, you are reading the charger. A weak battery shows itself when it must carry the load alone.
+  explanation: "In an emergency the battery must run the radios alone, so test it that way: charger off and transmitting. A weak battery's voltage then drops sharply. With the charger on, you are reading the charger's voltage, which can hide a failing battery even while you transmit. Switch it back on afterwards."
   cardId: com-daily-tests
   citation: GMDSS log book
 - id: com-firing-range-warning
@@ -87,7 +87,7 @@
     - Leave it for the officer who has that watch
   answers:
     - Plot it and call the Master about the route
-  explanation: A warning that affects the passage needs a decision while there is still time to go round. NAVTEX is one-way and is never acknowledged.
+  explanation: A warning is acted on by the officer who receives it. Plotting shows how it affects the track, and telling the Master now leaves time to go round. Leaving it for a later watch loses that time, and it may be missed altogether. NAVTEX is one-way, so there is nothing to acknowledge.
   cardId: com-acting-on-warning
   citation: Standard practice
 - id: com-what-to-log
@@ -100,7 +100,7 @@
     - A guest's private call on the satellite phone
   answers:
     - A Mayday that you heard but could not help with
-  explanation: Distress, urgency and safety traffic is summarised whether or not you take part. Routine and private calls need not be.
+  explanation: 'The radio log holds a summary of distress, urgency and safety traffic, whether or not you took part. Your record may be the only evidence of what the casualty said. Making a call yourself does not make it a required entry: marina, tender and private calls are all routine traffic.'
   cardId: com-radio-log
   citation: SOLAS IV/17
 - id: com-reserve-without-generator
@@ -113,21 +113,21 @@
     - 48 hours
   answers:
     - 6 hours
-  explanation: Six hours is needed when the battery is the only backup, and one when there is a compliant emergency source. Ten hours is the recharging time.
+  explanation: The time depends on what other power the radios can fall back on. With no compliant emergency source, the reserve battery is all that there is, so it must last 6 hours. One hour is enough only when such a source exists, and 10 hours is the time allowed for recharging.
   cardId: com-reserve-power
   citation: SOLAS IV/13
 - id: com-reject-forecasts
   type: tf
   stem: A NAVTEX receiver can be set to reject routine forecasts, but not gale warnings.
   answers: ['true']
-  explanation: Forecasts are subject E, which is optional. Weather warnings are B, which cannot be rejected.
+  explanation: You may reject some subjects to avoid clutter, but not those that warn of immediate danger. A routine forecast is subject E, which is optional. A gale warning is subject B, which cannot be rejected, like A, D and L. Both concern weather, but only one is a warning.
   cardId: com-navtex-subjects
   citation: NAVTEX Manual
 - id: com-portables-on-sixteen
   type: tf
   stem: The monthly test of the survival craft radios should be made on channel 16.
   answers: ['false']
-  explanation: Use another channel, so that the test does not interfere with the distress and calling channel.
+  explanation: Channel 16 is kept for distress, urgency, safety and calling, and a test there could cover a weak call for help. It is the channel that you would use from the raft, but another proves the radio equally well. Use the rechargeable battery too, and leave the sealed one unopened.
   cardId: com-monthly-tests
   citation: GMDSS log book
 - id: com-match-test-intervals
@@ -142,7 +142,7 @@
       right: Monthly
     - left: Reserve battery capacity
       right: Yearly
-  explanation: The quick internal check is made most often. The capacity test drains the battery, so it is done once a year in port.
+  explanation: The more a test disturbs, the less often it is made. The internal DSC test radiates nothing, so it is daily, while a live call involves a coast station and is weekly. Survival equipment such as the SART is monthly. The capacity test drains the battery, so it is done yearly in port.
   cardId: com-weekly-test
   citation: GMDSS log book
 - id: com-match-navtex-subjects
@@ -159,7 +159,7 @@
       right: Rescue and piracy
     - left: E
       right: Forecast
-  explanation: A, B and D concern immediate safety and cannot be switched off. Ice reports and forecasts can.
+  explanation: A and B are the two main warnings, navigation first and weather second. B and E are easily confused because both concern weather, but B is a warning that cannot be rejected and E only a routine forecast. C is ice, and D, which you can link with distress, is rescue and piracy.
   cardId: com-navtex-subjects
   citation: NAVTEX Manual
 - id: com-navtex-english
@@ -169,7 +169,7 @@
     - "518"
     - 518 kHz
     - 518kHz
-  explanation: The international service is on 518 kHz. National broadcasts on 490 kHz are often in the local language.
+  explanation: The international NAVTEX service uses one frequency, 518 kHz, and one language, English, so that any ship can read it on any coast. Stations share it by taking turns. The other common setting, 490 kHz, carries national broadcasts, which are often in the local language.
   cardId: com-navtex-frequencies
   citation: NAVTEX Manual
 - id: com-navarea-count
@@ -180,7 +180,7 @@
     - twenty-one
     - twenty one
     - XXI
-  explanation: Five Arctic areas were added to the original sixteen. Each has one coordinator, who issues its long-range warnings.
+  explanation: There are 21 NAVAREAs, each with one coordinating country that issues its long-range warnings by satellite, so that you receive only those for your part of the world. The UK coordinates NAVAREA I. Do not confuse them with the four GMDSS sea areas, which decide what equipment you carry.
   cardId: com-ocean-warnings
   citation: SOLAS IV/7
 - id: com-log-time-zone
@@ -193,6 +193,6 @@
     - coordinated universal time
     - Zulu
     - UT
-  explanation: Using UTC lets your record be compared with those of coast stations and other ships, whatever the yacht's clocks show.
+  explanation: UTC is the same everywhere, so your record can be compared directly with those of coast stations and other ships after an incident. Ship's time will not do, because the yacht's clocks change as she travels and two vessels in the same rescue may keep different times.
   cardId: com-radio-log
   citation: SOLAS IV/17

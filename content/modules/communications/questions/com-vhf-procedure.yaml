@@ -9,7 +9,7 @@
     - 34 miles
   answers:
     - 18 miles
-  explanation: The square roots are 3 and 5, giving horizons of 6.6 and 11 miles. Their sum is 17.6. Eleven miles counts only the taller aerial.
+  explanation: Each aerial's horizon in miles is about 2.2 times the square root of its height in metres, and the range is both horizons added. The square roots are 3 and 5, giving 6.6 + 11 = 17.6, or about 18 miles. Eleven miles counts only the taller aerial.
   cardId: com-vhf-range
   citation: Standard theory
 - id: com-channel-for-chat
@@ -22,7 +22,7 @@
     - "80"
   answers:
     - "72"
-  explanation: Channel 72 is intership. Channel 70 carries DSC only, 13 is kept for navigation safety, and 80 is duplex, so ships cannot hear each other on it.
+  explanation: Routine talk between vessels belongs on an intership channel, such as 72. Channel 13 is also ship to ship, but is kept for the safety of navigation. Channel 70 carries DSC only, and the marina channel, 80, is duplex, so two yachts cannot hear each other on it.
   cardId: com-channel-uses
   citation: Radio Regulations
 - id: com-tender-out-of-range
@@ -32,10 +32,10 @@
     - Standing up to raise the radio higher
     - Turning the squelch further up
     - Changing to a duplex channel
-    - Speaking louder and much closer
+    - Changing to channel 16, which carries further
   answers:
     - Standing up to raise the radio higher
-  explanation: VHF range depends on aerial height, so standing up extends the horizon. More squelch cuts out weak signals and makes things worse.
+  explanation: VHF travels almost in a straight line, so range depends mainly on aerial height. The tender is near the limit of her radio horizon, and raising the handheld extends it. Turning up the squelch may silence the crackle, but it does so by cutting out weak signals, including the one that you want.
   cardId: com-vhf-range
   citation: Standard theory
 - id: com-vts-advice
@@ -48,7 +48,7 @@
     - It applies only if you have a pilot aboard
   answers:
     - You decide, after weighing it carefully
-  explanation: Advice marks a recommendation, and the decision stays on board. An order would be marked Instruction. Neither relieves the Master of responsibility.
+  explanation: 'The marker tells you what kind of message follows. "Advice" is a recommendation: the VTS may know of traffic that you cannot see, so weigh it carefully, but the decision stays on board. An order would begin with "Instruction". Even then, the VTS does not take over your navigation.'
   cardId: com-advice-or-instruction
   citation: SMCP
 - id: com-green-to-green
@@ -61,7 +61,7 @@
     - Say nothing and hold your course until she has turned
   answers:
     - Decline, say that you are turning to starboard, and do so
-  explanation: The Rules require both to turn to starboard. Knowing her name does not prevent misunderstanding, and a log entry does not make a departure from the Rules safe.
+  explanation: Head-on, the Rules require both vessels to turn to starboard, and a radio agreement does not replace them. Decline, state your intention and act early. A matching AIS name seems reassuring, but it does not prove that she has understood you, and other vessels nearby will expect you to follow the Rules.
   cardId: com-vhf-collision-risk
   citation: MGN 324
 - id: com-position-from-mark
@@ -74,7 +74,7 @@
     - Two hundred and seventy to the lighthouse, three miles
   answers:
     - Zero nine zero degrees from the lighthouse, three miles
-  explanation: The bearing is given from the mark to the vessel. It lies west of you, so you are east of it, on 090°. Giving 270° would put you 6 miles from where you are.
+  explanation: 'A position by bearing is always given from the mark to the vessel, so reverse the bearing that you took: 270° - 180° = 090°. Speak it as three separate digits. Passing on 270° unchanged would put you 3 miles west of the lighthouse, 6 miles from where you really are.'
   cardId: com-spoken-figures
   citation: SMCP
 - id: com-marker-for-own-turn
@@ -87,7 +87,7 @@
     - Warning
   answers:
     - Intention
-  explanation: Intention announces your own navigational action. Request asks someone else to act, and Instruction is an order given with authority.
+  explanation: A marker tells the listener what kind of sentence is coming. "Intention" announces something that you yourself are about to do, such as anchoring. "Request" sounds more polite, but it asks the other station to act. "Instruction" is an order from someone with authority, and "Warning" reports a danger.
   cardId: com-message-markers
   citation: SMCP
 - id: com-power-for-nearby-tender
@@ -100,7 +100,7 @@
     - 25 watts on channel 16
   answers:
     - 1 watt on a working channel
-  explanation: Low power easily covers the distance and leaves the channel usable for vessels further off. Channel 70 is never used for voice.
+  explanation: Use the least power that will reach, because a strong signal blots out other people's calls for miles around. One watt easily covers 200 m, and 25 watts would make it no clearer. Routine talk belongs on a working channel, which leaves 16 free. Channel 70 is never used for voice.
   cardId: com-vhf-power
   citation: Radio Regulations
 - id: com-quiet-radio
@@ -113,28 +113,28 @@
     - That the position input is connected
   answers:
     - That the squelch is not set too high
-  explanation: Too much squelch mutes weak signals. The power setting affects only what you transmit, and the MMSI and position matter only for DSC.
+  explanation: The squelch silences every signal below a set strength, so if it is too high, distant calls vanish along with the hiss. Reset it to the point where the hiss just stops. The 1 watt setting is the tempting suspect, but it affects only what you transmit and not what you hear.
   cardId: com-squelch
   citation: Standard practice
 - id: com-over-and-out-ends
   type: tf
   stem: "\"Over and out\" is the correct way to end an exchange."
   answers: ['false']
-  explanation: Over asks for a reply and Out says that none is expected. End with Out alone.
+  explanation: The two words contradict each other. "Over" means that you have finished speaking and expect a reply, while "Out" means that the exchange has ended. Used together, they leave the other station unsure whether to answer. The phrase belongs in films, so end with "Out" alone.
   cardId: com-over-and-out
   citation: Radio Regulations
 - id: com-sixteen-with-dsc
   type: tf
   stem: Although your set watches channel 70 automatically, you should still listen on channel 16 at sea.
   answers: ['true']
-  explanation: Many small craft call by voice only, and all distress traffic after an alert is spoken on 16.
+  explanation: The automatic watch on channel 70 hears only digital calls. A small craft or a handheld may call for help by voice alone, which sets off no alarm. All the distress traffic that follows an alert is also spoken on 16, so you need both watches.
   cardId: com-vhf-watch
   citation: SOLAS IV/12; MGN 324
 - id: com-defects-to-vts
   type: tf
   stem: A steering defect is something to include in your report to a VTS.
   answers: ['true']
-  explanation: The service plans traffic around what each vessel can do, so it needs to know of anything that limits your handling or navigation.
+  explanation: 'A VTS organises traffic around what each vessel can do, so it needs to know of anything that limits your handling. It can then give you room and warn others. Do not leave a defect out because you are coping with it: the fault may get worse in the narrowest part of the channel.'
   cardId: com-vts-report
   citation: Standard practice
 - id: com-match-channels
@@ -151,7 +151,7 @@
       right: On scene with aircraft
     - left: "15"
       right: On board at low power
-  explanation: Channels 70 and 16 work as a pair for alerts and speech. Channel 13 is for navigation safety, 6 for intership and rescue work, and 15 for deck radios.
+  explanation: Channels 70 and 16 work as a pair, one for the digital call and one for speech. Channels 13 and 6 are both used between vessels, but 13 is for the safety of navigation and 6 is also used on scene in a rescue. Channel 15 is for your own deck radios.
   cardId: com-channel-uses
   citation: Radio Regulations
 - id: com-match-markers
@@ -168,7 +168,7 @@
       right: Question
     - left: Do not cross the fairway
       right: Instruction
-  explanation: "The marker tells the listener what to do with the sentence before hearing it: note your plan, beware, act, answer or obey."
+  explanation: Ask who is to act. An intention is what the speaker will do. A request and an instruction both want action from the listener, but a request asks and an instruction orders with authority. A question wants only an answer, and a warning names a danger without saying what to do about it.
   cardId: com-message-markers
   citation: SMCP
 - id: com-phonetic-q
@@ -177,7 +177,7 @@
   answers:
     - Quebec
     - Québec
-  explanation: It is pronounced keh-beck. Use only the standard words, since a listener with little English will know no others.
+  explanation: Q is "Quebec", pronounced keh-beck. Letters sound alike on a poor radio link, so each has one agreed word that is recognised in every language. A word of your own, such as "Queen", may mean nothing to a listener with little English, so use only the standard ones.
   cardId: com-spoken-figures
   citation: SMCP
 - id: com-two-frequency-channel
@@ -187,6 +187,6 @@
     - duplex
     - semi-duplex
     - semi duplex
-  explanation: Every ship listens to the shore's frequency, so ships cannot hear each other. Intership channels are simplex.
+  explanation: A duplex channel has two frequencies, one for each direction. Every ship transmits on the first and listens on the second, so ships can hear the shore but not each other. A simplex channel has a single frequency on which stations take turns, which is why intership channels are simplex.
   cardId: com-duplex-channel
   citation: Radio Regulations

@@ -9,7 +9,7 @@
     - Creeping line search
   answers:
     - Expanding square
-  explanation: Right-angle turns with legs that grow outwards from the datum make an expanding square. A sector search keeps returning through the datum.
+  explanation: The track starts at the datum and turns 90° each time, with legs that grow longer, so it is an expanding square. One vessel uses it when the position is known fairly closely. A sector search also starts at the datum, but forms triangles and keeps returning through the centre.
   cardId: sig-square-pattern
   citation: IAMSAR Volume III
 - id: sig-use-triangles
@@ -23,7 +23,7 @@
     - A wide area to be covered by four ships in company
   answers:
     - A person who fell overboard at a marked position
-  explanation: This is a sector search, which concentrates on a small area round an accurate datum. An old or vague position needs parallel tracks.
+  explanation: Three triangles make a sector search, which crosses the datum again and again. That concentrates one vessel's effort on a small area, so it needs an accurate position, such as a marked man overboard. A raft reported two days ago could be far from any datum, and a large area needs parallel tracks.
   cardId: sig-sector-pattern
   citation: IAMSAR Volume III
 - id: sig-sector-second-course
@@ -37,7 +37,7 @@
     - 260°
   answers:
     - 140°
-  explanation: Each turn in a sector search is 120° to starboard, and 020° plus 120° is 140°. The inside angle of the triangle is 60°, which tempts people to 080°.
+  explanation: 'Every turn in a sector search is 120° to starboard, so add it to the first course: 020° + 120° = 140°. The inside angle of each triangle is 60°, which tempts people to answer 080°, but you turn through the outside angle. A 90° turn, to 110°, belongs to the expanding square.'
   cardId: sig-sector-turns
   citation: IAMSAR Volume III
 - id: sig-square-fifth-leg
@@ -51,7 +51,7 @@
     - 7.5 miles
   answers:
     - 4.5 miles
-  explanation: The legs are 1, 1, 2, 2 and 3 spacings, so the fifth is 3 × 1.5 = 4.5 miles. Growing every leg would wrongly give 7.5.
+  explanation: In an expanding square the leg grows by one track spacing after every second turn, so the legs are 1, 1, 2, 2 and 3 spacings. The fifth is 3 x 1.5 = 4.5 miles. Lengthening every leg would give 7.5 miles and leave gaps between your tracks.
   cardId: sig-square-legs
   citation: IAMSAR Volume III
 - id: sig-parallel-speed
@@ -65,7 +65,7 @@
     - Each at her own best speed
   answers:
     - 10 knots for all three
-  explanation: The best speed of the slowest keeps the line abreast and covers the most water without gaps. Different speeds would break up the formation.
+  explanation: In a parallel search the vessels stay abreast, one track spacing apart, so that no water is missed. The fastest speed that all can keep is the slowest vessel's best, 10 knots. Letting each use her own best speed seems quicker, but breaks up the line, and 5 knots wastes time.
   cardId: sig-parallel-pattern
   citation: IAMSAR Volume III
 - id: sig-work-out-datum
@@ -78,7 +78,7 @@
     - At the reported position
   answers:
     - 6 miles east of the report
-  explanation: A westerly wind blows the raft east, the same way as the current. Two knots for three hours is 6 miles. They do not cancel, because wind is named for where it comes from.
+  explanation: 'The datum is the reported position moved by leeway and current. A westerly wind comes from the west and blows the raft east, and this current also flows east, so they add: 1 + 1 = 2 knots. In three hours that is 6 miles east. They seem to cancel only because they are named differently.'
   cardId: sig-datum
   citation: IAMSAR Volume III
 - id: sig-charter-and-distress
@@ -91,7 +91,7 @@
     - Wait for the manager to approve a deviation
   answers:
     - Divert and proceed to her assistance with all speed
-  explanation: The duty rests on the Master, and no owner or charterer may override it. Logging a reason is for a vessel that cannot reasonably help, and a schedule is no such reason.
+  explanation: Under SOLAS V/33, a Master who is able to help people in distress must go with all speed, and no charterer or manager can override that. Relaying the call does not end the duty. Logging a reason is for a vessel that cannot reasonably help, and a charter schedule is never such a reason.
   cardId: sig-duty-to-assist
   citation: SOLAS V/33
 - id: sig-first-on-scene
@@ -104,7 +104,7 @@
     - Nobody, until a lifeboat arrives
   answers:
     - Your yacht, until she is relieved
-  explanation: The first to arrive normally acts as on-scene coordinator until the mission coordinator arranges otherwise. Size gives no automatic authority.
+  explanation: Someone must coordinate from the start, so the first vessel to arrive normally acts as on-scene coordinator until the mission coordinator ashore arranges otherwise. That can be a yacht. A larger ship may be given the role later, but neither size nor a Master's seniority gives it automatically.
   cardId: sig-sar-roles
   citation: IAMSAR Volume III
 - id: sig-lift-cold-survivor
@@ -117,14 +117,14 @@
     - By a line that he holds in both hands
   answers:
     - Lying flat, in a cradle or two strops
-  explanation: Out of the water, blood drains to the legs and a cold heart may fail, so keep him horizontal. His hands will be too weak to climb or grip.
+  explanation: The water has been supporting his circulation. If you lift him upright, blood drains to his legs and his cold heart may stop, so keep him horizontal. A single strop is quicker, but carries exactly that risk. After an hour his hands will be too weak to climb a net or hold a line.
   cardId: sig-horizontal-recovery
   citation: IAMSAR Volume III
 - id: sig-spacing-in-rough-sea
   type: tf
   stem: When the sea gets up during a search, the track spacing should be increased.
   answers: ['false']
-  explanation: Waves and whitecaps hide the object, so it is seen at a shorter range and the tracks must be closer together.
+  explanation: Track spacing depends on how far away you can spot the object. Waves and whitecaps hide a raft or a person, so that distance shrinks and the tracks must be closer together. Wider spacing would cover the area sooner, but you could pass the casualty without seeing them.
   cardId: sig-track-spacing
   citation: IAMSAR Volume III
 - id: sig-square-starts-at-datum
@@ -132,7 +132,7 @@
   figure: diagram:sig-pattern-spiral
   stem: This pattern begins at the most probable position of the search object.
   answers: ['true']
-  explanation: An expanding square starts at the datum and works outwards, so the likeliest water is searched first.
+  explanation: This is an expanding square, which starts at the datum and works outwards, so the likeliest water is searched first. The datum is the most probable position when you arrive. It is not simply the reported position, because you must first allow for the leeway and current since the report.
   cardId: sig-square-pattern
   citation: IAMSAR Volume III
 - id: sig-match-sar-terms
@@ -147,7 +147,7 @@
       right: Gap between adjacent legs
     - left: Drift
       right: Wind and current combined
-  explanation: Leeway and current add up to drift. Drift moves the reported position to the datum, and the tracks are spaced out from there.
+  explanation: Leeway and drift are easily confused. Leeway is only the part caused by wind, and drift is the total after you add the current. Applying that drift to the reported position gives the datum, where the search begins. Track spacing then sets how far apart your legs are.
   cardId: sig-datum
   citation: IAMSAR Volume III
 - id: sig-match-sar-roles
@@ -162,7 +162,7 @@
       right: Keeps helicopters apart
     - left: Assisting vessel
       right: Searches her allotted track
-  explanation: The plan comes from the centre ashore. The on-scene coordinator adapts it to conditions, allots tracks and reports back.
+  explanation: The mission coordinator is ashore and plans the whole operation, while the on-scene coordinator is at sea or in the air and turns that plan into a local search. Each assisting vessel searches the track that she is given. The aircraft coordinator has the narrower job of keeping aircraft safely apart.
   cardId: sig-sar-roles
   citation: IAMSAR Volume III
 - id: sig-area-covered
@@ -172,7 +172,7 @@
     - "60"
     - sixty
     - 60 square miles
-  explanation: "Area is spacing times speed times time: 2 × 10 × 3 = 60. Thirty is only the distance run."
+  explanation: You search a strip as wide as the track spacing and as long as the distance run. The distance is 10 knots x 3 hours = 30 miles, and 30 x 2 = 60 square miles. If you answered 30, you found the length of the strip and left out its width.
   cardId: sig-track-spacing
   citation: IAMSAR Volume III
 - id: sig-sector-offset
@@ -184,7 +184,7 @@
     - thirty
     - 30°
     - 30 degrees
-  explanation: The spokes are 60° apart, so a 30° offset puts the new legs midway between the old ones.
+  explanation: The legs of a sector search spread from the datum like spokes 60° apart. Turning the pattern by half of that, 30°, puts the new legs midway between the old ones, over the water seen least well. Turning it by 60° or 120° would only take you along the same spokes again.
   cardId: sig-sector-turns
   citation: IAMSAR Volume III
 - id: sig-iamsar-on-bridge
@@ -194,6 +194,6 @@
     - III
     - "3"
     - three
-  explanation: Volume III is written for ships and aircraft. The first two volumes are for governments and rescue centres.
+  explanation: Volume III, Mobile Facilities, is written for the ships and aircraft that carry out a rescue, so it is the one kept on board. It covers search patterns, coordinating on scene and your own emergencies. Volume I is about organisation and management, and Volume II is for mission coordinators ashore.
   cardId: sig-iamsar-volume
   citation: SOLAS V/21

@@ -9,7 +9,7 @@
     - Stop instantly and wait to be boarded
   answers:
     - Slow down and give her a wide berth
-  explanation: Flag A means that she has a diver down. Divers can surface far from the boat, so both distance and slow speed matter. A request for help such as a tow would be V.
+  explanation: 'The white and blue swallowtail is A: "I have a diver down; keep well clear at slow speed". Divers can surface far from their boat, so you need both distance and low speed. A stopped RIB may look broken down, but closing her could kill someone, and a request for help would be V.'
   cardId: sig-flag-a
   citation: Code of Signals
 - id: sig-bravo-alongside
@@ -23,7 +23,7 @@
     - Sending down a diver
   answers:
     - Taking on diesel fuel
-  explanation: The red swallowtail is B, for dangerous goods, and is flown while bunkering. The other swallowtail, white and blue, is the diver flag.
+  explanation: The plain red swallowtail is B, which says that she is taking in, discharging or carrying dangerous goods. On a yacht that usually means bunkering, so keep flames and sparks away. The diver flag, A, has the same shape, but is white and blue.
   cardId: sig-flag-b
   citation: Code of Signals
 - id: sig-golf-on-the-grounds
@@ -37,7 +37,7 @@
     - Trawling as one of a pair
   answers:
     - Hauling in her nets
-  explanation: On the fishing grounds G means hauling nets. Shooting is Z, nets fast is P and pair trawling is T. From other vessels G asks for a pilot.
+  explanation: Yellow and blue vertical stripes make G. From most vessels it asks for a pilot, but among fishing vessels working close together it means "I am hauling nets". Shooting nets, which means putting them out, is Z. Nets caught on an obstruction is P, and pair trawling is T.
   cardId: sig-flag-g
   citation: Code of Signals
 - id: sig-patrol-boat-lima
@@ -51,7 +51,7 @@
     - I wish to communicate with you
   answers:
     - You should stop your vessel instantly
-  explanation: Yellow and black quarters make L, the order to stop. U is also quartered, but in red and white, and warns of danger.
+  explanation: Yellow and black quarters make L, which means "You should stop your vessel instantly". It is an order about your own vessel, so take the way off and call the Master. U, "You are running into danger", has the same quartered pattern but in red and white.
   cardId: sig-flag-l
   citation: Code of Signals
 - id: sig-guard-boat-uniform
@@ -65,7 +65,7 @@
     - I have a pilot on board
   answers:
     - You are running into danger
-  explanation: Red and white quarters make U, a warning about your own track. Slow down and fix your position. H uses the same colours in two vertical halves.
+  explanation: 'Red and white quarters make U: "You are running into danger". It is a warning about your own track, so slow down and check your position at once. H, for a pilot on board, uses the same two colours, but in two vertical halves.'
   cardId: sig-flag-u
   citation: Code of Signals
 - id: sig-yankee-to-windward
@@ -79,7 +79,7 @@
     - She is about to get under way
   answers:
     - She is dragging her anchor towards you
-  explanation: "Red and yellow diagonal stripes make Y: she is dragging her anchor, and the wind will carry her your way. O has the same colours in two triangles and means man overboard."
+  explanation: 'Red and yellow diagonal stripes make Y: "I am dragging my anchor". She is to windward, so the wind will carry her down on you, and you should call the Master and ready the engines. O, man overboard, has the same colours, but in two plain triangles.'
   cardId: sig-flag-y
   citation: Code of Signals
 - id: sig-ferry-oscar
@@ -93,7 +93,7 @@
     - She has sighted a danger to you
   answers:
     - Someone has fallen overboard
-  explanation: The flag split diagonally into red and yellow is O, man overboard. Keep clear of her turn, post look-outs and listen on channel 16. A disabled vessel would show F.
+  explanation: A flag split diagonally into red and yellow is O, which means man overboard, and her hard turn is to go back for the person. Keep clear, post look-outs and listen on channel 16. A sudden turn might suggest a steering failure, but a disabled vessel would show F.
   cardId: sig-flag-o
   citation: Code of Signals
 - id: sig-sierra-or-papa
@@ -107,7 +107,7 @@
     - She is turning to starboard
   answers:
     - Her engines are going astern
-  explanation: White with a blue centre is S, operating astern propulsion. Reverse the colours and you have P, the recall before sailing.
+  explanation: 'A white flag with a blue square in the centre is S: "I am operating astern propulsion". It describes her engines, so she may still be moving ahead. P, which recalls the crew before sailing, is the same design with the colours reversed: blue with a white centre.'
   cardId: sig-flag-s
   citation: Code of Signals
 - id: sig-read-substitute-hoist
@@ -121,7 +121,7 @@
     - "2300"
   answers:
     - "2330"
-  explanation: The hoist is 2, 3, second substitute, 0. The second substitute repeats the second numeral, which is 3. To make 2320 you would use the first substitute.
+  explanation: 'A set has only one of each pennant, so a substitute repeats one by its position, counted from the top. This hoist is 2, 3, second substitute, 0. The second pennant is 3, giving 2330. The second substitute does not stand for the figure 2: making 2320 would need the first substitute.'
   cardId: sig-substitutes
   citation: Code of Signals
 - id: sig-victor-is-distress
@@ -129,7 +129,7 @@
   figure: flags:V
   stem: A vessel showing only this flag is making a recognised distress signal.
   answers: ['false']
-  explanation: This is V, I require assistance. It deserves a response, but the distress signal by code flags is N over C.
+  explanation: A red diagonal cross on white is V, "I require assistance". It asks for help, such as a tow, without claiming grave and imminent danger. You should still respond, but it is not a distress signal. Distress by code flags takes two letters, N over C.
   cardId: sig-flag-v
   citation: Code of Signals
 - id: sig-tango-two-trawlers
@@ -137,7 +137,7 @@
   figure: flags:T
   stem: Two fishing vessels on parallel courses each show this flag. You should avoid passing between them.
   answers: ['true']
-  explanation: Red, white and blue vertical bands make T, pair trawling. One net is towed between the two vessels.
+  explanation: 'Red, white and blue vertical bands make T: "Keep clear of me; I am pair trawling". The two vessels are towing one net between them. The gap may look like open water, but their wires and net lie under it, so pass well outside both of them.'
   cardId: sig-flag-t
   citation: Code of Signals
 - id: sig-match-port-flags
@@ -154,7 +154,7 @@
       right: Z
     - left: About to sail
       right: P
-  explanation: G asks for the pilot and H replaces it when he boards. Q requests health clearance, Z a tug, and P recalls everyone before sailing.
+  explanation: 'The two pilot flags follow the alphabet: G asks for the pilot, and H replaces it once he is aboard. Z also asks for a service, but a tug. Q and P mark the two ends of the visit: Q requests health clearance on arrival, and P recalls everyone before sailing.'
   cardId: sig-flag-h
   citation: Code of Signals
 - id: sig-match-trouble-flags
@@ -169,7 +169,7 @@
       right: J
     - left: Stopped, making no way
       right: M
-  explanation: F invites you to communicate, while D and J tell you to keep clear. M only reports that she has stopped and does not mean that anything is wrong.
+  explanation: F and D both report trouble in moving, but F is disabled and wants you to communicate, while D can still manoeuvre and wants you to keep clear. J also says keep clear, because of dangerous cargo that is burning or leaking. M only reports that she has stopped, and nothing need be wrong.
   cardId: sig-flag-f
   citation: Code of Signals
 - id: sig-delta-wants-tow
@@ -177,7 +177,7 @@
   figure: flags:D
   stem: A ship showing this flag is asking you to come close and take her in tow.
   answers: ['false']
-  explanation: "Yellow, blue and yellow bands make D: keep clear of me, I am manoeuvring with difficulty. A ship that wanted a tug would hoist Z."
+  explanation: 'Yellow, blue and yellow horizontal bands make D: "Keep clear of me; I am manoeuvring with difficulty". She has a problem, but what she wants from you is room, so closing her is the opposite of her request. A ship that wanted a tug would hoist Z.'
   cardId: sig-flag-d
   citation: Code of Signals
 - id: sig-name-hotel
@@ -189,7 +189,7 @@
     - harbour pilot
     - harbor pilot
     - marine pilot
-  explanation: White at the hoist and red at the fly is H. It gives her no privilege under the steering rules. While still waiting for the pilot she would show G.
+  explanation: 'White at the hoist and red at the fly is H: "I have a pilot on board". It gives her no privilege under the steering rules. While she was still asking for the pilot she would have shown G, and she changes to H when he boards.'
   cardId: sig-flag-h
   citation: Code of Signals
 - id: sig-name-whiskey
@@ -198,7 +198,7 @@
   stem: This flag means that the vessel requires ____ assistance.
   answers:
     - medical
-  explanation: It is W. Assistance of any other kind is requested with V, the red diagonal cross on white.
+  explanation: 'A blue border, a white band and a red centre make W: "I require medical assistance". It tells you that a person needs help, and not the vessel. Its neighbour in the alphabet, V, a red diagonal cross on white, asks for assistance of any other kind. Neither is a distress signal.'
   cardId: sig-flag-w
   citation: Code of Signals
 - id: sig-name-kilo
@@ -209,7 +209,7 @@
     - communicate
     - speak
     - talk
-  explanation: Yellow at the hoist and blue at the fly is K. Answer it with the answering pennant or call her on VHF.
+  explanation: 'Yellow at the hoist and blue at the fly is K: "I wish to communicate with you". It calls for a response, so hoist the answering pennant or call her on VHF. G uses the same two colours in narrow vertical stripes, and asks for a pilot.'
   cardId: sig-flag-k
   citation: Code of Signals
 - id: sig-courtesy-side
@@ -219,6 +219,6 @@
     - starboard
     - stbd
     - right
-  explanation: The starboard spreader is the senior signalling position. The stern is kept for the yacht's own ensign.
+  explanation: The courtesy flag honours the country that you are visiting, so it flies at the starboard spreader, which is senior to the port one. It never replaces your own ensign. That shows the yacht's nationality and keeps the most senior position of all, at the stern.
   cardId: sig-courtesy-flag
   citation: Flag etiquette

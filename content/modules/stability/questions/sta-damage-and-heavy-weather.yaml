@@ -9,7 +9,7 @@
     - About half as much
   answers:
     - About twice as much
-  explanation: C is four times as deep, and flow follows the square root of depth, so it is doubled. It is the pressure that is four times as great.
+  explanation: Flow through a hole grows with the square root of its depth. C is 2 / 0.5 = 4 times as deep as B, and the square root of 4 is 2, so it admits twice as much. It is the pressure that is four times as great.
   cardId: sta-inflow
   citation: Stability theory
 - id: sta-q-flood-reported
@@ -22,7 +22,7 @@
     - Increase speed towards the nearest harbour
   answers:
     - Sound the alarm and shut watertight doors
-  explanation: People must be woken and the flood contained before anything else, and the Master called. Waiting to see what the pump does wastes the minutes in which doors can still be shut.
+  explanation: People are asleep and the water is spreading, so wake everyone, call the Master and contain the flood while the doors can still be shut. Pumping comes next, but a leak can easily beat a bilge pump, and waiting to find out wastes those minutes. Going below yourself leaves the bridge without its officer.
   cardId: sta-flooding-actions
   citation: Standard practice
 - id: sta-q-sweating-door
@@ -32,10 +32,10 @@
     - Leave it shut and sound the space
     - Ease the clips and look through the gap
     - Open it and lead a pump hose inside
-    - Open it to spread the water more evenly
+    - Open it briefly to shut the seacock inside
   answers:
     - Leave it shut and sound the space
-  explanation: The signs suggest water behind it. Once the clips are eased the pressure may throw it open for good, and you lose a second compartment.
+  explanation: A cold, sweating door suggests sea water behind it, and that door is what confines the flood. Check by sounding pipe, gauge or camera. Easing the clips for a look seems cautious, but the pressure can throw the door open so that nobody can shut it, and you lose a second compartment.
   cardId: sta-suspect-space
   citation: Standard practice
 - id: sta-q-rate-of-rise
@@ -48,7 +48,7 @@
     - 200 m³ an hour
   answers:
     - 20 m³ an hour
-  explanation: The gain is 5 × 4 × 0.1 = 2 m³ in a tenth of an hour, or 20 m³ an hour. The figure of 2 m³ is for six minutes only.
+  explanation: The pumps are running, so any rise is water that they cannot remove. The volume gained is 5 x 4 x 0.1 = 2 cubic metres. Six minutes is a tenth of an hour, so the rate is 2 x 10 = 20 an hour. The figure of 2 covers only the six minutes.
   cardId: sta-timed-soundings
   citation: Standard practice
 - id: sta-q-burst-cooling-pipe
@@ -58,10 +58,10 @@
     - Stop the generator and shut its seacock
     - Start the second bilge pump on that space
     - Shore up the forward engine room bulkhead
-    - Transfer fuel to bring that side higher
+    - Stop the generator and shut off its fuel
   answers:
     - Stop the generator and shut its seacock
-  explanation: The hull is intact, so closing the valve ends the flooding. More pumping helps, but treats only the result.
+  explanation: The hull is intact, and the sea is entering through the generator's own intake. Shutting that seacock ends the flooding, and the generator must be stopped because it then has no cooling. A second bilge pump is worth starting, but it only removes water while more keeps coming in.
   cardId: sta-stop-leak
   citation: Standard practice
 - id: sta-q-growing-roll
@@ -70,11 +70,11 @@
   options:
     - Make a bold alteration of course
     - Hold the course and reduce speed
-    - Fill the pool to slow her roll
+    - Hold the course and ballast the windward side
     - Hold the course and increase speed
   answers:
     - Make a bold alteration of course
-  explanation: The swell is in step with her roll. With it right abeam, speed makes no difference to how often the waves arrive, so you must turn. Filling the pool would only reduce her stability.
+  explanation: 'This is synchronous rolling: the waves arrive in step with her natural roll, and each adds to the last. You must change how often she meets them. Slowing is the usual reaction to bad weather, but with the swell right abeam speed does not alter that timing, so only a turn will.'
   cardId: sta-synchronous
   citation: MSC.1/Circ.1228
 - id: sta-q-surfing
@@ -87,7 +87,7 @@
     - Leave her to the autopilot
   answers:
     - Slow down and steer by hand
-  explanation: Surfing with little rudder grip is the start of a broach. Slowing lets the crests pass under her. Staying on the wave prolongs the very condition that is dangerous.
+  explanation: Surfing with light steering is the start of a broach, in which the rudders lose grip and she is thrown beam-on. Slowing to well below the speed of the waves lets each crest pass under her, and a helmsman can anticipate them. Speeding up keeps her on the wave, where the danger is.
   cardId: sta-broaching
   citation: MSC.1/Circ.1228
 - id: sta-q-docking-loss
@@ -100,7 +100,7 @@
     - 0.55 m
   answers:
     - 0.40 m
-  explanation: "The loss is 25 × 4.0 ÷ 500 = 0.20 m, leaving 0.40 m. Support at the keel does not add stability: it acts like weight taken from the very bottom."
+  explanation: 'Upthrust on the keel acts like removing weight from the very bottom, so GM falls. The loss is upthrust x KM / displacement: 25 x 4.0 / 500 = 0.20 m. That leaves 0.60 - 0.20 = 0.40 m. Support from the blocks sounds helpful, but adding to get 0.80 m is wrong.'
   cardId: sta-docking-gm
   citation: Stability theory
 - id: sta-q-gale-preparation
@@ -113,7 +113,7 @@
     - Moving spare chain to the upper deck
   answers:
     - Draining the sun deck pool
-  explanation: Draining the pool removes both top weight and a free surface. Half-filled tanks and open cross-connections add free surface, and lifting the chain raises G.
+  explanation: Stability improves when you lower G or remove free surface, and draining a high pool does both. Half filling the empty tanks is tempting because it adds low weight, but it makes every one of them slack. Open cross-connections widen the free surface, and chain on the upper deck raises G.
   cardId: sta-weather-preparation
   citation: Standard practice
 - id: sta-q-two-compartments
@@ -121,7 +121,7 @@
   stem: A yacht built to a one-compartment standard may sink from a single hole if a watertight door is left open.
   answers:
     - "true"
-  explanation: The calculation assumes that the flood stops at the bulkheads. An open door lets it fill two compartments, which she was never shown to survive.
+  explanation: A one-compartment standard shows that she floats with any one compartment flooded, and assumes that the water stops at the bulkheads. An open door turns two compartments into one, so a single hole fills both. She was never shown to survive that, which is why the doors stay shut at sea.
   cardId: sta-damage-standard
   citation: Yacht Code
 - id: sta-q-shore-force-back
@@ -129,7 +129,7 @@
   stem: Shores should be tightened until a bulging bulkhead is pushed back flat.
   answers:
     - "false"
-  explanation: Forcing strained plating back can split it. Shores are set only to stop it moving further, and are then watched.
+  explanation: The purpose of shoring is to hold damaged plating where it is. The bulging bulkhead has already been strained, and forcing it flat can split it and release the flood. Spread the load with a pad, tighten only until it is supported, and post someone to watch, because shores work loose.
   cardId: sta-shoring-aim
   citation: Standard practice
 - id: sta-q-sea-motions
@@ -144,7 +144,7 @@
       right: One wave for every roll
     - left: Parametric rolling
       right: Two waves for every roll
-  explanation: The first two belong to following seas. The other two are kinds of resonance, and both are broken by changing how often she meets the waves.
+  explanation: 'Broaching and pooping both come with a following sea: broaching swings the yacht round, while pooping brings the water aboard. The other two are rolling that builds up. Synchronous means in step, so one wave for each roll, while parametric rolling needs about two. Altering course or speed breaks the rhythm.'
   cardId: sta-parametric
   citation: MSC.1/Circ.1228
 - id: sta-q-damage-gear
@@ -159,7 +159,7 @@
       right: Shores
     - left: Large ragged hole
       right: Mattress and board
-  explanation: "Choose what fits the shape of the damage. None needs to be perfect: the aim is to cut the flow to what the pumps can handle."
+  explanation: Choose what fits the shape of the damage. Softwood swells to fill a small round hole, but a large ragged one needs a mattress to mould to its edges and a board to back it. Rubber and clamps wrap round a pipe. Shores seal nothing themselves, and give strength to a weakened bulkhead.
   cardId: sta-stop-leak
   citation: Standard practice
 - id: sta-q-time-in-hand
@@ -170,7 +170,7 @@
     - twenty
     - 20 min
     - 20 minutes
-  explanation: "Divide the height left by the rate: 80 ÷ 4 = 20 minutes. Give the Master a time, since that decides when to call for help."
+  explanation: 'Divide the height that is left by the rate of rise: 80 cm / 4 cm a minute = 20 minutes. This is why you record soundings against time. A level alone tells the Master little, but a time shows how soon the batteries will be lost and when to call for help.'
   cardId: sta-timed-soundings
   citation: Standard practice
 - id: sta-q-docking-period
@@ -178,7 +178,7 @@
   stem: In dry dock, the time between the stern touching and the whole keel landing is the ____ period.
   answers:
     - critical
-  explanation: The upthrust is growing and GM is falling, but the side supports cannot yet hold her up.
+  explanation: Once the stern touches, the blocks push up on the keel, which acts like removing low weight and reduces GM. The period is called critical because the side supports cannot hold her until she sits along her whole keel. So enter upright, with a small trim and a good GM.
   cardId: sta-docking-condition
   citation: Stability theory
 - id: sta-q-bow-flood-trim
@@ -188,6 +188,6 @@
     - head
     - bow
     - bows
-  explanation: Buoyancy has been lost forward, so that end goes down until enough intact hull is immersed to replace it.
+  explanation: A compartment that is open to the sea no longer gives buoyancy. The loss is forward, so the bow sinks until enough intact hull is under water to replace it. Trim is named after the deeper end, so she is trimmed by the head, even though the stern may be the end that you see lifting.
   cardId: sta-flooding-effects
   citation: Stability theory

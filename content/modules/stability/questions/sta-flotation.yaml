@@ -8,7 +8,7 @@
     - 825 tonnes
   answers:
     - 820 tonnes
-  explanation: "Displacement is volume times density: 800 × 1.025 = 820 tonnes. Dividing by the density gives about 780, and 800 is true only in fresh water."
+  explanation: A floating yacht weighs the same as the water that she pushes aside, so displacement is underwater volume times density. Each cubic metre of sea water weighs 1.025 tonnes, and 800 x 1.025 = 820 tonnes. The answer is 800 only in fresh water, and dividing by the density gives about 780.
   cardId: sta-displacement
   citation: Stability theory
 - id: sta-q-read-marks
@@ -22,7 +22,7 @@
     - 3.85 m
   answers:
     - 2.85 m
-  explanation: The 8 is below the 3M mark, so its bottom edge is 2.80 m. The figure is 10 cm high and is half covered, giving 2.85 m. Reading 2.80 m treats the middle of the figure as its value.
+  explanation: The bottom edge of each figure is the draught that it names, and each figure is 10 cm high. This 8 is below the 3M mark, so its bottom is 2.80 m. The water is halfway up it, adding 5 cm to make 2.85 m. Reading 2.80 m treats the middle as its value.
   cardId: sta-read-draught
   citation: Stability theory
 - id: sta-q-bunker-sinkage
@@ -35,7 +35,7 @@
     - 2.91 m
   answers:
     - 2.96 m
-  explanation: "Sinkage is 21 ÷ 3.5 = 6 cm, which you add to get 2.96 m. The result is in centimetres: treating it as millimetres gives about 2.91 m."
+  explanation: 'TPC is the weight that sinks her by one centimetre, so divide the weight by it: 21 / 3.5 = 6 cm. Loading makes her deeper, so 2.90 + 0.06 = 2.96 m. Keep the units straight: treating the 6 as millimetres gives about 2.91 m, and subtracting gives 2.84 m.'
   cardId: sta-tpc
   citation: Stability theory
 - id: sta-q-fwa-sum
@@ -48,7 +48,7 @@
     - 24 mm
   answers:
     - 60 mm
-  explanation: 960 ÷ (4 × 4.0) = 60, and this formula gives millimetres. Leaving out the 4 gives 240.
+  explanation: 'Fresh water allowance is how much deeper she floats in fresh water than in the sea. It is displacement divided by four times the TPC: 4 x 4.0 = 16, and 960 / 16 = 60. This formula gives millimetres, although TPC sums give centimetres, so 60 cm is ten times too much.'
   cardId: sta-fwa
   citation: Load Line Convention
 - id: sta-q-dwa-sum
@@ -61,7 +61,7 @@
     - 20 mm
   answers:
     - 40 mm
-  explanation: The dock is 20 below sea density, so the allowance is 50 × 20 ÷ 25 = 40 mm. Measuring up from 1,000 by mistake gives 10 mm.
+  explanation: Dock water earns only part of the fresh water allowance, according to how far its density is below the sea's. Here 1,025 - 1,005 = 20, out of a possible 25, so 50 x 20 / 25 = 40 mm. Measuring up from 1,000 gives 10 mm, too little for nearly fresh water.
   cardId: sta-dwa
   citation: Load Line Convention
 - id: sta-q-river-entry
@@ -74,7 +74,7 @@
     - Draught stays the same and displacement decreases
   answers:
     - Draught increases and displacement stays the same
-  explanation: Her weight has not changed, so neither has her displacement. She needs a larger volume of the lighter water to support it and sinks deeper. A deeper draught does not mean that she is heavier.
+  explanation: Displacement is her weight, and nothing has been loaded, so it stays the same. Fresh water is less dense than sea water, so she must push aside a greater volume to support that weight, and she sinks deeper. The extra draught does not mean that she is heavier, but it does reduce your clearance.
   cardId: sta-fwa
   citation: Load Line Convention
 - id: sta-q-tpc-from-area
@@ -87,7 +87,7 @@
     - 32.8
   answers:
     - 3.28
-  explanation: A 1 cm layer holds 3.2 m³, which weighs 3.2 × 1.025 = 3.28 tonnes. The figure 3.20 is her TPC in fresh water.
+  explanation: TPC is the weight of a slice of water 1 cm thick with the shape of her waterplane. Its volume is 320 x 0.01 = 3.2 cubic metres, and in sea water that weighs 3.2 x 1.025 = 3.28 tonnes. Leaving out the density gives 3.20, her TPC in fresh water.
   cardId: sta-tpc-formula
   citation: Stability theory
 - id: sta-q-find-trim
@@ -100,7 +100,7 @@
     - 0.15 m by the stern
   answers:
     - 0.30 m by the head
-  explanation: Trim is the whole difference between the draughts, named after the deeper end. Half the difference, 0.15 m, is only how far each end is from the mean.
+  explanation: Trim is the whole difference between the two draughts, and is named after the deeper end. Here 3.10 - 2.80 = 0.30 m, and the bow is deeper, so she is trimmed by the head. Halving it to 0.15 m gives only how far each end is from the mean draught.
   cardId: sta-trim
   citation: Stability theory
 - id: sta-q-sample-after-rain
@@ -113,7 +113,7 @@
     - From just above the mud under the keel
   answers:
     - At about half the draught, clear of outlets
-  explanation: You need the water that the hull actually floats in. Rain leaves a fresh surface layer that would read too low, and discharged water is warm.
+  explanation: You need a sample of the water that the hull really floats in, so take it from about half the draught and away from discharges. The surface is easiest to reach, but rain is lighter than salt water and lies on top. That sample would read too low and overstate your allowance.
   cardId: sta-hydrometer
   citation: Standard practice
 - id: sta-q-open-garage-buoyancy
@@ -121,7 +121,7 @@
   stem: A tender garage above the waterline still gives reserve buoyancy while its shell door is open.
   answers:
     - "false"
-  explanation: Only a closed volume can give buoyancy. With the door open, the sea enters the garage as she heels or sinks deeper.
+  explanation: 'Reserve buoyancy is the watertight volume above the waterline, and it works only by keeping the sea out when she heels or sinks deeper. With the door open, the garage simply fills and gives no lift. Being dry and above the water at present is not enough: the space must be closed.'
   cardId: sta-reserve-buoyancy
   citation: Stability theory
 - id: sta-q-hydrometer-deeper
@@ -129,7 +129,7 @@
   stem: A hydrometer floats deeper in river water than in sea water.
   answers:
     - "true"
-  explanation: Its weight is fixed, so it must displace more of the less dense water. This is why the low numbers are at the top of the stem.
+  explanation: A hydrometer floats like a yacht, by pushing aside its own weight of water. River water is less dense than sea water, so it must push aside more and sinks further. That is why the scale seems upside down, with the lowest densities at the top of the stem.
   cardId: sta-hydrometer
   citation: Standard practice
 - id: sta-q-flotation-terms
@@ -144,7 +144,7 @@
       right: Her total weight
     - left: Gross tonnage
       right: A measure of volume
-  explanation: Lightship plus deadweight equals displacement. Gross tonnage sounds like a weight but is worked out from enclosed volume.
+  explanation: 'Three of these are weights, and they add up: lightship plus deadweight equals displacement. Deadweight sounds like the empty hull, but it is what you put aboard, such as fuel, water, stores and people. Gross tonnage sounds like a weight too, but is worked out from enclosed volume.'
   cardId: sta-deadweight
   citation: Stability theory
 - id: sta-q-liquid-densities
@@ -159,7 +159,7 @@
       right: 0.85
     - left: Brackish dock water
       right: 1.012
-  explanation: Salt makes water denser, and a river mouth lies between fresh and salt. Gas oil is lighter than either, so it floats on them.
+  explanation: Relative density compares a liquid with fresh water, so fresh water is 1.000. Salt makes water heavier, which gives 1.025 for the sea, and brackish water is a mixture that must lie between the two. Gas oil floats on water, so it is the only one below 1.
   cardId: sta-densities
   citation: Stability theory
 - id: sta-q-fuel-tonnes
@@ -173,7 +173,7 @@
     - 25.2 tonnes
     - 25.2t
     - 25.2 tons
-  explanation: 30,000 litres is 30 m³, and 30 × 0.84 = 25.2 tonnes. Only fresh water weighs one tonne per thousand litres.
+  explanation: 'First turn litres into cubic metres: 30,000 / 1,000 = 30. Then multiply by the relative density: 30 x 0.84 = 25.2 tonnes. Only fresh water weighs one tonne for every thousand litres. Fuel is lighter, so your answer must be less than 30.'
   cardId: sta-liquid-weight
   citation: Stability theory
 - id: sta-q-deadweight-sum
@@ -184,7 +184,7 @@
     - 130 t
     - 130 tonnes
     - one hundred and thirty
-  explanation: "Deadweight is what has been added to the empty yacht: 740 − 610 = 130 tonnes."
+  explanation: 'Displacement is her total weight, and lightship is the yacht when empty. Deadweight is the difference, which is everything put aboard: 740 - 610 = 130 tonnes of fuel, water, stores and people. Do not add the two figures, because the displacement already includes the lightship weight.'
   cardId: sta-deadweight
   citation: Stability theory
 - id: sta-q-weight-to-marks
@@ -196,6 +196,6 @@
     - 36 tonnes
     - thirty-six
     - thirty six
-  explanation: Each centimetre takes 4.5 tonnes, so 8 cm takes 8 × 4.5 = 36 tonnes. Divide by TPC only when you start from a weight.
+  explanation: TPC is the number of tonnes that sinks her by one centimetre. Each of the 8 cm takes 4.5 tonnes, so you can load 8 x 4.5 = 36 tonnes. You divide by TPC only in the opposite problem, when you know the weight and want the change of draught.
   cardId: sta-tpc
   citation: Stability theory

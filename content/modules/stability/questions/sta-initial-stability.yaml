@@ -9,7 +9,7 @@
     - Point 4
   answers:
     - Point 1
-  explanation: The metacentre is where the line of buoyancy cuts the centreline. Point 2 is also on the centreline, but the weight acts through it, so it is G.
+  explanation: When she heels a little, buoyancy acts straight up from B, at point 3, and the metacentre is where that line crosses the centreline, at point 1. Point 2 is on the centreline too, but the downward force shows that it is G. Point 4 is Z, the end of the righting lever.
   cardId: sta-point-m
   citation: Stability theory
 - id: sta-q-name-lever
@@ -23,7 +23,7 @@
     - From 3 to 4
   answers:
     - From 2 to 4
-  explanation: The lever is the horizontal gap between the two vertical forces, from G at 2 to Z at 4. The distance from 2 to 1 is GM.
+  explanation: Weight acts down and buoyancy acts up, and they turn her because they are out of line. The righting lever is the horizontal gap between them, from G at point 2 to Z at point 4. The distance from 2 to 1 is GM, which sets the lever's size but is not the lever.
   cardId: sta-gz-definition
   citation: Stability theory
 - id: sta-q-released-case
@@ -34,10 +34,10 @@
     - She heels further
     - She returns upright
     - She stays at this angle
-    - She trims by the head
+    - She rolls back to the other side
   answers:
     - She heels further
-  explanation: G is above M, so her weight acts on the low side of the buoyancy and turns her further over. She would stay at this angle only if G were at M.
+  explanation: Compare the heights of G and M. Here G is above M, so GM is negative and her weight acts further towards the low side than the buoyancy does. The two forces turn her further over. She would return upright only with G below M, and stay at this angle with G at M.
   cardId: sta-equilibrium
   citation: Stability theory
 - id: sta-q-gm-sum
@@ -50,7 +50,7 @@
     - 0.90 m
   answers:
     - 0.85 m
-  explanation: "GM is 4.30 − 3.45 = 0.85 m. KB is not needed: 2.60 m is the distance from B to M, and 1.75 m from B to G."
+  explanation: 'GM is the distance from G up to M. Both heights are measured from the keel, so subtract them: 4.30 - 3.45 = 0.85 m. KB is not needed. Using it gives 2.60 m, the distance from B to M, or 1.75 m, the distance from B to G.'
   cardId: sta-gm-formula
   citation: Stability theory
 - id: sta-q-moment-sum
@@ -63,7 +63,7 @@
     - 4.2 tonne-metres
   answers:
     - 42 tonne-metres
-  explanation: GZ is 0.80 × 0.105 = 0.084 m, and 500 × 0.084 = 42. Multiplying displacement by GM gives 400, but GM is not the lever.
+  explanation: 'Find the lever first: GZ = GM x sine of the heel = 0.80 x 0.105 = 0.084 m. The righting moment is displacement times that lever: 500 x 0.084 = 42 tonne-metres. Multiplying displacement by GM gives 400, but GM is a height and is not the lever.'
   cardId: sta-righting-moment
   citation: Stability theory
 - id: sta-q-longer-roll
@@ -76,7 +76,7 @@
     - Her reserve buoyancy has increased
   answers:
     - G has risen as bottom fuel was used
-  explanation: A longer period means a smaller GM. Taking weight from low down raises G. A stiffer yacht would roll more quickly.
+  explanation: A slower roll means a smaller GM, because weaker levers bring her back more slowly. G moves away from a removed weight, so burning fuel from the bottom tanks raises it towards M. Being lighter does not make her stiffer when the lost weight was low, and a stiffer yacht would roll faster.
   cardId: sta-tender
   citation: Stability theory
 - id: sta-q-excess-gm
@@ -89,7 +89,7 @@
     - A tendency to flop from side to side
   answers:
     - A violent roll that strains lashings
-  explanation: Large righting levers snap her upright, giving high accelerations. Hanging, heeling easily and flopping all come from too little GM.
+  explanation: A very large GM gives large righting levers, so she snaps upright with a short, jerky roll that throws people about and strains the lashings. More is therefore not always better. A slow, hanging roll and heeling easily come from a small GM, and flopping from a negative one.
   cardId: sta-stiff
   citation: Stability theory
 - id: sta-q-why-rights
@@ -102,7 +102,7 @@
     - B moves towards the high side
   answers:
     - B moves towards the low side
-  explanation: The immersed wedge adds volume on the low side, so buoyancy acts outboard of the weight. G cannot move, because no weight has shifted.
+  explanation: As she heels, more hull goes under water on the low side, so the centre of buoyancy moves that way. It then pushes up outboard of her weight and turns her back. It may seem that G swings to the high side, but G moves only when a weight moves, and none has.
   cardId: sta-point-b
   citation: Stability theory
 - id: sta-q-greatest-kg
@@ -115,7 +115,7 @@
     - 4.10 m
   answers:
     - 3.95 m
-  explanation: "G must be at least 0.15 m below M: 4.10 − 0.15 = 3.95 m. Adding it would put G above M. The other criteria may demand a lower KG."
+  explanation: 'The minimum corrected GM is 0.15 m, so G must be at least that far below M: 4.10 - 0.15 = 3.95 m. Adding instead gives 4.25 m, which puts G above M and makes her unstable. This is only one criterion, and the others may demand a lower KG.'
   cardId: sta-minimum-gm
   citation: Yacht Code
 - id: sta-q-g-above-b
@@ -123,7 +123,7 @@
   stem: A yacht can be stable with her centre of gravity above her centre of buoyancy.
   answers:
     - "true"
-  explanation: Most motor yachts float this way. What matters is that G is below M, so that B moves outboard of G when she heels.
+  explanation: Stability depends on G being below M, and it need not be below B. When she heels, B moves towards the low side far enough to lie outboard of G, and the forces turn her upright. She does not have to hang like a pendulum, and most motor yachts float with G well above B.
   cardId: sta-equilibrium
   citation: Stability theory
 - id: sta-q-fins-add-gm
@@ -131,7 +131,7 @@
   stem: Running the fin stabilisers makes up for a GM that is too small.
   answers:
     - "false"
-  explanation: Fins resist the rolling motion but move neither G nor M. Only lowering G or removing free surface puts the GM right.
+  explanation: GM depends on the hull's shape and on where the weights are, and fins change neither. They damp the roll, so she feels steadier, and that can hide the slow roll that warns of poor stability. Only lowering G or removing free surface puts a small GM right.
   cardId: sta-stabilisers
   citation: Stability theory
 - id: sta-q-sine-at-large-angle
@@ -139,7 +139,7 @@
   stem: GM multiplied by the sine of the heel gives a reliable GZ at 40°.
   answers:
     - "false"
-  explanation: The formula assumes that M stays still, which holds only to about 10°. At 40° you read GZ from the curve.
+  explanation: The formula assumes that the metacentre stays in one place, which is true only up to about 10°. By 40° the underwater shape has changed greatly and the deck edge may be under, so the sum can be badly wrong. Read GZ from the curve in the stability book instead.
   cardId: sta-gz-formula
   citation: Stability theory
 - id: sta-q-equilibrium-states
@@ -154,7 +154,7 @@
       right: Neutral
     - left: Above M
       right: Unstable
-  explanation: Stiff and tender yachts both have a positive GM and differ in its size. With no GM there is no lever, and a negative GM gives a capsizing lever.
+  explanation: The further G is below M, the harder she is pulled upright. Stiff and tender yachts are both stable, with a large and a small GM, so tender does not mean unstable. With G at M there is no lever and she stays where she is put. Above M, the lever heels her further.
   cardId: sta-equilibrium
   citation: Stability theory
 - id: sta-q-stability-points
@@ -169,7 +169,7 @@
       right: Where weight acts
     - left: Z
       right: Outer end of the righting lever
-  explanation: Heights start at the keel. Weight acts down through G, and buoyancy up through B and Z.
+  explanation: 'K is the keel, from which every height is measured. B and G are both centres: B of the underwater volume, where buoyancy pushes up, and G of her weight, which acts down. Z is not a centre at all, but the point on the line of buoyancy that is level with G.'
   cardId: sta-point-b
   citation: Stability theory
 - id: sta-q-lever-sum
@@ -185,7 +185,7 @@
     - 0.104
     - 0.1 m
     - 0.10m
-  explanation: GZ is 1.20 × 0.087 = 0.104 m, or 0.10 m when rounded. The lever is always much smaller than GM at small angles.
+  explanation: At small angles the righting lever is GM times the sine of the heel. Here 1.20 x 0.087 = 0.104 m, which rounds to 0.10 m. Multiply by the sine, and not by the 5 degrees. As a check, the lever at a small angle is always much smaller than GM.
   cardId: sta-gz-formula
   citation: Stability theory
 - id: sta-q-small-gm-name
@@ -194,6 +194,6 @@
   answers:
     - tender
     - crank
-  explanation: Small levers bring her back slowly. She is still stable, but has little in reserve. Her opposite is a stiff yacht.
+  explanation: A tender yacht has small righting levers, so she heels easily and comes back slowly. The motion may feel comfortable, but she has little in reserve for a beam wind or water on deck. She is not unstable, since her GM is still positive. Her opposite, with a quick roll, is stiff.
   cardId: sta-tender
   citation: Stability theory

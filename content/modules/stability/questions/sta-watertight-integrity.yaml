@@ -9,7 +9,7 @@
     - Bulkhead C
   answers:
     - Bulkhead D
-  explanation: The collision bulkhead is the first one abaft the stem, placed to hold the sea when the bow is crushed. A is at the other end and closes off the steering space.
+  explanation: The collision bulkhead is the foremost watertight bulkhead, placed to hold back the sea if the bow is crushed. The bow is on the right of this drawing, so it is D. Bulkhead A is also nearest to an end, but that end is the stern, where it closes off the steering space.
   cardId: sta-collision-bulkhead
   citation: Yacht Code
 - id: sta-q-must-be-watertight
@@ -22,7 +22,7 @@
     - The wheelhouse door to the bridge wing
   answers:
     - A door in the engine room bulkhead
-  explanation: A subdivision door may have a flooded compartment pressing on either side. The others only have to keep out spray and passing seas.
+  explanation: Watertight means holding a head of water from either side. A door in a subdivision bulkhead may have a flooded compartment pressing on it for hours, so it must be as tight as the bulkhead. The outside doors and ventilator get wet more often, but face only spray and passing seas, so weathertight is enough.
   cardId: sta-watertight
   citation: Yacht Code
 - id: sta-q-closing-door
@@ -31,11 +31,11 @@
   options:
     - Stand clear and let it close
     - Step through quickly while there is room
-    - Put the box in the gap to hold it open
-    - Push against its edge to stop it moving
+    - Hold the lever with one hand and squeeze through
+    - Pass the box through first and then follow it
   answers:
     - Stand clear and let it close
-  explanation: The door will not stop for you or the box, and can crush you. If you must pass afterwards, open it fully with the lever and have someone else handle the load.
+  explanation: A powered watertight door closes with enough force to kill, and it will not stop for a person or a box. Never pass through one that is moving, however wide the gap looks. If you must go through afterwards, open it fully, hold both levers and let someone else handle the load.
   cardId: sta-powered-door
   citation: COSWP
 - id: sta-q-green-light
@@ -48,7 +48,7 @@
     - Log the defect and sail at a reduced speed
   answers:
     - Treat the door as unsecured and tell the Master
-  explanation: A direct sighting outranks a sensor. A partly locked door can be forced open by the sea, so it is put right before you sail, whatever the speed.
+  explanation: The panel shows only that a switch has moved, while the bosun has seen the lock itself, so believe the bosun. A partly locked shell door can be forced open by the sea and flood her quickly. Reduced speed or a later check still takes her to sea with that risk, so put it right first.
   cardId: sta-shell-doors
   citation: Standard practice
 - id: sta-q-refit-cable
@@ -61,7 +61,7 @@
     - Note it for the next five-yearly survey
   answers:
     - Report it and have an approved sealing gland fitted
-  explanation: The bulkhead must be tight right up to the bulkhead deck, since she sinks deeper and trims when flooded. Foam will not hold a head of water.
+  explanation: A bulkhead is only as good as its worst hole, and must be tight right up to the bulkhead deck. The hole is above the waterline now, but a flooded yacht sinks deeper and trims, so water can reach it. Only an approved gland will hold that pressure, which household foam cannot.
   cardId: sta-penetrations
   citation: Yacht Code
 - id: sta-q-blocked-ports
@@ -69,12 +69,12 @@
   stem: Paddleboards are lashed across the freeing ports on the aft deck. What is the main danger at sea?
   options:
     - A shipped sea stays on deck and reduces her GM
-    - Rainwater backs up and stains the teak
+    - Their weight aft trims her too far by the stern
     - The boards add windage and make her heel
     - The tanks below can no longer breathe
   answers:
     - A shipped sea stays on deck and reduces her GM
-  explanation: Tonnes of trapped water raise G and add a free surface as wide as the deck. Tanks breathe through air pipes, not freeing ports.
+  explanation: Freeing ports let a sea run quickly off a deck that has bulwarks. If they are blocked, tonnes of water stay aboard, raising G and adding a free surface as wide as the deck. The scuppers cannot take over, because they are sized only for rain. The boards' windage is tiny by comparison.
   cardId: sta-freeing-ports
   citation: Load Line Convention
 - id: sta-q-salt-in-fuel
@@ -87,7 +87,7 @@
     - A cabin portlight's deadlight
   answers:
     - The tank's air pipe head
-  explanation: The air pipe leads straight from the deck to the tank, and a stuck float lets each sea in. The other fittings have no connection with the tank.
+  explanation: Ask which fitting connects the deck to the inside of the tank. The air pipe does, so that the tank can breathe, and a seized float in its head lets each sea run down into the fuel. A cooling seacock does carry salt water, but its pipework has no connection with the tank.
   cardId: sta-air-pipes
   citation: Load Line Convention
 - id: sta-q-chalk-gap
@@ -97,10 +97,10 @@
     - The seal is not touching there
     - The seal is tightest at that point
     - The clips there have been overtightened
-    - The seal there needs a coat of paint
+    - The rubber there is too dry to take chalk
   answers:
     - The seal is not touching there
-  explanation: Chalk transfers wherever the metal edge presses on the rubber. A clean length is a gap, so adjust the hatch or renew the seal. Paint hardens rubber and makes it worse.
+  explanation: The chalk is rubbed on the metal edge, and prints on the rubber wherever the two press together. A clean length therefore shows a gap where water can enter, and the tightest places would have the clearest print. Adjust the hatch or renew the seal, then prove it with a hose test.
   cardId: sta-chalk-test
   citation: Standard practice
 - id: sta-q-remote-mode-risk
@@ -113,7 +113,7 @@
     - The hand pumps are disconnected in that setting
   answers:
     - A door shuts on anyone who lets go of its lever
-  explanation: In that mode a door can still be opened locally, so nobody is trapped, but it closes again by itself. That is the crushing risk.
+  explanation: In the doors closed mode, a door starts to close by itself as soon as its lever is released, and can crush someone passing through. That risk is accepted only in emergencies and drills. The mode does not lock people in, since each door can still be opened locally for escape.
   cardId: sta-door-mode
   citation: SOLAS II-1
 - id: sta-q-weathertight-submerged
@@ -121,7 +121,7 @@
   stem: A weathertight door is designed to hold back the sea while it stays under water.
   answers:
     - "false"
-  explanation: It is designed for spray and passing waves. Only a watertight closure is built to hold a steady head of water.
+  explanation: A weathertight door keeps out rain, spray and a passing wave, all of which press on it only briefly. It is not built for the steady pressure of staying under water. That needs a watertight door, which holds a head of water from either side, although the two can look alike.
   cardId: sta-weathertight
   citation: Yacht Code
 - id: sta-q-unused-seacock
@@ -129,7 +129,7 @@
   stem: A seacock that is normally left open should still be shut and reopened regularly.
   answers:
     - "true"
-  explanation: An unused valve seizes with growth and corrosion. You need it to move at once on the day that its pipe fails.
+  explanation: A valve that is never moved seizes with growth and corrosion, and looks no different from one that works. If its pipe bursts, that seacock is the quickest way to stop the flooding, so it must shut at once. Leaving it alone because it is not leaking only hides the fault.
   cardId: sta-seacocks
   citation: Standard practice
 - id: sta-q-anchor-wash
@@ -137,7 +137,7 @@
   stem: An open beach club door can cause serious flooding while the yacht is at anchor.
   answers:
     - "true"
-  explanation: Its sill is close to the water, so swell or ferry wash can roll straight in. The watchkeeper monitors the conditions and has it shut in good time.
+  explanation: A beach club door is a very large opening with its sill close to the water. A calm anchorage feels safe, but rising swell or one ferry's wash can roll straight in, and the water then spreads as free surface. The watchkeeper must watch the conditions and have the door shut in good time.
   cardId: sta-shell-doors
   citation: Standard practice
 - id: sta-q-closing-devices
@@ -152,7 +152,7 @@
       right: Seacock
     - left: Tank air pipe
       right: Float valve
-  explanation: Each kind of opening has its own closure. Deadlights and shutters back up glass, a seacock shuts a pipe at the hull and a float shuts an air pipe by itself.
+  explanation: 'Deadlights and storm shutters both back up glass: a deadlight is the inner cover of a portlight, and a shutter protects a window. The other two close pipes. A seacock is a valve that you shut at the hull, while an air pipe must breathe, so its float closes only when a sea covers it.'
   cardId: sta-deadlight
   citation: Yacht Code
 - id: sta-q-deck-fittings
@@ -167,7 +167,7 @@
       right: Raises an opening above the deck
     - left: Gland
       right: Seals round a cable
-  explanation: Freeing ports and scuppers both drain the deck, but only the ports are big enough for a sea. Coamings and glands keep water from passing further.
+  explanation: Freeing ports and scuppers both drain the deck, but only the large ports can clear a sea quickly, and scuppers cope with rain. The other two keep water from going further. A coaming is a raised edge round a hatch, and a gland seals the hole where a cable passes through a bulkhead.
   cardId: sta-freeing-ports
   citation: Load Line Convention
 - id: sta-q-deck-water-weight
@@ -180,7 +180,7 @@
     - 10 t
     - 10 tonnes
     - 10.3
-  explanation: The volume is 10 × 5 × 0.2 = 10 m³, which weighs 10.25 tonnes. Water only ankle deep can outweigh your tenders.
+  explanation: Weight is volume times density. The volume is 10 x 5 x 0.2 = 10 cubic metres, and 10 x 1.025 = 10.25 tonnes, or 10 to the nearest tonne. Shallow water looks harmless, but this much is heavy, high up and free to move, so keep the freeing ports clear.
   cardId: sta-freeing-ports
   citation: Load Line Convention
 - id: sta-q-either-direction
@@ -190,6 +190,6 @@
     - watertight
     - water tight
     - water-tight
-  explanation: Either direction is the test. A weathertight closure only has to keep the sea from coming in from outside.
+  explanation: Watertight means that water cannot pass in either direction under the pressure for which the closure was designed. A bulkhead door needs this, because either compartment might be the one that floods. Weathertight is the lower standard, and only keeps spray and passing seas from coming in from outside.
   cardId: sta-watertight
   citation: Yacht Code

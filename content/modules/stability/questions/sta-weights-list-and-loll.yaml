@@ -9,7 +9,7 @@
     - Point D
   answers:
     - Point A
-  explanation: A hanging load stays vertically under its point of suspension, so it acts as if fixed at the crane head. The tender's own position stops mattering once it lifts.
+  explanation: A hanging load always pulls straight down from the point that it hangs from, however the yacht heels. Its weight therefore acts as if fixed at the crane head, A, from the moment it leaves the chocks. The tender itself is lower, at B, but using that point would underestimate the rise of G.
   cardId: sta-suspended-weight
   citation: Stability theory
 - id: sta-q-worst-tank
@@ -23,7 +23,7 @@
     - Tank D
   answers:
     - Tank B
-  explanation: "Compare length × breadth cubed: A gives 32, B 128, C 81 and D 48. D has the largest surface, but breadth matters far more than area."
+  explanation: Free surface effect depends on length times breadth cubed, because the liquid runs across the yacht as she heels. A gives 4 x 8 = 32, B 2 x 64 = 128, C 3 x 27 = 81 and D 6 x 8 = 48. D has the largest area, but breadth matters far more.
   cardId: sta-free-surface-breadth
   citation: Stability theory
 - id: sta-q-new-kg
@@ -36,7 +36,7 @@
     - 3.36 m
   answers:
     - 3.40 m
-  explanation: The moments are 1,680 + 20 = 1,700, and 1,700 ÷ 500 = 3.40 m. Dividing by the old displacement gives 3.54 m, yet a low weight must lower G.
+  explanation: KG is the total moment about the keel divided by the total weight. The yacht gives 480 x 3.50 = 1,680 and the fuel 20 x 1.00 = 20. Then 1,700 / 500 = 3.40 m. Dividing by the old 480 tonnes gives 3.54 m, yet a low weight must lower G.
   cardId: sta-keel-moments
   citation: Stability theory
 - id: sta-q-fluid-gm
@@ -49,7 +49,7 @@
     - 0.15 m
   answers:
     - 0.63 m
-  explanation: The loss is 60 ÷ 500 = 0.12 m, leaving 0.63 m. Free surface always reduces GM, so adding it to get 0.87 m is wrong.
+  explanation: 'Liquid running to the low side acts as if G had risen, so free surface always reduces GM. The loss is the moment divided by the displacement: 60 / 500 = 0.12 m. That leaves 0.75 - 0.12 = 0.63 m. Adding it to get 0.87 m would make slack tanks seem helpful.'
   cardId: sta-free-surface-loss
   citation: Stability theory
 - id: sta-q-list-angle
@@ -62,7 +62,7 @@
     - 2°
   answers:
     - 4°
-  explanation: The tangent is 28 ÷ (400 × 1.00) = 0.07, which is four times that of 1°. Leaving out the 4 m distance gives 1°.
+  explanation: The tangent of the list is the listing moment divided by displacement times GM. The moment is 7 x 4 = 28 tonne-metres, and 28 / (400 x 1.00) = 0.07. Then 0.07 / 0.0175 = 4, so about 4°. Leaving out the 4 m distance gives only 1°.
   cardId: sta-list-formula
   citation: Stability theory
 - id: sta-q-flopping-yacht
@@ -72,10 +72,10 @@
     - Her GM is negative
     - Her G is off the centreline
     - Her GM is too large
-    - She is trimmed by the head
+    - Her stabilisers have failed
   answers:
     - Her GM is negative
-  explanation: Resting at the same angle on either side is loll. With G off the centreline she would always return to the same side.
+  explanation: A yacht that rests at the same angle on either side is lolling. G is on the centreline but above M, so she cannot stay upright and falls whichever way she is pushed. With G off the centreline she would have a list, and always return to the same side. The cure is to lower G.
   cardId: sta-loll-cause
   citation: Stability theory
 - id: sta-q-loll-ballast
@@ -88,7 +88,7 @@
     - Both bottom tanks at the same time
   answers:
     - A narrow bottom tank to starboard
-  explanation: Filling the low side lowers G without carrying her through the upright. Filling the port side can make her fall violently across. A wide tank, or two at once, adds more free surface.
+  explanation: A loll is cured by lowering G, and filling the low side does that without carrying her through the upright. Filling the high, port side feels right, but she would then fall violently across with the new weight helping her over. A wide tank, or two at once, adds more free surface.
   cardId: sta-loll-correction
   citation: Stability theory
 - id: sta-q-use-port-fuel
@@ -101,7 +101,7 @@
     - Down and to port
   answers:
     - Up and to starboard
-  explanation: G moves directly away from a removed weight. The fuel was low and to port, so she loses GM and lists to starboard.
+  explanation: G moves directly away from a weight that is removed. The fuel was low down and to port, so G moves up and to starboard, and she loses GM and lists to starboard. Moving down and to port is what G would do if you were filling that tank.
   cardId: sta-g-movement
   citation: Stability theory
 - id: sta-q-saloon-water
@@ -114,7 +114,7 @@
     - Nothing yet, because it is so shallow
   answers:
     - Its wide free surface, high in the yacht
-  explanation: Even shallow water runs to the low side across the whole beam, and its weight also raises G. The change of draught is tiny by comparison.
+  explanation: Free surface effect depends on the breadth of the water cubed, and not on its depth. Even 8 cm runs to the low side across the whole beam, and its weight high up also raises G. Being shallow does not make it safe, so drain or pump it away as you use the hoses.
   cardId: sta-fire-water
   citation: Stability theory
 - id: sta-q-hoist-higher
@@ -122,7 +122,7 @@
   stem: With the crane head fixed, hoisting a hanging tender one metre higher raises the yacht's G further.
   answers:
     - "false"
-  explanation: The whole rise happened when the tender left the chocks. G now moves only if the crane head moves.
+  explanation: A suspended weight acts at the crane head, however long or short the wire is. The whole rise of G therefore happened at the instant when the tender left her chocks. You can see the tender going higher, but G moves again only if the crane head itself is raised or slewed.
   cardId: sta-suspended-weight
   citation: Stability theory
 - id: sta-q-low-tank-surface
@@ -130,7 +130,7 @@
   stem: A slack tank has the same free surface moment in the bottom of the yacht as it would on deck.
   answers:
     - "true"
-  explanation: The moment depends on the surface's size and the liquid's density. The weight of the liquid would raise G if placed high, but that is a separate effect.
+  explanation: The free surface moment depends on the length and breadth of the surface and on the liquid's density. Height is not in the formula, so a slack bottom tank is not harmless. The liquid's weight would raise G if it were on deck, but that is a separate effect, added to this one.
   cardId: sta-free-surface-breadth
   citation: Stability theory
 - id: sta-q-lean-causes
@@ -145,7 +145,7 @@
       right: G above M
     - left: Trim by the stern
       right: Weight moved aft
-  explanation: All but trim look alike on an inclinometer. You must know the cause before you act, because the cure for a list is dangerous in a loll.
+  explanation: Heel, list and loll all look alike on an inclinometer. Heel comes from outside and ends when the force does. A list is weight to one side, while a loll is weight too high, and the cure for a list can capsize a lolling yacht. Trim is fore and aft, not sideways.
   cardId: sta-list-cause
   citation: Stability theory
 - id: sta-q-actions-on-g
@@ -160,7 +160,7 @@
       right: G moves sideways
     - left: Moving stores aft on one deck
       right: G moves aft
-  explanation: G follows the weight. It goes towards anything added and parallel to anything shifted.
+  explanation: G moves towards a weight that you add, so full bottom tanks lower it and a tender on the sun deck raises it. When you only shift a weight, G moves parallel to it. Pumping fuel across or carrying stores aft keeps them at the same height, so G neither rises nor falls.
   cardId: sta-g-movement
   citation: Stability theory
 - id: sta-q-divided-tank
@@ -173,7 +173,7 @@
     - 0.05 m
     - 0.050
     - 0.05m
-  explanation: Halving the breadth gives each half an eighth of the effect, and two eighths make a quarter. It is not simply halved.
+  explanation: 'Free surface effect depends on breadth cubed. Each half has half the breadth, so it has one eighth of the effect, and the two halves together make a quarter: 0.20 / 4 = 0.05 m. It is not simply halved to 0.10 m. The cross-connection must be shut for this to hold.'
   cardId: sta-tank-division
   citation: Stability theory
 - id: sta-q-crane-rise
@@ -186,7 +186,7 @@
     - 0.05 m
     - 0.050
     - 0.05m
-  explanation: The weight moves in effect to the crane head, so G rises 6 × 5 ÷ 600 = 0.05 m. The displacement is unchanged, as the tender was already on board.
+  explanation: "Once lifted, the tender's weight acts at the crane head, as if it had moved up 5 m. The shift of G is weight x distance / displacement: 6 x 5 / 600 = 0.05 m. Do not add the 6 tonnes to the displacement, because the tender was already on board."
   cardId: sta-g-shift
   citation: Stability theory
 - id: sta-q-pool-moment
@@ -199,6 +199,6 @@
     - 9 tm
     - 9 tonne-metres
     - 9 tonne-meters
-  explanation: Length × breadth cubed ÷ 12 is 4 × 27 ÷ 12 = 9. Cubing the length by mistake gives 16.
+  explanation: The moment is length x breadth cubed x density / 12, and fresh water's density is 1. Breadth cubed is 3 x 3 x 3 = 27, so 4 x 27 / 12 = 9 tonne-metres. Cube the breadth because water runs sideways as she heels. Cubing the length gives 16.
   cardId: sta-free-surface-breadth
   citation: Stability theory

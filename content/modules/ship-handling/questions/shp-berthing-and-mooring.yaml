@@ -49,7 +49,7 @@
     - 173 m
   answers:
     - 128 m
-  explanation: 'The anchors fall from the bow, so the bow must be where you want them to lie. Measure out from the quay: the gap, the yacht and the distance to the anchors, 3 + 45 + 80 = 128 m. At that moment the stern is 128 - 45 = 83 m off, which is the tempting figure.'
+  explanation: 'The anchors fall from the bow, so the bow must be where you want them to lie. Measure out from the quay: the gap, the yacht and the distance to the anchors, 3 + 45 + 80 = 128 m. The tempting 83 m is how far off the stern is at that moment.'
   cardId: shp-stern-to-drop
   citation: Standard practice
 - id: shp-q-line-overloaded

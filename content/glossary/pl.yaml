@@ -110,7 +110,7 @@ occluded-front: Front zokludowany. Powstaje, gdy front chłodny dogania ciepły 
 veering: Skręt wiatru w prawo. Zmiana kierunku zgodna z ruchem wskazówek zegara, np. z południowo-zachodniego na północno-zachodni.
 backing: Skręt wiatru w lewo. Zmiana kierunku przeciwna do ruchu wskazówek zegara, np. z zachodniego na południowo-zachodni.
 buys-ballots-law: Reguła Buys Ballota. Gdy stoisz plecami do wiatru, niskie ciśnienie masz po lewej na półkuli północnej, a po prawej na południowej.
-dew-point: Punkt rosy. Temperatura, do której powietrze musi się ochłodzić, by stało się nasycone i zaczęły powstawać mgła, chmury lub rosa.
+dew-point: Punkt rosy. Temperatura, do której powietrze musi się ochłodzić, by stało się nasycone. Zaczynają wtedy powstawać mgła, chmury lub rosa.
 advection-fog: Mgła adwekcyjna. Powstaje, gdy ciepłe, wilgotne powietrze napływa nad chłodniejsze morze. Może trwać wiele dni, nawet przy dość silnym wietrze.
 radiation-fog: Mgła radiacyjna. Powstaje nad lądem w pogodne, bezwietrzne noce, gdy grunt się ochładza. Może napływać nad rzeki i wody przybrzeżne.
 katabatic-wind: Wiatr katabatyczny (spływowy). Zimne, gęste powietrze spływające po zboczu, często nocą. Może nagle uderzyć w kotwicowisko.

@@ -56,7 +56,7 @@ export function ResultRow({ document, setTitle, matchPattern }: ResultRowProps):
               <EntryPicture set={set} entryId={id} />
             </FigureFrame>
           )}
-        </Row>{' '}
+        </Row>
         <AppText variant="chip" weight="regular" color="textSecondary" isEnglish>
           {renderHighlights(getResultPassage(document, matchPattern))}
         </AppText>

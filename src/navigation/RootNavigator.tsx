@@ -40,7 +40,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Module" component={ModuleScreen} />
           <Stack.Screen name="Lesson" component={LessonScreen} />
-          <Stack.Screen name="FigureZoom" component={FigureZoomScreen} />
+          <Stack.Screen
+            name="FigureZoom"
+            component={FigureZoomScreen}
+            // iOS 26 otherwise treats a pan of the figure as a swipe back.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="Readiness" component={ReadinessScreen} />
           <Stack.Screen name="Flashcards" component={FlashcardsScreen} />
           <Stack.Screen name="CardStatistics" component={CardStatisticsScreen} />

@@ -1,5 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { BRAND_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -8,10 +8,13 @@ import { AppText } from '../atoms/AppText';
 import { DirectionView } from '../atoms/DirectionView';
 import { Column } from '../atoms/Stack';
 
+/** iOS refuses to present a modal while the previous one is still fading out. */
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
+
 interface DialogProps {
   title: string;
   message: string;
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onCancel: () => void;
   /** The buttons, with the main one first. */
   children: ReactNode;
@@ -26,7 +29,7 @@ export function Dialog({ title, message, onCancel, children }: DialogProps): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={onCancel}
     >
       <ThemeContext value={theme}>
@@ -34,6 +37,7 @@ export function Dialog({ title, message, onCancel, children }: DialogProps): Rea
           <View
             role="alertdialog"
             aria-modal
+            onAccessibilityEscape={onCancel}
             style={[styles.dialog, { backgroundColor: theme.colors.surface }]}
           >
             <ScrollView contentContainerStyle={styles.content}>

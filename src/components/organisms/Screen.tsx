@@ -60,7 +60,8 @@ export function Screen({
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       {backdrop}
-      <View style={[styles.column, { paddingTop: insets.top }]}>
+      {/* If it were flattened, iOS would clip a child that rotates in 3D against the background. */}
+      <View collapsable={false} style={[styles.column, { paddingTop: insets.top }]}>
         {header}
         {isScrollable ? (
           <ScrollView

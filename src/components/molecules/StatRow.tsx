@@ -16,7 +16,11 @@ export function StatRow({ stats, onPress }: StatRowProps): ReactElement {
   return (
     <Panel onPress={onPress} style={styles.panel}>
       {stats.map(({ value, label }, index) => (
-        <View key={label} accessible style={[styles.stat, index > 0 && styles.dividedStat]}>
+        <View
+          key={label}
+          accessible={!onPress}
+          style={[styles.stat, index > 0 && styles.dividedStat]}
+        >
           <AppText variant="numeral" isCentered>
             {value}
           </AppText>

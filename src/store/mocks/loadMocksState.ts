@@ -5,6 +5,7 @@ import {
   type MockHistory,
 } from '../../domain/mockExams/mockHistory';
 import { createMockTimer } from '../../domain/mockExams/mockTimer';
+import { loadIndex, readRecords, type IndexedCollection } from '../../storage/loadIndex';
 import {
   ACTIVE_MOCK_RECORD,
   ATTEMPTS_DIRECTORY,
@@ -20,33 +21,24 @@ export async function readAttempts(
   repository: Repository,
   attemptIds: string[],
 ): Promise<MockAttempt[]> {
-  const attempts = await Promise.all(attemptIds.map((id) => repository.read(getAttemptRecord(id))));
-  return attempts
-    .filter((attempt) => attempt !== undefined)
-    .sort((first, second) => Date.parse(first.submittedAt) - Date.parse(second.submittedAt));
-}
-
-/** Loads the index and adds any attempt that a crash or a damaged file left out of it. */
-async function loadHistory(repository: Repository): Promise<MockHistory> {
-  const [storedHistory = EMPTY_MOCK_HISTORY, attemptIds] = await Promise.all([
-    repository.read(MOCK_HISTORY_RECORD),
-    repository.listNames(ATTEMPTS_DIRECTORY),
-  ]);
-  const indexedIds = new Set(storedHistory.summaries.map((summary) => summary.id));
-  const missingAttempts = await readAttempts(
-    repository,
-    attemptIds.filter((id) => !indexedIds.has(id)),
+  const attempts = await readRecords(repository, attemptIds.map(getAttemptRecord));
+  return attempts.sort(
+    (first, second) => Date.parse(first.submittedAt) - Date.parse(second.submittedAt),
   );
-  if (missingAttempts.length === 0) return storedHistory;
-
-  const history = addAttempts(storedHistory, missingAttempts);
-  repository.write(MOCK_HISTORY_RECORD, history);
-  return history;
 }
+
+const ATTEMPTS: IndexedCollection<MockHistory, MockAttempt> = {
+  directory: ATTEMPTS_DIRECTORY,
+  indexRecord: MOCK_HISTORY_RECORD,
+  emptyIndex: EMPTY_MOCK_HISTORY,
+  listIndexedIds: (history) => history.summaries.map((summary) => summary.id),
+  readItems: readAttempts,
+  addItems: addAttempts,
+};
 
 export async function loadMocksState(repository: Repository): Promise<MocksState> {
   const [history, active, timer] = await Promise.all([
-    loadHistory(repository),
+    loadIndex(repository, ATTEMPTS),
     repository.read(ACTIVE_MOCK_RECORD),
     repository.read(MOCK_TIMER_RECORD),
   ]);

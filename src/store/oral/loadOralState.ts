@@ -1,5 +1,6 @@
 import type { OralReport } from '../../domain/oral/report';
 import { addReports, type ReportSummary } from '../../domain/oral/reportHistory';
+import { loadIndex, readRecords, type IndexedCollection } from '../../storage/loadIndex';
 import {
   getReportRecord,
   ORAL_QUOTA_RECORD,
@@ -11,35 +12,22 @@ import type { Repository } from '../../storage/Repository';
 import type { OralState } from './slice';
 
 /** Returns the readable reports among `sittingIds`. */
-export async function readReports(
-  repository: Repository,
-  sittingIds: string[],
-): Promise<OralReport[]> {
-  const reports = await Promise.all(sittingIds.map((id) => repository.read(getReportRecord(id))));
-  return reports.filter((report) => report !== undefined);
+export function readReports(repository: Repository, sittingIds: string[]): Promise<OralReport[]> {
+  return readRecords(repository, sittingIds.map(getReportRecord));
 }
 
-/** Loads the index and adds any report that an import, a crash or a damaged file left out of it. */
-async function loadHistory(repository: Repository): Promise<ReportSummary[]> {
-  const [storedHistory = [], sittingIds] = await Promise.all([
-    repository.read(REPORT_HISTORY_RECORD),
-    repository.listNames(REPORTS_DIRECTORY),
-  ]);
-  const indexedIds = new Set(storedHistory.map((summary) => summary.sittingId));
-  const missingReports = await readReports(
-    repository,
-    sittingIds.filter((id) => !indexedIds.has(id)),
-  );
-  if (missingReports.length === 0) return storedHistory;
-
-  const history = addReports(storedHistory, missingReports);
-  repository.write(REPORT_HISTORY_RECORD, history);
-  return history;
-}
+const REPORTS: IndexedCollection<ReportSummary[], OralReport> = {
+  directory: REPORTS_DIRECTORY,
+  indexRecord: REPORT_HISTORY_RECORD,
+  emptyIndex: [],
+  listIndexedIds: (history) => history.map((summary) => summary.sittingId),
+  readItems: readReports,
+  addItems: addReports,
+};
 
 export async function loadOralState(repository: Repository): Promise<OralState> {
   const [history, quotaUsage = null, pendingReports = []] = await Promise.all([
-    loadHistory(repository),
+    loadIndex(repository, REPORTS),
     repository.read(ORAL_QUOTA_RECORD),
     repository.read(PENDING_REPORTS_RECORD),
   ]);

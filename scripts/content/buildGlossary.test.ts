@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { LANGUAGE_TAGS } from '../../src/domain/settings/settings';
 import { buildGlossary } from './buildGlossary';
 
 const HEEL = '- { id: heel, term: Heel, moduleId: stability, definition: A lean. }\n';
@@ -14,6 +15,7 @@ beforeEach(() => {
   contentDirectory = mkdtempSync(path.join(tmpdir(), 'glossary-'));
   mkdirSync(path.join(contentDirectory, 'modules', 'stability'), { recursive: true });
   mkdirSync(path.join(contentDirectory, 'glossary'));
+  LANGUAGE_TAGS.forEach((language) => writeGlossary(language, 'heel: A translation.'));
   writeGlossary('en', HEEL);
 });
 
@@ -27,6 +29,12 @@ describe('buildGlossary', () => {
       'glossary/en.json': { heel: 'A lean.' },
       'glossary/fr.json': { heel: 'La gîte.' },
     });
+  });
+
+  it('rejects a language without a translation', () => {
+    rmSync(path.join(contentDirectory, 'glossary', 'fr.yaml'));
+
+    expect(() => buildGlossary(contentDirectory)).toThrow(/fr\.yaml/);
   });
 
   it('rejects a translation that lacks an id', () => {

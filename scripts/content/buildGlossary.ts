@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import type { GlossaryTerm } from '../../src/domain/glossary/types';
@@ -37,14 +36,14 @@ export function loadGlossary(contentDirectory: string): GlossarySource[] {
   return terms.sort((first, second) => first.term.localeCompare(second.term, 'en'));
 }
 
-/** A language without a file gets the English definitions. A file must define every id. */
+/** A translation must define every id, and no other. */
 function loadDefinitions(
   contentDirectory: string,
   language: LanguageTag,
   terms: GlossarySource[],
 ): Record<string, string> {
   const filePath = getGlossaryPath(contentDirectory, language);
-  if (language === 'en' || !existsSync(filePath)) {
+  if (language === 'en') {
     return Object.fromEntries(terms.map(({ id, definition }) => [id, definition]));
   }
   return readYaml(filePath, z.strictObject(Object.fromEntries(terms.map(({ id }) => [id, text]))));

@@ -31,6 +31,22 @@ export const SHARED_DEFINITIONS: Record<string, string> = {
 };
 
 /**
+ * react-native-svg crashes on Android when a path with a marker has an unrotated circular arc: it
+ * records one point for the arc and then reads three. A 360° rotation draws the same shape, as
+ * Bézier curves.
+ */
+function rotateMarkedArcs(source: string): string {
+  return source.replace(/<path [^>]*marker-[^>]*>/g, (element) =>
+    element.replace(/ d="[^"]*"/, (pathData) =>
+      pathData.replace(
+        /(a\s*[\d.]+[\s,]+[\d.]+[\s,]+)0(?=[\s,])/gi,
+        (_arc, radii: string) => `${radii}360`,
+      ),
+    ),
+  );
+}
+
+/**
  * Turns a diagram's source into standalone SVG: adds the shared definitions that it references
  * and its text defaults, and resolves colour tokens against `palette`.
  */
@@ -41,7 +57,7 @@ export function prepareDiagramSvg(source: string, palette: DiagramPalette): stri
     .join('');
   const colors: Record<string, string> = palette;
 
-  return source
+  return rotateMarkedArcs(source)
     .replace(/<svg[^>]*>/, `$&<defs>${definitions}</defs><g font-size="13" fill="var(--ink)">`)
     .replace('</svg>', '</g></svg>')
     .replace(/var\(--([a-z-]+)\)/g, (token, name: string) => colors[name] ?? token);

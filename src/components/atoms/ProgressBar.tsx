@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../theme/theme';
@@ -17,10 +17,11 @@ interface ProgressBarProps {
 /** Decorative: the text beside it must state the value. */
 export function ProgressBar({ progress, color, height = 6 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const isRightToLeft = useDirection() === 'rtl';
+  // `Bar` fills from the right by itself when the app was launched in a right-to-left language.
+  const isMirrored = (useDirection() === 'rtl') !== Boolean(I18nManager.isRTL);
   const isMotionReduced = useReducedMotion();
   return (
-    <View aria-hidden style={isRightToLeft ? MIRRORED_STYLE : undefined}>
+    <View aria-hidden style={isMirrored ? MIRRORED_STYLE : undefined}>
       <DirectionView direction="ltr">
         <Bar
           progress={progress}

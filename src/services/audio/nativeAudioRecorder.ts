@@ -15,9 +15,14 @@ const READ_INTERVAL_MS = 500;
 const LEVEL_INTERVAL_SEC = 0.1;
 const SILENCE_DB = -160;
 
+/**
+ * An iOS release build can lose any numeric setting and use the `AudioQuality` preset's value.
+ * These match the `low` preset but for the bit rate, so every mixture is one that AAC accepts.
+ */
 const AUDIO_SETTINGS: AudioSet = {
+  AudioQuality: 'low',
   AudioChannels: 1,
-  AudioSamplingRate: 16_000,
+  AudioSamplingRate: 22_050,
   AudioEncodingBitRate: 32_000,
   AVFormatIDKeyIOS: 'aac',
   AudioSourceAndroid: AudioSourceAndroidType.VOICE_RECOGNITION,

@@ -18,11 +18,13 @@ import { LeaveGuard } from './components/LeaveGuard';
 import { NavigatorSheet } from './components/NavigatorSheet';
 import { PaperHeader } from './components/PaperHeader';
 import { QuestionView } from './components/QuestionView';
+import { useScrollToEndOnKeyboard } from './hooks/useScrollToEndOnKeyboard';
 
 function Paper({ mock }: { mock: ActiveMock }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [overlay, setOverlay] = useState<'navigator' | 'submitDialog' | null>(null);
+  const scrollRef = useScrollToEndOnKeyboard();
   const { items, currentIndex } = mock;
   const item = items[currentIndex];
   const isLastQuestion = currentIndex === items.length - 1;
@@ -46,6 +48,7 @@ function Paper({ mock }: { mock: ActiveMock }): ReactElement {
   return (
     <Screen
       scrollKey={currentIndex}
+      scrollRef={scrollRef}
       header={<PaperHeader scope={mock.scope} isFlagged={item?.flagged ?? false} />}
       footer={
         <Row align="stretch">

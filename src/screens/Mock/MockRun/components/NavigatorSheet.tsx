@@ -75,7 +75,8 @@ export function NavigatorSheet({
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  slot: { width: '20%', padding: SPACING.xs },
+  // At some screen widths Yoga rounds five times 20% to more than a row.
+  slot: { width: '19.99%', padding: SPACING.xs },
   cell: {
     minHeight: TOUCH_TARGET,
     alignItems: 'center',

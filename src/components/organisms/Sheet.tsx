@@ -65,6 +65,7 @@ export function Sheet({ title, isTitleEnglish, onClose, children }: SheetProps):
       <BottomSheetScrollView>
         <Column
           aria-modal
+          onAccessibilityEscape={onClose}
           gap="md"
           style={{ paddingHorizontal: GUTTER, paddingBottom: insets.bottom + SPACING.lg }}
         >

@@ -102,7 +102,7 @@ non-follow-up: Zeitsteuerung. Eine Steuerart, bei der das Ruder läuft, solange 
 echo-sounder: Echolot. Ein Gerät, das die Wassertiefe aus der Laufzeit eines Schallimpulses zum Grund und zurück misst.
 anchor-watch: Ankerwache. Die Wache vor Anker, die Position, Wetter, den Verkehr in der Nähe sowie die eigenen Lichter und Signalkörper überwacht.
 isobar: Isobare. Eine Linie in der Wetterkarte, die Orte gleichen Luftdrucks verbindet. Je enger die Isobaren, desto stärker der Wind.
-depression: Tief. Ein Gebiet niedrigen Luftdrucks, das meist Wolken, Regen und starken Wind bringt. Auf der Nordhalbkugel umströmt er es gegen den Uhrzeigersinn.
+depression: Tief. Ein Gebiet niedrigen Luftdrucks, das meist Wolken, Regen und starken Wind bringt. Auf der Nordhalbkugel umströmt der Wind es gegen den Uhrzeigersinn.
 anticyclone: Hoch. Ein Gebiet hohen Luftdrucks, meist mit beständigem Wetter. Auf der Nordhalbkugel umströmt der Wind es im Uhrzeigersinn.
 warm-front: Warmfront. Die Grenze, an der Warmluft vordringt und auf kältere Luft aufgleitet. Sie bringt absinkende Wolken, Dauerregen und schlechtere Sicht.
 cold-front: Kaltfront. Die Grenze, an der sich Kaltluft unter wärmere Luft schiebt. Sie bringt Starkregen und Böen, danach Aufklaren mit Schauern.
@@ -165,7 +165,7 @@ galvanic-corrosion: Galvanische Korrosion. Der Abtrag des unedleren von zwei ver
 sacrificial-anode: Opferanode. Ein Block aus Zink, Aluminium oder Magnesium, der anstelle von Rumpf, Wellen und Propellern korrodiert.
 safe-working-load: Zulässige Arbeitslast. Die größte Last, für die ein Hebezeug im normalen Betrieb zugelassen ist.
 pivot-point: Drehpunkt. Der Punkt, um den sich ein Schiff zu drehen scheint. Bei Vorausfahrt liegt er vorn, bei Achterausfahrt achtern.
-transverse-thrust: Radeffekt. Der seitliche Schub eines drehenden Propellers. Bei Rückwärtsgang versetzt ein rechtsgängiger Festpropeller das Heck nach Backbord.
+transverse-thrust: Radeffekt. Der seitliche Schub eines drehenden Propellers. Im Rückwärtsgang versetzt ein rechtsgängiger Festpropeller das Heck nach Backbord.
 turning-circle: Drehkreis. Die Bahn, der ein Schiff folgt, wenn das Ruder gelegt und so gehalten wird.
 steerage-way: Steuerfahrt. Genug Fahrt durchs Wasser, damit sich das Schiff mit dem Ruder steuern lässt.
 windage: Windangriffsfläche. Die Fläche eines Schiffs über Wasser, auf die der Wind drücken kann.

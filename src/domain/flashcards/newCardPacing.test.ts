@@ -1,7 +1,7 @@
 import { buildCardProgress, buildTestDeck, NOW } from '../../../test/builders';
 import { applyGrade } from './applyGrade';
 import { Grade } from './cardState';
-import { getNewCardAllowance } from './newCardPacing';
+import { getAllowanceRenewalTime, getNewCardAllowance } from './newCardPacing';
 
 function buildDeckAfterNewCards(cardCount, gradedCount, instant) {
   const progress = applyGrade(buildCardProgress(), Grade.Good, new Date(instant));
@@ -45,5 +45,21 @@ it.each([
     setTimeZone('America/Los_Angeles');
 
     expect(getNewCardAllowance(deck, null, new Date(instant)).remainingCount).toBe(0);
+  },
+);
+
+it.each([
+  ['America/New_York', '2027-01-12T09:00Z'],
+  ['America/Los_Angeles', '2027-01-12T12:00Z'],
+])(
+  'after finishing at 05:00 in New York, dates the renewal in %s at %s',
+  (timeZone, expectedTime) => {
+    setTimeZone('America/New_York');
+    const deck = buildDeckAfterNewCards(800, 20, '2027-01-11T10:00Z');
+    setTimeZone(timeZone);
+
+    expect(getAllowanceRenewalTime(deck, null, new Date('2027-01-11T10:00Z'))).toEqual(
+      new Date(expectedTime),
+    );
   },
 );

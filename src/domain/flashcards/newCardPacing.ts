@@ -38,3 +38,10 @@ export function getNewCardAllowance(
   const dailyLimit = getDailyLimit(deck.unseenCards.length + introducedCount, examDate, now);
   return { dailyLimit, remainingCount: Math.max(0, dailyLimit - introducedCount) };
 }
+
+/** Returns the start of the next study day that has new cards. A zone change can skip a day. */
+export function getAllowanceRenewalTime(deck: Deck, examDate: string | null, now: Date): Date {
+  const nextDayStart = getStudyDayStart(now, 1);
+  const isRenewed = getNewCardAllowance(deck, examDate, nextDayStart).remainingCount > 0;
+  return isRenewed ? nextDayStart : getStudyDayStart(now, 2);
+}

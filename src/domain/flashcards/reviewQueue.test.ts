@@ -4,6 +4,8 @@ import { Grade } from './cardState';
 import { buildDeck } from './deck';
 import { buildReviewQueue, getNextOfferTime } from './reviewQueue';
 
+const RENEWAL_TIME = new Date('2027-01-12T04:00Z');
+
 function listQueueIds(deck, newCardLimit, now) {
   return buildReviewQueue(deck, newCardLimit, new Date(now)).map((card) => card.cardId);
 }
@@ -33,21 +35,21 @@ it('does not offer a card before 04:00 on its due day', () => {
 it('starts the study day at 04:00 in the local time zone', () => {
   setTimeZone('America/Antigua');
 
-  expect(getNextOfferTime(buildDeckGradedGoodAt('2027-01-11T14:00Z'), NOW)).toEqual(
+  expect(getNextOfferTime(buildDeckGradedGoodAt('2027-01-11T14:00Z'), RENEWAL_TIME)).toEqual(
     new Date('2027-01-12T08:00Z'),
   );
 });
 
 it('reports the moment at which the next card is really offered', () => {
-  expect(getNextOfferTime(buildDeckGradedGoodAt('2027-01-11T22:00Z'), NOW)).toEqual(
+  expect(getNextOfferTime(buildDeckGradedGoodAt('2027-01-11T22:00Z'), RENEWAL_TIME)).toEqual(
     new Date('2027-01-12T06:00Z'),
   );
 });
 
-it('reports the next study day while unseen cards remain', () => {
+it('reports the renewal of the allowance while unseen cards remain', () => {
   const deck = buildTestDeck(2, [{ dueAt: '2027-02-01T09:00:00.000Z' }]);
 
-  expect(getNextOfferTime(deck, NOW)).toEqual(new Date('2027-01-12T04:00Z'));
+  expect(getNextOfferTime(deck, RENEWAL_TIME)).toEqual(new Date('2027-01-12T04:00Z'));
 });
 
 it('puts due cards, longest overdue first, before new ones', () => {
@@ -57,6 +59,16 @@ it('puts due cards, longest overdue first, before new ones', () => {
   ]);
 
   expect(listQueueIds(deck, 5, NOW)).toEqual(['card-1', 'card-0', 'card-2']);
+});
+
+it.each([
+  [60, 80],
+  [61, 61],
+  [300, 100],
+])('with %d overdue cards and 20 new ones allowed, queues %d', (overdueCount, expectedLength) => {
+  const deck = buildTestDeck(400, Array(overdueCount).fill({ dueAt: '2026-12-28T09:00:00.000Z' }));
+
+  expect(listQueueIds(deck, 20, NOW)).toHaveLength(expectedLength);
 });
 
 it('takes new cards from read lessons first', () => {

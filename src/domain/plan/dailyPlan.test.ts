@@ -71,6 +71,16 @@ it.each([
   expect(buildPlan({ examDate }).pace.status).toBe(expectedStatus);
 });
 
+it.each(['2027-01-11T23:00Z', '2027-01-12T01:00Z'])(
+  'stays on track at %s when the work ends on the day before the exam',
+  (instant) => {
+    expect(buildPlan({ examDate: '2027-01-18', now: new Date(instant) }).pace).toEqual({
+      status: 'onTrack',
+      finishDate: new Date('2027-01-17T04:00Z'),
+    });
+  },
+);
+
 it('dates the finish by the slower of lessons and cards', () => {
   expect(buildPlan({ examDate: '2027-03-11' }).pace.finishDate).toEqual(
     new Date('2027-01-30T04:00Z'),

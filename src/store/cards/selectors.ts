@@ -2,8 +2,11 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getModule } from '../../content/syllabus';
 import type { CardProgress, CardRef, ModuleCardProgress } from '../../domain/flashcards/cardState';
 import { buildDeck, mergeDecks, type Deck } from '../../domain/flashcards/deck';
-import { getNewCardAllowance } from '../../domain/flashcards/newCardPacing';
-import { countReviewQueue } from '../../domain/flashcards/reviewQueue';
+import {
+  getAllowanceRenewalTime,
+  getNewCardAllowance,
+} from '../../domain/flashcards/newCardPacing';
+import { countReviewQueue, getNextOfferTime } from '../../domain/flashcards/reviewQueue';
 import type { LessonProgress } from '../../domain/progress/lessonProgress';
 import type { RootState } from '../createStore';
 import { selectUnlockedModules } from '../entitlement/selectors';
@@ -20,6 +23,10 @@ const buildCachedDeck = weakMapMemoize(
 
 function selectUtcOffset(state: RootState): number {
   return selectNow(state).getTimezoneOffset();
+}
+
+function selectExamDate(state: RootState): string | null {
+  return state.settings.examDate;
 }
 
 export function selectCardProgress(state: RootState, card: CardRef): CardProgress | undefined {
@@ -47,8 +54,18 @@ export function selectDeck(state: RootState, moduleId?: string): Deck {
 }
 
 export const selectNewCardAllowance = createSelector(
-  [selectUnlockedDeck, (state: RootState): string | null => state.settings.examDate, selectNow],
+  [selectUnlockedDeck, selectExamDate, selectNow],
   getNewCardAllowance,
+);
+
+const selectAllowanceRenewalTime = createSelector(
+  [selectUnlockedDeck, selectExamDate, selectNow],
+  getAllowanceRenewalTime,
+);
+
+export const selectNextOfferTime = createSelector(
+  [selectDeck, selectAllowanceRenewalTime],
+  getNextOfferTime,
 );
 
 export const selectQueueCounts = createSelector(

@@ -10,10 +10,13 @@ import { StatRow } from '../../../../components/molecules/StatRow';
 import { Screen } from '../../../../components/organisms/Screen';
 import { forecastReviews } from '../../../../domain/flashcards/deckStatistics';
 import { EXTRA_NEW_CARD_COUNT } from '../../../../domain/flashcards/newCardPacing';
-import { getNextOfferTime } from '../../../../domain/flashcards/reviewQueue';
 import { summarizeSession } from '../../../../domain/flashcards/reviewSession';
 import { useFormatters } from '../../../../i18n/useFormatters';
-import { selectDeck, selectQueueCounts } from '../../../../store/cards/selectors';
+import {
+  selectDeck,
+  selectNextOfferTime,
+  selectQueueCounts,
+} from '../../../../store/cards/selectors';
 import { selectNow } from '../../../../store/environment/selectors';
 import { useAppSelector } from '../../../../store/hooks';
 import { ForecastChart } from '../../components/ForecastChart';
@@ -32,13 +35,12 @@ export function SessionEnd({ header, moduleId, review }: SessionEndProps): React
   const navigation = useNavigation();
   const now = useAppSelector(selectNow);
   const deck = useAppSelector((state) => selectDeck(state, moduleId));
-  const { dueCount, newCount } = useAppSelector((state) => selectQueueCounts(state, moduleId));
+  const { queuedCount } = useAppSelector((state) => selectQueueCounts(state, moduleId));
   const { cardCount, newCardCount, recalledCount } = summarizeSession(review.session);
-  const waitingCount = dueCount + newCount;
   const extraCount = Math.min(EXTRA_NEW_CARD_COUNT, deck.unseenCards.length);
-  const nextOfferTime = getNextOfferTime(deck, now) ?? now;
+  const nextOfferTime = useAppSelector((state) => selectNextOfferTime(state, moduleId)) ?? now;
   const status =
-    waitingCount > 0
+    queuedCount > 0
       ? t('cards.moreDue')
       : t('cards.nothingDue', { time: formatDate(nextOfferTime, 'dateTime') });
   const isLocked = review.isInputLocked;
@@ -48,10 +50,10 @@ export function SessionEnd({ header, moduleId, review }: SessionEndProps): React
       header={header}
       footer={
         <>
-          {waitingCount > 0 ? (
+          {queuedCount > 0 ? (
             <Button
               variant="subtle"
-              label={t('home.reviewDue', { count: waitingCount })}
+              label={t('home.reviewDue', { count: queuedCount })}
               onPress={review.refillQueue}
             />
           ) : (

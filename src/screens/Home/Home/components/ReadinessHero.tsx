@@ -52,10 +52,10 @@ function NextStepButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNewUser = useAppSelector(selectIsNewUser);
-  const { dueCount, newCount } = useAppSelector((state) => selectQueueCounts(state, undefined));
+  const { queuedCount } = useAppSelector((state) => selectQueueCounts(state, undefined));
   const nextLesson = useAppSelector((state) => selectDailyPlan(state).lesson?.next);
 
-  if (nextLesson && (isNewUser || dueCount + newCount === 0)) {
+  if (nextLesson && (isNewUser || queuedCount === 0)) {
     return (
       <Button
         icon={BookOpen}
@@ -66,11 +66,10 @@ function NextStepButton(): ReactElement {
       />
     );
   }
-  const count = dueCount + newCount;
   return (
     <Button
       icon={Layers}
-      label={count > 0 ? t('home.reviewDue', { count }) : t('plan.cardsDone')}
+      label={queuedCount > 0 ? t('home.reviewDue', { count: queuedCount }) : t('plan.cardsDone')}
       onPress={() => navigation.navigate('Flashcards', {})}
     />
   );

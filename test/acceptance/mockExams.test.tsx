@@ -100,6 +100,14 @@ describe('after the app is killed', () => {
 
     expect(screen.getByText('0 of 20 correct in 20 min')).toBeOnTheScreen();
   });
+
+  it('dates an expired paper at its expiry and not at the relaunch', async () => {
+    const device = await relaunchApp(await openMock(), 3 * 24 * 60 * MINUTE_MS);
+
+    expect((await readStoredState(device)).mocks.history.summaries).toMatchObject([
+      { submittedAt: '2027-01-11T09:20:00.000Z' },
+    ]);
+  });
 });
 
 describe('leaving a paper', () => {

@@ -21,8 +21,12 @@ export function createMockTimer(mock: ActiveMock): MockTimer {
   };
 }
 
-/** Deducts the wall-clock time since the last observation. A clock set back deducts nothing. */
+/**
+ * Deducts the wall-clock time since the last observation. A clock set back deducts nothing.
+ * Once the time has run out, `observedAtMs` stays at the moment of expiry.
+ */
 export function advanceMockTimer(timer: MockTimer, nowMs: number): MockTimer {
-  const elapsedMs = Math.max(0, nowMs - timer.observedAtMs);
-  return { ...timer, remainingMs: Math.max(0, timer.remainingMs - elapsedMs), observedAtMs: nowMs };
+  const observedAtMs = Math.min(nowMs, timer.observedAtMs + timer.remainingMs);
+  const elapsedMs = Math.max(0, observedAtMs - timer.observedAtMs);
+  return { ...timer, remainingMs: timer.remainingMs - elapsedMs, observedAtMs };
 }

@@ -35,13 +35,12 @@ export function startMock(scope: string): AppThunk<string> {
 
 export function submitMock(): AppThunk {
   return (dispatch, getState, { services, repository }) => {
-    const now = services.clock.now();
-    dispatch(advanceTimer(now.getTime()));
+    dispatch(advanceTimer(services.clock.now().getTime()));
     const { active, timer, history } = getState().mocks;
     if (!active || !timer) return;
 
     const durationSec = Math.round((getTimeLimitMs(active.scope) - timer.remainingMs) / 1000);
-    const attempt = markPaper(active, durationSec, now);
+    const attempt = markPaper(active, durationSec, new Date(timer.observedAtMs));
     // Queued first, so that the attempt is stored before the active paper is cleared.
     repository.write(getAttemptRecord(attempt.id), attempt);
     dispatch(finishMock(addAttempts(history, [attempt])));

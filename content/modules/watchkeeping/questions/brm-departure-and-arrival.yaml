@@ -26,7 +26,7 @@
   citation: SOLAS V/26
 - id: brm-slow-rudder
   type: mcq
-  stem: Alongside, the main gear takes 41 seconds to go from port 35° to starboard 30°. What do you conclude?
+  stem: Alongside on a 700 GT charter yacht, the main gear takes 41 seconds to go from port 35° to starboard 30°. What do you conclude?
   options:
     - It is too slow and must be reported
     - It passes, as the limit is 60 seconds

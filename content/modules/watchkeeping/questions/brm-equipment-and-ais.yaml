@@ -100,7 +100,7 @@
     - Loss of the gyro heading
   answers:
     - Loss of the GNSS position
-  explanation: When many alarms sound together, look for the one sensor that feeds them all. These four all take their position from GNSS. A log or sounder fault could not upset the radio, which uses neither speed nor depth. Check the look-out and steering first, then fix by other means.
+  explanation: When many alarms sound together, look for the one sensor that feeds them all. These four all take their position from GNSS. A gyro failure would alarm the first three, but the radio needs no heading, speed or depth. Check the look-out and steering first, then fix by other means.
   cardId: brm-alarm-handling
   citation: Bridge Procedures Guide
 - id: brm-unrecognised-warning

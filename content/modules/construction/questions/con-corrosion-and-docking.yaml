@@ -85,7 +85,7 @@
     - Clearing and watching the cabin side too
     - Shutting the cabin door to keep smoke out
     - Relying on the cabin's detector to give warning
-    - Posting one fire watch right beside the welder
+    - Keeping the fire watch to the welder's side only
   answers:
     - Clearing and watching the cabin side too
   explanation: Heat passes straight through the plate and can light the linings on the far side, where the welder cannot see. Hot work therefore needs both sides cleared and watched, with checks afterwards. Shutting the cabin door may keep smoke out, but it would also hide a fire starting inside.

@@ -14,7 +14,7 @@
   citation: MGN 436
 - id: ten-q-cord-place
   type: mcq
-  stem: Where is the best place for the driver to attach the kill cord?
+  stem: Where is the best place for a RIB's driver to attach the kill cord?
   options:
     - Round the thigh
     - Round the wrist
@@ -193,6 +193,6 @@
     - 12m
     - 12 metres
     - 12 meters
-  explanation: The picture shows an all-round white light with sidelights. A power-driven boat under 12 m may use that one white light in place of a separate masthead light and sternlight. The 7 m limit is a different concession, for slow boats that may show the white light with no sidelights.
+  explanation: The picture shows an all-round white light with sidelights. A power-driven boat under 12 m may use that one white light in place of a separate masthead light and sternlight. The 7 m limit is a different concession, for slow boats that show the white light and add sidelights only if practicable.
   cardId: ten-tender-lights
   citation: Rule 23(d)(i)

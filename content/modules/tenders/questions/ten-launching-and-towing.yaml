@@ -195,6 +195,6 @@
   answers:
     - diamond
     - black diamond
-  explanation: When the tow is over 200 m, the two vessels are so far apart that others may not realise that they are joined. A diamond on each warns them not to pass between. At night the same length is shown by three masthead lights in line instead of two. A shorter tow needs no shape.
+  explanation: When the tow is over 200 m, the two vessels are so far apart that others may not realise that they are joined. A diamond on each warns them not to pass between. At night the same length is shown by three masthead lights in line instead of two. A tender on a shorter tow needs no shape.
   cardId: ten-tow-length
   citation: Rule 24(a); Rule 24(e)

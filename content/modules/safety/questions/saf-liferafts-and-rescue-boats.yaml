@@ -184,7 +184,7 @@
     - five
     - 5 minutes
     - 5 min
-  explanation: The limit is five minutes, because a person in cold water may have only about ten minutes of useful grip. The time is for getting her ready to launch, so she must be kept fuelled, with a charged battery, and never blocked in by toys or stores.
+  explanation: The limit is five minutes, because a person in cold water may have only about ten minutes of useful grip. She must be ready at all times to launch that quickly, so she is kept fuelled, with a charged battery, and never blocked in by toys or stores.
   cardId: saf-rescue-boat-standard
   citation: SOLAS III/14; LSA Code
 - id: saf-a-pack-hand-flares

@@ -98,7 +98,7 @@
     - Over her, after warning her crew
     - At her foredeck, after warning her crew
     - At the water just short of her
-    - Well to leeward of her, to keep it clear
+    - Well astern of her, to keep it clear
   answers:
     - Over her, after warning her crew
   explanation: The aim is to lay the line across her deck, so the rocket must pass over her and fall beyond. With a range of at least 230 m it will do so easily. Warn her crew to take cover first. Aiming at the deck itself risks injuring someone or starting a fire.

@@ -72,7 +72,7 @@
     - Clear and watch the store side as well
     - Close the store door to keep out sparks
     - Isolate the store's detector and lock it
-    - Keep the fire watch beside the welder
+    - Watch for fire on the welder's side only
   answers:
     - Clear and watch the store side as well
   explanation: Steel conducts heat, so welding on one side can set fire to linen touching the other. Clear the store side, post a fire watch there and keep checking after the work ends. Closing the door keeps sparks out, but the heat comes through the bulkhead and the fire would start unseen.

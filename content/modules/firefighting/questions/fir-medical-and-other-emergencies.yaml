@@ -36,7 +36,7 @@
     - Stay, call the Master and send first aiders
   explanation: 'The officer of the watch stays on the bridge, because everyone on board depends on the yacht being navigated safely. Calling the Master and sending first aiders with the defibrillator gets help there quickly. Stopping the engines does not free you to go: she is still under way, drifting among traffic.'
   cardId: fir-first-response-order
-  citation: Ship Captain's Medical Guide
+  citation: STCW A-VIII/2
 - id: fir-galley-scald
   type: mcq
   stem: The chef has a large scald on the forearm. What is the best first aid?
@@ -56,7 +56,7 @@
   options:
     - Write down the name and dose and read them back
     - Halve the dose in case you heard it incorrectly
-    - Have a second crew member witness and sign for it
+    - Log what you heard, to confirm at the next call
     - Use the usual dose printed on the packet instead
   answers:
     - Write down the name and dose and read them back

@@ -54,7 +54,7 @@
   citation: MARPOL Annex V
 - id: pol-fender-lost
   type: mcq
-  stem: A fender is lost overboard in heavy weather and cannot be recovered. What do you do?
+  stem: A 300 GT yacht's fender is lost overboard in heavy weather and cannot be recovered. What do you do?
   options:
     - Enter it in the Garbage Record Book as an accidental loss
     - Make no entry, since it was not thrown away on purpose

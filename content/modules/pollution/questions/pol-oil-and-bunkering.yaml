@@ -108,12 +108,12 @@
   stem: The fuel truck driver speaks little English and is keen to start. What must be settled before he does?
   options:
     - A stop signal that you both understand
-    - The sulphur figure on the delivery note
+    - The signatures on the delivery note
     - The receipt for the Oil Record Book
     - His phone number, in case of a leak
   answers:
     - A stop signal that you both understand
-  explanation: The driver controls the pump, so if anything goes wrong you depend on him stopping it instantly. Agree an emergency stop signal that needs no shared language, and test it before fuel flows. The delivery note and the sample matter too, but they can be settled afterwards and will not prevent a spill.
+  explanation: The driver controls the pump, so if anything goes wrong you depend on him stopping it instantly. Agree an emergency stop signal that needs no shared language, and test it before fuel flows. The delivery note is signed afterwards, and a phone call is far too slow to stop a spill.
   cardId: pol-bunker-agreement
   citation: Standard practice
 - id: pol-bilge-twelve-miles

@@ -151,7 +151,7 @@
       right: 500 GT
   explanation: 'The load line certificate goes by length, from 24 m, and the others climb by tonnage: radio at 300 GT, pollution at 400 and construction at 500. Radio and construction are easily confused because both are SOLAS certificates, but the radio chapter starts earlier than most of that convention.'
   cardId: ism-certificates-from-500
-  citation: SOLAS; MLC
+  citation: SOLAS; MARPOL; Load Line Convention
 - id: ism-match-surveys
   type: match
   stem: Match each survey to its timing.

@@ -96,7 +96,7 @@
   options:
     - It could put malware on the navigation system
     - It would drain the reserve battery of the ECDIS
-    - It could interfere with the GNSS position
+    - It would switch the ECDIS into raster mode
     - It would cancel the licence for the charts
   answers:
     - It could put malware on the navigation system
@@ -142,7 +142,7 @@
       right: Trains the crew on board
     - left: Port facility security officer
       right: Runs security on the quay
-  explanation: 'The three officers are named for where they work. The company officer, ashore, arranges the assessment and has the plan written. The ship security officer puts it into practice and trains the crew. The port facility officer is the contact on the quay. None of them approves the plan: only the flag State does.'
+  explanation: 'The three officers are named for where they work. The company officer, ashore, arranges the assessment and has the plan written. The ship security officer puts it into practice and trains the crew. The port facility officer is the contact on the quay. The flag State approves the plan, or authorises an organisation to do so.'
   cardId: ism-security-officers
   citation: ISPS Code
 - id: ism-match-levels

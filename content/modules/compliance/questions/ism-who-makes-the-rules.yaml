@@ -102,7 +102,7 @@
     - The flag State has authorised the society to act for it
   explanation: The load line certificate is statutory, meaning required by law, so it is the flag State's responsibility. A classification society is an independent body, but the flag may authorise it, as a recognised organisation, to survey on its behalf. The certificate does not become a class matter because the same surveyor signs it.
   cardId: ism-class-society
-  citation: SOLAS II-1/3-1
+  citation: Load Line Convention; SOLAS XI-1/1
 - id: ism-purpose-of-code
   type: mcq
   stem: What is the legal idea behind the Yacht Code?

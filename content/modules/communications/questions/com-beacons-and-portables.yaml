@@ -22,7 +22,7 @@
     - S-band, on the 48 mile range
   answers:
     - X-band, on the 12 mile range
-  explanation: A radar SART replies only to X-band radar, so an S-band set shows nothing at any range. Its 12 dots stretch for about 8 miles, and the 12 mile range lets you recognise the line. On a very short range you would see one dot at most, and could take it for clutter.
+  explanation: A radar SART replies only to X-band radar, so an S-band set shows nothing at any range. Its 12 dots stretch for about 8 miles, and the 12 mile range lets you recognise the line. On a very short range you would see a dot or two at most, easily taken for clutter.
   cardId: com-sart-picture
   citation: IAMSAR Volume III
 - id: com-lanyard-on-rail

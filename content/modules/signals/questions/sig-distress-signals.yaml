@@ -136,7 +136,7 @@
   answers: ['true']
   explanation: It is the colour that makes a flare a distress signal, and distress flares are red. A white one says only "I am here", so you may use it when a ship has not seen you and a collision threatens. Know which is which in your locker before you need one in the dark.
   cardId: sig-pyrotechnic-colours
-  citation: Annex IV 1(i); Annex IV 1(j)
+  citation: Rule 36; Annex IV 1(i)
 - id: sig-match-burn-times
   type: match
   stem: Match each pyrotechnic to its minimum burning time.

@@ -77,7 +77,7 @@ describe('deletion', () => {
     await press('Delete my data');
 
     expect(screen.getByText(/does not cancel your subscription/)).toBeOnTheScreen();
-    expect(screen.getByText(/keyed hash .* until the month ends/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Until the month ends, .* scrambled code/)).toBeOnTheScreen();
   });
 
   it('keeps only the pending request when offline, and sends it on reconnect', async () => {

@@ -76,7 +76,7 @@
     - The status needs the harbour master's consent
   answers:
     - The status is only for power-driven vessels
-  explanation: Rule 3(h) begins with the words "a power-driven vessel", so a yacht under sail alone can never qualify, however deep her keel. There is no minimum draught, type of ship or permission. For a power-driven vessel, what counts is draught against the available depth and width of water.
+  explanation: Rule 3(h) limits the status to "a power-driven vessel", so a yacht under sail alone can never qualify, however deep her keel. There is no minimum draught, type of ship or permission. For a power-driven vessel, what counts is draught against the available depth and width of water.
   cardId: col-def-cbd
   citation: Rule 3(h)
 - id: col-q-chase-boat-tow

@@ -125,7 +125,7 @@
   stem: If it were on a buoy, white light B would indicate safe water.
   answers:
     - 'true'
-  explanation: Light B is on for two seconds and off for two. Equal light and darkness is isophase, which in white is a safe water rhythm, like occulting, Morse A and one long flash every ten seconds. Marks that guard a danger use quick or grouped flashes instead.
+  explanation: Light B is on for two seconds and off for two. Equal light and darkness is isophase, which in white is a safe water rhythm, like occulting, Morse A and one long flash every ten seconds. Cardinal and isolated danger marks use quick or grouped flashes instead.
   cardId: buo-character-isophase
   citation: IALA R1001
   figure: diagram:buo-three-rhythms
@@ -164,7 +164,7 @@
       right: Proceed, one-way
     - left: Green, green, white
       right: Proceed, two-way
-  explanation: "Red always stops you: fixed reds simply say do not proceed, and flashing makes it a serious emergency. Green lets you go, and the bottom light says what to expect. Three greens mean one-way traffic, while a white at the bottom warns that you may meet vessels coming the other way."
+  explanation: "The reds stop you: fixed reds simply say do not proceed, and flashing makes it a serious emergency. Two greens at the top let you go, and the bottom light says what to expect. Three greens mean one-way traffic, while a white at the bottom warns that you may meet vessels coming the other way."
   cardId: buo-port-signals
   citation: IALA port traffic signals
 - id: buo-q-nominal-visibility

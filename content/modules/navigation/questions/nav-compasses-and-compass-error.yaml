@@ -61,7 +61,7 @@
     - 041°
   answers:
     - 043°
-  explanation: A gyro's error is the same on every heading. It reads 308° for a true 310°, so it is 2° low, and it will show 045° - 2° = 043° when you are heading 045°T. Adding the 2° is for going from gyro to true. Steering 047° would make 049°T.
+  explanation: Unlike deviation, gyro error is taken as the same on every heading. The gyro reads 308° for a true 310°, so it is 2° low, and it will show 045° - 2° = 043° when you are heading 045°T. Adding the 2° is for going from gyro to true. Steering 047° would make 049°T.
   cardId: nav-gyro-error
   citation: Standard practice
 - id: nav-q-amplitude-sunset

@@ -54,7 +54,7 @@
   citation: SOLAS V/34; SOLAS V/34-1
 - id: nav-q-stage-of-tides
   type: mcq
-  stem: Sailing is delayed by five hours, so you rework the tides and see that you will now pass a reef in darkness. Which stage is this?
+  stem: Your plan is approved, but sailing is delayed by five hours. You check the new times against the tides and daylight. In the IMO guidelines, which stage is this?
   options:
     - Execution
     - Monitoring

@@ -68,7 +68,7 @@
   type: mcq
   stem: The two thermometers on the right normally differ, as shown. One dry, clear day you find that they read exactly the same. What should you check first?
   options:
-    - Whether the muslin has too much water on it
+    - Whether the breeze is too strong for the wet bulb
     - Whether the wick has dried out
     - Whether the screen is to windward
     - Whether the dry bulb is in the shade

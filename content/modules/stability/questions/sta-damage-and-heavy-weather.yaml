@@ -48,7 +48,7 @@
     - 200 m³ an hour
   answers:
     - 20 m³ an hour
-  explanation: The pumps are running, so any rise is water that they cannot remove. The volume gained is 5 x 4 x 0.1 = 2 cubic metres. Six minutes is a tenth of an hour, so the rate is 2 x 10 = 20 an hour. The figure of 2 covers only the six minutes.
+  explanation: The pumps are running, so any rise is water that they cannot remove. The volume gained is 5 x 4 x 0.1 = 2 cubic metres. Six minutes is a tenth of an hour, so the rate is 2 x 10 = 20 cubic metres an hour. The figure of 2 covers only the six minutes.
   cardId: sta-timed-soundings
   citation: Standard practice
 - id: sta-q-burst-cooling-pipe

@@ -122,7 +122,7 @@
   stem: With the crane head fixed, hoisting a hanging tender one metre higher raises the yacht's G further.
   answers:
     - "false"
-  explanation: A suspended weight acts at the crane head, however long or short the wire is. The whole rise of G therefore happened at the instant when the tender left her chocks. You can see the tender going higher, but G moves again only if the crane head itself is raised or slewed.
+  explanation: A suspended weight acts at the crane head, however long or short the wire is. The whole rise of G therefore happened at the instant when the tender left her chocks. You can see the tender going higher, but while she hangs there, G moves only if the crane head itself moves.
   cardId: sta-suspended-weight
   citation: Stability theory
 - id: sta-q-low-tank-surface

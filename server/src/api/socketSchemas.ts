@@ -125,7 +125,13 @@ export const serverMessageSchema = z
     z
       .object({
         type: z.literal('error'),
-        code: z.enum(['invalid_message', 'not_started', 'stale_prompt', 'unexpected_audio']),
+        code: z.enum([
+          'invalid_message',
+          'not_started',
+          'stale_prompt',
+          'storage_failed',
+          'unexpected_audio',
+        ]),
         message: z.string(),
       })
       .meta({ id: 'ErrorMessage', description: 'A message was ignored. The sitting continues.' }),

@@ -1,14 +1,19 @@
 import type { Pool } from 'pg';
 import type { Turn } from '../examiner/turn.js';
 
-/** Returns false, storing nothing, when the sitting is no longer live. */
+/**
+ * Returns false, storing nothing, when the sitting is no longer live. A repeated `promptId`
+ * replaces the answer, because an insert that reported a failure may have been committed.
+ */
 export async function insertTurn(pool: Pool, sittingId: string, turn: Turn): Promise<boolean> {
   const { rowCount } = await pool.query({
     name: 'insert-turn',
     text: `INSERT INTO turns (sitting_id, prompt_id, question_index, probed_point_id, prompt_text,
              answer_text, answer_kind, asked_at, answered_at)
            SELECT id, $2, $3, $4, $5, $6, $7, $8, $9
-           FROM sittings WHERE id = $1 AND state = 'live' FOR SHARE`,
+           FROM sittings WHERE id = $1 AND state = 'live' FOR SHARE
+           ON CONFLICT (sitting_id, prompt_id) DO UPDATE
+             SET answer_text = $6, answer_kind = $7, answered_at = $9`,
     values: [
       sittingId,
       turn.promptId,

@@ -149,7 +149,15 @@ export class OralSession {
       marking: null,
       isMarkingDeferred: false,
     };
-    if (!(await insertTurn(pool, this.sitting.id, turn))) return this.requestEnd('cancelled');
+    try {
+      if (!(await insertTurn(pool, this.sitting.id, turn))) return this.requestEnd('cancelled');
+    } catch (error) {
+      this.logger.error({ err: error }, 'Storing the answer failed');
+      return this.channel.sendError(
+        'storage_failed',
+        `The answer to promptId ${turn.promptId} was not stored; send it again`,
+      );
+    }
     this.answerCount++;
     this.channel.send({ type: 'transcript', promptId: turn.promptId, text: turn.answerText });
 
@@ -176,8 +184,13 @@ export class OralSession {
         return { ...turn, isMarkingDeferred: true };
       },
     );
-    await updateTurnMarking(pool, this.sitting.id, markedTurn);
-    return markedTurn;
+    try {
+      await updateTurnMarking(pool, this.sitting.id, markedTurn);
+      return markedTurn;
+    } catch (error) {
+      this.logger.error({ err: error }, 'Storing the marking failed; deferred to the report job');
+      return { ...turn, isMarkingDeferred: true };
+    }
   }
 
   private sendPrompt({ isRepeat }: { isRepeat: boolean }): void {

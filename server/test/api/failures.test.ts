@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { FakeAnswerGrader } from '../../dev/FakeAnswerGrader.js';
 import { FULL_ANSWER, THIN_ANSWER } from '../support/questions.js';
 import {
@@ -153,6 +153,53 @@ describe('restart', () => {
     await waitUntil(() => expect(server.services.pool.totalCount).toBe(0));
 
     expect(await client.typeAnswer(1, FULL_ANSWER)).toMatchObject({ questionNumber: 2 });
+  });
+});
+
+describe('database outage', () => {
+  const OUTAGE_ERROR = new Error('Connection terminated unexpectedly');
+
+  it('keeps the sitting open and accepts the answer again after its insert fails', async () => {
+    const server = await startServer(database);
+    const { client } = await server.createCandidate().startSitting();
+    vi.spyOn(server.services.pool, 'query').mockRejectedValueOnce(OUTAGE_ERROR);
+
+    client.send({ type: 'typed_answer', promptId: 1, text: FULL_ANSWER });
+
+    expect((await client.waitFor('error')).code).toBe('storage_failed');
+    expect(await client.typeAnswer(1, FULL_ANSWER)).toMatchObject({ questionNumber: 2 });
+  });
+
+  it('replaces an answer whose insert was committed but not acknowledged', async () => {
+    const server = await startServer(database);
+    const { client } = await server.createCandidate().startSitting();
+    vi.spyOn(server.services.pool, 'query').mockImplementationOnce(async (statement) => {
+      await database.pool.query(statement);
+      throw OUTAGE_ERROR;
+    });
+    client.send({ type: 'typed_answer', promptId: 1, text: THIN_ANSWER });
+    await client.waitFor('error');
+
+    await client.typeAnswer(1, FULL_ANSWER);
+
+    expect(await database.queryRows('SELECT answer_text FROM turns')).toEqual([
+      { answer_text: FULL_ANSWER },
+    ]);
+  });
+
+  it('moves on when a marking cannot be stored, and marks the answer for the report', async () => {
+    const server = await startServer(database);
+    const candidate = server.createCandidate();
+    const { client, sittingId } = await candidate.startSitting();
+    vi.spyOn(server.services.pool, 'query')
+      .mockImplementationOnce((statement) => database.pool.query(statement))
+      .mockRejectedValueOnce(OUTAGE_ERROR);
+
+    expect(await client.typeAnswer(1, FULL_ANSWER)).toMatchObject({ questionNumber: 2 });
+    await client.end();
+    expect((await server.fetchReport(candidate, sittingId)).items).toMatchObject([
+      { status: 'scored', points: 3 },
+    ]);
   });
 });
 

@@ -8,8 +8,8 @@ async function setReminder(conditions = {}) {
   const device = await renderApp(new TestDevice(conditions));
   await press('Settings', 'tab');
   await press(/^Daily reminder/);
-  await press('9:00', 'radio');
-  await press('Remind me at 9:00');
+  await press('09:00', 'radio');
+  await press('Remind me at 09:00');
   return device;
 }
 

@@ -2,7 +2,7 @@ import { describeMark, describeRhythm } from '../domain/buoyage/describeMark';
 import { describeView } from '../domain/lights/describeView';
 import { listLookAlikes } from '../domain/lights/lookAlikes';
 import { listVisibleLights, listVisibleShapes } from '../domain/lights/projection';
-import type { Aspect, Period } from '../domain/figures/parseFigure';
+import { ASPECTS, type Aspect, type Period } from '../domain/figures/parseFigure';
 import { getById } from './getById';
 import {
   listBuoyMarks,
@@ -118,6 +118,23 @@ describe('light positions', () => {
     expect(listColours('dredging-not-making-way', 'astern')).toBe(
       'red white red green red green red',
     );
+  });
+
+  it('keeps point lights at least 17 units apart, except the sectors of a tricolour', () => {
+    const crowdedViews = configurations.flatMap((configuration) =>
+      ASPECTS.filter((aspect) => {
+        const lights = listVisibleLights(configuration, aspect).filter(
+          ({ appearance }) => appearance !== 'deck' && appearance !== 'beam',
+        );
+        return lights.some((first, index) =>
+          lights
+            .slice(index + 1)
+            .some((second) => Math.hypot(first.right - second.right, first.up - second.up) < 17),
+        );
+      }).map((aspect) => `${configuration.id}/${aspect}`),
+    );
+
+    expect(crowdedViews).toEqual(['sailing-tricolour/ahead']);
   });
 
   it('draws lights that are exactly in line as one', () => {

@@ -3,7 +3,8 @@ single: { character: Fl, periodSeconds: 5, runs: [[1, 0.5, 0]] }
 group-2: { character: Fl(2), periodSeconds: 5, runs: [[2, 0.4, 0.8]] }
 group-4: { character: Fl(4), periodSeconds: 12, runs: [[4, 0.5, 1.5]] }
 composite: { character: Fl(2+1), periodSeconds: 10, runs: [[1, 0.5, 0.7], [1, 0.5, 2.1], [1, 0.5, 0]] }
-quick: { character: Q, periodSeconds: 6, isContinuous: true, runs: [[6, 0.3, 0.7]] }
+# A continuous sample has 12 flashes: 3, 6 or 9 would read as another cardinal mark.
+quick: { character: Q, periodSeconds: 12, isContinuous: true, runs: [[12, 0.3, 0.7]] }
 very-quick: { character: VQ, periodSeconds: 6, isContinuous: true, runs: [[12, 0.2, 0.3]] }
 quick-3: { character: Q(3), periodSeconds: 10, runs: [[3, 0.3, 0.7]] }
 very-quick-3: { character: VQ(3), periodSeconds: 5, runs: [[3, 0.2, 0.3]] }

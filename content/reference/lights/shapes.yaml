@@ -8,8 +8,8 @@ fishing-cones: { label: 'Two cones, points together', detail: Fishing or trawlin
 gear-cone: { label: 'Cone, point up', detail: Towards gear that extends more than 150 m, mount: signal, offset: [-32, 42, -52], shapes: [cone-up] }
 two-balls: { label: Two balls, detail: Not under command, mount: signal, shapes: [ball, ball] }
 restricted: { label: 'Ball, diamond, ball', detail: Restricted in her ability to manoeuvre, mount: signal, shapes: [ball, diamond, ball] }
-obstructed-side: { label: Two balls, detail: The side with the obstruction, mount: signal, offset: [-22, 44, -68], shapes: [ball, ball] }
-clear-side: { label: Two diamonds, detail: The side on which you may pass, mount: signal, offset: [22, -44, -68], shapes: [diamond, diamond] }
+obstructed-side: { label: Two balls, detail: The side with the obstruction, mount: signal, offset: [-22, 44, -74], shapes: [ball, ball] }
+clear-side: { label: Two diamonds, detail: The side on which you may pass, mount: signal, offset: [22, -44, -74], shapes: [diamond, diamond] }
 flag-a: { label: Rigid flag A, detail: At least 1 m high and visible all round, mount: signal, shapes: [flag-a] }
 mine-foremast: { label: Ball at the foremast head, detail: Mine clearance, mount: signal, shapes: [ball] }
 mine-starboard-yard: { label: Ball at the starboard yardarm, detail: Mine clearance, mount: signal, offset: [-14, 34, -30], shapes: [ball] }

@@ -4,7 +4,7 @@ import { isArcVisible } from './arcs';
 import type { DayShape, LightColour, LightFitting, LightsConfiguration, Position } from './types';
 
 const LIGHT_SPACING = 17;
-const SHAPE_SPACING = 22;
+const SHAPE_SPACING = 24;
 
 /** A point as the observer sees it: `right` of amidships and `up` from the waterline. */
 export interface ViewPoint {

@@ -48,7 +48,7 @@
   citation: Rule 23(b)
 - id: lss-wig-craft
   figure: lights:wig-craft/starboard/night
-  front: The upper red light is very bright and flashing. What is she?
+  front: The red light is very bright and flashing. What is she?
   back: A WIG craft taking off, landing or flying near the surface
   citation: Rule 23(c)
 - id: lss-mastheads-closing

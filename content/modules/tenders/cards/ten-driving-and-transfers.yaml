@@ -36,7 +36,7 @@
   citation: Rule 6
 - id: ten-tender-lights
   figure: lights:power-under-12m/ahead/night
-  front: Which power-driven boats may show just these lights?
+  front: The white light is all-round. Which power-driven boats may show just these lights?
   back: Those under 12 m
   detail: One all-round white light replaces the masthead light and sternlight. The white alone is only for boats under 7 m that cannot exceed 7 knots.
   citation: Rule 23(d)(i)

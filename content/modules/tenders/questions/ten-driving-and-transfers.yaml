@@ -185,7 +185,7 @@
 - id: ten-q-all-round-length
   type: blank
   figure: lights:power-under-12m/ahead/night
-  stem: A power-driven boat may show only these lights if she is less than ____ m long.
+  stem: The white light is all-round. A power-driven boat may show only these lights if she is less than ____ m long.
   answers:
     - 12
     - twelve

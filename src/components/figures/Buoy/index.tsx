@@ -16,6 +16,7 @@ const SIZE = { width: 350, height: 226 };
 const NIGHT_HORIZON_Y = 118;
 const LANTERN_Y = 76;
 const LANTERN_RADIUS = 9;
+const GLOW_RADIUS = 38;
 /** With reduced motion, the colours of an alternating light are shown side by side. */
 const STILL_LIGHT_SPACING = 44;
 
@@ -50,6 +51,7 @@ export function BuoyNightFigure({ rhythm }: { rhythm: LightRhythm }): ReactEleme
         x={SIZE.width / 2 + offset}
         y={LANTERN_Y}
         radius={LANTERN_RADIUS}
+        glowRadius={GLOW_RADIUS}
         colour={colour}
         reflectionY={NIGHT_HORIZON_Y}
       />

@@ -7,7 +7,7 @@ import { traceOval, traceRect } from '../primitives/pathData';
 
 const BLACK_SHAPES: Record<Exclude<DayShape, 'flag-a'>, string> = {
   ball: traceOval([0, 0, 8, 8]),
-  diamond: 'M0-11L7 0 0 11-7 0z',
+  diamond: 'M0-10L7 0 0 10-7 0z',
   cylinder: traceRect(-7, -14, 14, 28),
   'cone-up': 'M0-9L9 8H-9z',
   'cone-down': 'M0 9L9-8H-9z',

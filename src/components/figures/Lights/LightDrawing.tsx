@@ -8,7 +8,9 @@ import { GradientPath } from '../primitives/GradientPath';
 import { mapRange, traceOval, type Oval } from '../primitives/pathData';
 import { SoftOvals } from '../primitives/SoftOvals';
 
-const LIGHT_RADIUS = 4.4;
+const LIGHT_RADIUS = 4.8;
+/** Leaves dark sky between the lights of a vertical line. */
+const GLOW_RADIUS = 10;
 const DECK_LAMP_SPACING = 20;
 const DECK_LAMP_COUNTS: Record<Aspect, number> = { ahead: 4, starboard: 12, astern: 4, port: 12 };
 
@@ -56,6 +58,7 @@ export function LightDrawing({ light, aspect }: LightDrawingProps): ReactElement
       x={light.right}
       y={-light.up}
       radius={LIGHT_RADIUS}
+      glowRadius={GLOW_RADIUS}
       colour={light.colour}
       reflectionY={0}
     />

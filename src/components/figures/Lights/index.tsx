@@ -21,7 +21,7 @@ import { VesselDrawing } from './VesselDrawing';
 
 const SIZE = { width: 350, height: 262 };
 /** The atlas has more sky, so that its controls cover no masthead light. */
-const ATLAS_SIZE = { width: 350, height: 290 };
+const ATLAS_SIZE = { width: 350, height: 306 };
 const SEA_HEIGHT = 44;
 const YARD_CLEARANCE = 13;
 /** Rays mark a flashing light even when it is drawn still. */

@@ -8,6 +8,7 @@ interface GlowingLightProps {
   x: number;
   y: number;
   radius: number;
+  glowRadius: number;
   colour: LightColour;
   /** Where its reflection in the water starts. */
   reflectionY: number;
@@ -19,6 +20,7 @@ export function GlowingLight({
   x,
   y,
   radius,
+  glowRadius,
   colour,
   reflectionY,
 }: GlowingLightProps): ReactElement {
@@ -35,7 +37,7 @@ export function GlowingLight({
           strokeLinecap="round"
         />
       ))}
-      <SoftOvals ovals={[[x, y, radius * 4.2, radius * 4.2]]} color={color} opacity={0.55} />
+      <SoftOvals ovals={[[x, y, glowRadius, glowRadius]]} color={color} opacity={0.55} />
       <Circle cx={x} cy={y} r={radius} fill={color} />
       <Circle cx={x} cy={y} r={radius * 0.36} fill={LIGHT_COLORS.white} fillOpacity={0.85} />
     </>

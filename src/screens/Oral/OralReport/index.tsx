@@ -9,9 +9,8 @@ import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { AddMissedButton } from '../../../components/organisms/AddMissedButton';
 import { Screen } from '../../../components/organisms/Screen';
 import { listMissedCards } from '../../../domain/oral/report';
+import { useUnlockedCards } from '../../../hooks/useUnlockedCards';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { selectUnlockedModules } from '../../../store/entitlement/selectors';
-import { useAppSelector } from '../../../store/hooks';
 import { PendingReport } from './components/PendingReport';
 import { ReportBody } from './components/ReportBody';
 import { useStoredReport } from './hooks/useStoredReport';
@@ -24,11 +23,7 @@ export function OralReportScreen({
   const scrollRef = useRef<ScrollView>(null);
   const report = useStoredReport(route.params.sittingId);
   const isLoaded = typeof report === 'object';
-  const unlockedModules = useAppSelector(selectUnlockedModules);
-  // After a lapse the report stays readable, but a locked module's cards cannot be reviewed.
-  const missedCards = (isLoaded ? listMissedCards(report) : []).filter((card) =>
-    unlockedModules.some((module) => module.id === card.moduleId),
-  );
+  const missedCards = useUnlockedCards(isLoaded ? listMissedCards(report) : []);
   return (
     <Screen
       scrollRef={scrollRef}

@@ -7,6 +7,7 @@ import { Hero } from '../../../../components/molecules/Hero';
 import { AddMissedButton } from '../../../../components/organisms/AddMissedButton';
 import { PASS_PERCENT, type MockAttempt } from '../../../../domain/mockExams/mockAttempt';
 import { roundScore } from '../../../../domain/readiness/roundScore';
+import { useUnlockedCards } from '../../../../hooks/useUnlockedCards';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { BRAND_COLORS } from '../../../../theme/colors';
 
@@ -19,9 +20,11 @@ export function ScoreHero({
   const { formatPercent } = useFormatters();
   const isPass = scorePct >= PASS_PERCENT;
   const scoreText = formatPercent(roundScore(scorePct));
-  const missedCards = items
-    .filter((item) => !item.correct)
-    .map(({ question: { moduleId, cardId } }) => ({ moduleId, cardId }));
+  const missedCards = useUnlockedCards(
+    items
+      .filter((item) => !item.correct)
+      .map(({ question: { moduleId, cardId } }) => ({ moduleId, cardId })),
+  );
 
   return (
     <Hero>

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import type { Settings } from '../src/domain/settings/settings';
+import { DOUBLE_TAP_GUARD_MS } from '../src/hooks/useDoubleTapGuard';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { openStore } from '../src/store/openStore';
 import { updateSettings } from '../src/store/settings/slice';
@@ -46,7 +47,17 @@ export async function navigateTo(name: string, params?: object) {
   await advanceTime(0);
 }
 
+/** Presses a control, first waiting out the double-tap guard if it is disabled. */
 export async function press(name: string | RegExp, role = 'button') {
+  if (screen.queryByRole(role, { name, disabled: true })) await advanceTime(DOUBLE_TAP_GUARD_MS);
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+/** Presses `firstName`, then 100 ms later the button `secondName` that has replaced it. */
+export async function doubleTap(firstName: string | RegExp, secondName = firstName) {
+  await press(firstName);
+  await advanceTime(100);
+  fireEvent.press(screen.getByRole('button', { name: secondName }));
   await advanceTime(0);
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getCard } from '../../src/content/moduleContent';
 import { getModule } from '../../src/content/syllabus';
-import { advanceTime, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
+import { doubleTap, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
 import { flipCard, readStoredState, reviewCard } from '../revisionSteps';
 
 const DAY_MS = 86_400_000;
@@ -58,9 +58,7 @@ it('brings a relearning card back after the user leaves the screen', async () =>
 it('takes two taps 100 ms apart as one grade and leaves the next card unflipped', async () => {
   await openFlashcards();
   await flipCard();
-  await press(/^Good/);
-  await advanceTime(100);
-  await press('Show answer');
+  await doubleTap(/^Good/, 'Show answer');
 
   expect(screen.getByText('19 left')).toBeOnTheScreen();
   expect(screen.queryByText(SECOND_CARD.back)).not.toBeOnTheScreen();
@@ -102,7 +100,7 @@ describe('once the day’s cards are done', () => {
   });
 
   it('says when the next card is offered', () => {
-    expect(screen.getByText(/^Nothing due — next card at 12 Jan, 0?4:00$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Nothing due — next card at 12 Jan, 04:00$/)).toBeOnTheScreen();
   });
 
   it('offers ten more new cards', async () => {

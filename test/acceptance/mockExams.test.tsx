@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { markPaper } from '../../src/domain/mockExams/markPaper';
 import { buildPaperItem, NOW } from '../builders';
-import { advanceTime, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
+import { advanceTime, doubleTap, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
 import { readStoredState, showQuestionOfType, startColregsMock } from '../revisionSteps';
 import { SUBSCRIPTION, TestDevice } from '../TestDevice';
 
@@ -60,6 +60,26 @@ it('marks a matching question that is paired by taps', async () => {
   await submitWithGaps();
 
   expect(screen.getByText('1 of 20 correct in 1 min')).toBeOnTheScreen();
+});
+
+it('advances one question on a double tap on Next', async () => {
+  await openMock();
+  await doubleTap('Next');
+
+  expect(screen.getByText(/^Question 2 of 20/)).toBeOnTheScreen();
+});
+
+it('offers no missed cards of a module that a lapse has locked', async () => {
+  const device = await renderApp(new TestDevice({ subscription: SUBSCRIPTION }));
+  await navigateTo('MockSetup', { scope: 'stability' });
+  await press('Start paper');
+  await submitWithGaps();
+  expect(screen.getByText('Add missed to cards')).toBeOnTheScreen();
+
+  act(() => device.simulator.update({ subscription: null }));
+  await advanceTime(0);
+
+  expect(screen.queryByText('Add missed to cards')).toBeNull();
 });
 
 it('shows at most 15:00 when the clock is set back an hour after 5 minutes', async () => {

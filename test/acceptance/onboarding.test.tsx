@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, press, relaunchApp } from '../renderApp';
+import { doubleTap, launchApp, press, relaunchApp } from '../renderApp';
 import { TestDevice } from '../TestDevice';
 
 async function finishOnboardingAndOpenSettings() {
@@ -42,6 +42,18 @@ it.each(['Pacific/Auckland', 'America/Los_Angeles'])(
     expect(screen.getByText('1 February 2027')).toBeOnTheScreen();
   },
 );
+
+it.each([
+  ['Continue', 'I have no date yet', 'Step 2 of 3'],
+  ['I have no date yet', 'I understand', 'Step 3 of 3'],
+])('advances one step on a double tap on "%s"', async (firstName, secondName, expectedLabel) => {
+  await launchApp(new TestDevice());
+  if (firstName !== 'Continue') await press('Continue');
+
+  await doubleTap(firstName, secondName);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
 
 it('disables the days before today', async () => {
   await launchApp(new TestDevice());

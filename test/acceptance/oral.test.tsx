@@ -5,7 +5,15 @@ import { openStore } from '../../src/store/openStore';
 import { requestServerDeletion } from '../../src/store/oral/serverDeletion';
 import { SITTING_ID } from '../fakes/FakeOralServer';
 import { openLobby, setConditions } from '../oralLobby';
-import { advanceTime, LAUNCH_TIME, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  doubleTap,
+  LAUNCH_TIME,
+  navigateTo,
+  press,
+  relaunchApp,
+  renderApp,
+} from '../renderApp';
 import { TestDevice } from '../TestDevice';
 
 const REPORT = { ...SAMPLE_REPORTS[0], sittingId: SITTING_ID };
@@ -52,6 +60,15 @@ describe('a sitting', () => {
     await advanceTime(3_000);
 
     expect(screen.getByText('00:03 of 20:00')).toBeOnTheScreen();
+  });
+
+  it('gives up only one question on a double tap on "I don\'t know"', async () => {
+    const device = await openLobby();
+    await press('Start the oral');
+
+    await doubleTap("I don't know");
+
+    expect(device.oralServer.answers).toEqual(['']);
   });
 
   it('asks before the back button ends it', async () => {

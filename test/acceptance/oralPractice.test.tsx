@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listPracticeQuestions } from '../../src/content/moduleContent';
 import { MODULES } from '../../src/content/syllabus';
-import { navigateTo, press, renderApp } from '../renderApp';
+import { doubleTap, navigateTo, press, renderApp } from '../renderApp';
 import { readStoredState } from '../revisionSteps';
 import { TestDevice } from '../TestDevice';
 
@@ -32,6 +32,13 @@ it('is labelled self-marked', async () => {
   await openPractice();
 
   expect(screen.getByText('Self-marked')).toBeOnTheScreen();
+});
+
+it('stays on the marking points after a double tap reveals them', async () => {
+  await openPractice();
+  await doubleTap('Show marking points', 'Continue');
+
+  expect(screen.getByText('Tick the points you made')).toBeOnTheScreen();
 });
 
 it('goes straight to the model answer when every point is ticked', async () => {

@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { setCurrentIndex } from '../../../store/mocks/slice';
 import { submitMock } from '../../../store/mocks/thunks';
+import { AdvanceButton } from './components/AdvanceButton';
 import { LeaveGuard } from './components/LeaveGuard';
 import { NavigatorSheet } from './components/NavigatorSheet';
 import { PaperHeader } from './components/PaperHeader';
@@ -66,10 +67,9 @@ function Paper({ mock }: { mock: ActiveMock }): ReactElement {
             label={t('mock.navigator')}
             onPress={openNavigator}
           />
-          <Button
-            variant={isLastQuestion ? 'accent' : 'strong'}
-            label={t(isLastQuestion ? 'mock.submit' : 'mock.next')}
-            style={{ flex: 1 }}
+          <AdvanceButton
+            questionIndex={currentIndex}
+            isLastQuestion={isLastQuestion}
             onPress={isLastQuestion ? requestSubmit : () => showQuestion(currentIndex + 1)}
           />
         </Row>

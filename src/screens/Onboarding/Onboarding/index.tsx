@@ -2,7 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
+import { Column } from '../../../components/atoms/Stack';
 import { NavyScreen } from '../../../components/organisms/NavyScreen';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { updateSettings } from '../../../store/settings/slice';
 import { DisclaimerStep } from './components/DisclaimerStep';
@@ -16,6 +18,7 @@ export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const hasExamDate = useAppSelector((state) => state.settings.examDate !== null);
   const [stepIndex, setStepIndex] = useState(0);
+  const isLocked = useDoubleTapGuard(stepIndex);
 
   useEffect(() => {
     if (stepIndex === 0) return;
@@ -35,23 +38,35 @@ export function OnboardingScreen(): ReactElement {
     showNextStep();
   }
 
+  const skipButton = (
+    <Button
+      label={t('onboarding.skipDate')}
+      variant={hasExamDate ? 'plain' : 'subtle'}
+      isLocked={isLocked}
+      onPress={skipExamDate}
+    />
+  );
   const steps = [
     {
       content: <WelcomeStep />,
       footer: (
-        <>
+        <Column gap="lg">
           <LanguagePicker />
           <Button label={t('common.continue')} onPress={showNextStep} />
-        </>
+        </Column>
       ),
     },
     {
-      content: <ExamDateStep />,
-      footer: (
+      content: (
         <>
-          <Button label={t('onboarding.skipDate')} variant="subtle" onPress={skipExamDate} />
-          {hasExamDate && <Button label={t('common.continue')} onPress={showNextStep} />}
+          <ExamDateStep />
+          {hasExamDate && skipButton}
         </>
+      ),
+      footer: hasExamDate ? (
+        <Button label={t('common.continue')} isLocked={isLocked} onPress={showNextStep} />
+      ) : (
+        skipButton
       ),
     },
     { content: <DisclaimerStep /> },

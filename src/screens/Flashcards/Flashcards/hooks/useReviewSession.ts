@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { CardRef, Grade } from '../../../../domain/flashcards/cardState';
 import { EXTRA_NEW_CARD_COUNT } from '../../../../domain/flashcards/newCardPacing';
 import { buildReviewQueue } from '../../../../domain/flashcards/reviewQueue';
@@ -7,14 +7,12 @@ import {
   undoLastStep,
   type ReviewSession,
 } from '../../../../domain/flashcards/reviewSession';
+import { useDoubleTapGuard } from '../../../../hooks/useDoubleTapGuard';
 import { useServices } from '../../../../services/ServicesContext';
 import { selectDeck, selectNewCardAllowance } from '../../../../store/cards/selectors';
 import { updateCards } from '../../../../store/cards/slice';
 import { gradeCard } from '../../../../store/cards/thunks';
 import { useAppDispatch, useAppStore } from '../../../../store/hooks';
-
-/** The buttons change under the thumb, so the second half of a double tap must do nothing. */
-const DOUBLE_TAP_GUARD_MS = 300;
 
 export interface ReviewController {
   session: ReviewSession;
@@ -41,13 +39,9 @@ export function useReviewSession(moduleId: string | undefined): ReviewController
 
   const [session, setSession] = useState<ReviewSession>(() => ({ queue: buildQueue(), steps: [] }));
   const [isFlipped, setIsFlipped] = useState(false);
-  const [isInputLocked, setIsInputLocked] = useState(false);
-
-  useEffect(() => {
-    if (!isInputLocked) return;
-    const timer = setTimeout(() => setIsInputLocked(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [isInputLocked]);
+  const isInputLocked = useDoubleTapGuard(
+    `${session.steps.length}-${session.queue.length}-${isFlipped}`,
+  );
 
   function showSession(nextSession: ReviewSession): void {
     setSession(nextSession);
@@ -58,15 +52,11 @@ export function useReviewSession(moduleId: string | undefined): ReviewController
     session,
     isFlipped,
     isInputLocked,
-    flipCard() {
-      setIsFlipped(true);
-      setIsInputLocked(true);
-    },
+    flipCard: () => setIsFlipped(true),
     submitGrade(grade) {
       const [card] = session.queue;
       if (!card) return;
       showSession(advanceSession(session, grade, dispatch(gradeCard(card, grade))));
-      setIsInputLocked(true);
     },
     undoGrade() {
       const step = session.steps.at(-1);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
 import { DisclaimerPoints } from '../../../../components/organisms/DisclaimerPoints';
+import { useDoubleTapGuard } from '../../../../hooks/useDoubleTapGuard';
 import { useAppDispatch } from '../../../../store/hooks';
 import { updateSettings } from '../../../../store/settings/slice';
 import { SPACING } from '../../../../theme/metrics';
@@ -11,6 +12,7 @@ import { SPACING } from '../../../../theme/metrics';
 export function DisclaimerStep(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isLocked = useDoubleTapGuard();
   return (
     <>
       <AppText role="heading" variant="title" style={{ marginBottom: SPACING.sm }}>
@@ -19,6 +21,7 @@ export function DisclaimerStep(): ReactElement {
       <DisclaimerPoints />
       <Button
         label={t('onboarding.acknowledge')}
+        isLocked={isLocked}
         onPress={() => dispatch(updateSettings({ disclaimerAck: true }))}
         style={{ marginTop: 'auto' }}
       />

@@ -11,6 +11,7 @@ import { Column, Row } from '../../../../components/atoms/Stack';
 import { TextField } from '../../../../components/molecules/TextField';
 import { MAX_TYPED_ANSWER_LENGTH } from '../../../../domain/oral/protocol';
 import { isPromptOpen, type SittingState } from '../../../../domain/oral/sittingState';
+import { useDoubleTapGuard } from '../../../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import type { SittingController } from '../../../../store/oral/SittingController';
 import { SessionStatus } from './SessionStatus';
@@ -26,6 +27,7 @@ export function AnswerControls({ controller, state }: AnswerControlsProps): Reac
   const { formatNumber } = useFormatters();
   const [draft, setDraft] = useState('');
   const { phase, problem, timer } = state;
+  const isLocked = useDoubleTapGuard(phase);
   const isTyping = phase === 'typing';
   const isOpen = isPromptOpen(phase);
   const answerText = draft.trim();
@@ -93,7 +95,7 @@ export function AnswerControls({ controller, state }: AnswerControlsProps): Reac
           isDisabled={!isOpen}
           onPress={() => controller.repeatPrompt()}
         />
-        <Button {...getMainAction()} style={styles.mainButton} />
+        <Button {...getMainAction()} isLocked={isLocked} style={styles.mainButton} />
         <IconButton
           icon={isTyping ? Mic : Keyboard}
           label={t(isTyping ? 'oral.session.speak' : 'oral.session.type')}
@@ -107,6 +109,7 @@ export function AnswerControls({ controller, state }: AnswerControlsProps): Reac
           label={t('oral.dontKnow')}
           variant="plain"
           isDisabled={!isOpen || timer === null}
+          isLocked={isLocked}
           onPress={() => controller.submitDontKnow()}
           style={styles.dontKnowButton}
         />
@@ -118,5 +121,5 @@ export function AnswerControls({ controller, state }: AnswerControlsProps): Reac
 const styles = StyleSheet.create({
   input: { minHeight: 96, maxHeight: 140, textAlignVertical: 'top' },
   mainButton: { flex: 1 },
-  dontKnowButton: { alignSelf: 'center', backgroundColor: 'transparent' },
+  dontKnowButton: { alignSelf: 'center' },
 });

@@ -10,6 +10,7 @@ import {
   type SelfMarks,
 } from '../../../../domain/oralPractice/selfMarking';
 import type { OralQuestion } from '../../../../domain/syllabus/types';
+import { useDoubleTapGuard } from '../../../../hooks/useDoubleTapGuard';
 import { ExaminerPrompt } from './ExaminerPrompt';
 import { PointChecklist } from './PointChecklist';
 import { PracticeReview } from './PracticeReview';
@@ -31,7 +32,9 @@ export function PracticeQuestion({
   const [marks, setMarks] = useState<SelfMarks>({ madeIds: [], promptedIds: [] });
   const [followUpIndex, setFollowUpIndex] = useState(0);
   const followUpPoint = listFollowUpPoints(question, marks.madeIds)[followUpIndex];
-  const screenProps = { header, scrollKey: `${stage}-${followUpIndex}` };
+  const stepKey = `${stage}-${followUpIndex}`;
+  const isLocked = useDoubleTapGuard(stepKey);
+  const screenProps = { header, scrollKey: stepKey };
   const figure = question.figure !== undefined && (
     <ZoomableFigure reference={question.figure} moduleId={question.moduleId} />
   );
@@ -45,7 +48,13 @@ export function PracticeQuestion({
     return (
       <Screen
         {...screenProps}
-        footer={<Button label={t('practice.reveal')} onPress={() => setStage('ticking')} />}
+        footer={
+          <Button
+            label={t('practice.reveal')}
+            isLocked={isLocked}
+            onPress={() => setStage('ticking')}
+          />
+        }
       >
         {figure}
         <ExaminerPrompt
@@ -64,6 +73,7 @@ export function PracticeQuestion({
           <Button
             variant="strong"
             label={t('common.continue')}
+            isLocked={isLocked}
             onPress={() => setStage('marked')}
           />
         }
@@ -86,11 +96,13 @@ export function PracticeQuestion({
               variant="subtle"
               label={t('practice.stillMissed')}
               style={{ flex: 1 }}
+              isLocked={isLocked}
               onPress={() => markFollowUp([])}
             />
             <Button
               label={t('practice.gotIt')}
               style={{ flex: 1 }}
+              isLocked={isLocked}
               onPress={() => markFollowUp([followUpPoint.id])}
             />
           </Row>
@@ -112,6 +124,7 @@ export function PracticeQuestion({
         <Button
           variant="strong"
           label={t('practice.nextQuestion')}
+          isLocked={isLocked}
           onPress={() => onFinish(scoreSelfMarks(marks))}
         />
       }

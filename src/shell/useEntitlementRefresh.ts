@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { selectIsPastExpiry } from '../store/entitlement/selectors';
 import { refreshEntitlement } from '../store/entitlement/thunks';
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 
-/** Checks the subscription at launch, on foreground, on reconnect and when the store changes it. */
+/**
+ * Checks the subscription at launch, on foreground, on reconnect, when the store changes it and
+ * when it expires while the app is open.
+ */
 export function useEntitlementRefresh(): void {
   const dispatch = useAppDispatch();
   const { appLifecycle, billing, network } = useServices();
+  const isPastExpiry = useAppSelector(selectIsPastExpiry);
 
   useEffect(() => {
     const refresh = (): void => void dispatch(refreshEntitlement());
@@ -20,5 +25,5 @@ export function useEntitlementRefresh(): void {
     ];
     refresh();
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [appLifecycle, billing, network, dispatch]);
+  }, [appLifecycle, billing, network, isPastExpiry, dispatch]);
 }

@@ -30,7 +30,7 @@ it.each([{ isOffline: true }, { isStoreUnavailable: true }])(
     await relaunchOnSettings(await launchAsSubscriber(), 8, conditions);
 
     expect(screen.getByText('Full access')).toBeOnTheScreen();
-    expect(screen.getByText(/stay open until 19 Jan, 9:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/stay open until 19 Jan, 0?9:00/)).toBeOnTheScreen();
   },
 );
 
@@ -76,6 +76,18 @@ it('checks the store again on foreground', async () => {
   await advanceTime(0);
 
   expect(screen.getByText('Subscription ended')).toBeOnTheScreen();
+});
+
+it('finds a renewal, with no warning, when expiresAt passes while the app is open', async () => {
+  const device = await launchAsSubscriber();
+  await relaunchOnSettings(device, 0.9999);
+  // The store renews without notifying its listeners.
+  Object.assign(device.simulator.getConditions(), { subscription: SUBSCRIPTION });
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText(/Current period ends on 11 January 2028/)).toBeOnTheScreen();
+  expect(screen.queryByText('Connect to keep full access')).toBeNull();
 });
 
 it('finds a renewal on reconnect', async () => {

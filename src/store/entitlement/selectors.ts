@@ -20,6 +20,12 @@ export function selectAccessStatus(state: RootState): AccessStatus {
   return getAccessStatus(selectEntitlement(state), selectNow(state));
 }
 
+/** Whether the cached subscription has passed its `expiresAt`. */
+export function selectIsPastExpiry(state: RootState): boolean {
+  const expiresAt = selectEntitlement(state)?.expiresAt ?? null;
+  return expiresAt !== null && selectNow(state) > new Date(expiresAt);
+}
+
 export function selectHasPaidAccess(state: RootState): boolean {
   return hasPaidAccess(selectAccessStatus(state));
 }

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getCard } from '../../src/content/moduleContent';
 import { getModule } from '../../src/content/syllabus';
-import { doubleTap, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
+import { advanceTime, doubleTap, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
 import { flipCard, readStoredState, reviewCard } from '../revisionSteps';
+import { SUBSCRIPTION, TestDevice } from '../TestDevice';
 
 const DAY_MS = 86_400_000;
 const [FIRST_CARD, SECOND_CARD] = getModule('colregs').lessons[0].cardIds.map((id) =>
@@ -93,6 +94,16 @@ it('makes a new card unseen again on Undo', async () => {
   expect(await readFirstCard(device)).toBeUndefined();
 });
 
+it('continues with the free cards when the subscription lapses during a review', async () => {
+  const device = await renderApp(new TestDevice({ subscription: SUBSCRIPTION }));
+  await navigateTo('Flashcards', {});
+
+  act(() => device.simulator.update({ subscription: null }));
+  await advanceTime(0);
+
+  expect(screen.getByText(FIRST_CARD.front)).toBeOnTheScreen();
+});
+
 describe('once the day’s cards are done', () => {
   beforeEach(async () => {
     await openFlashcards();
@@ -101,6 +112,16 @@ describe('once the day’s cards are done', () => {
 
   it('says when the next card is offered', () => {
     expect(screen.getByText(/^Nothing due — next card at 12 Jan, 04:00$/)).toBeOnTheScreen();
+  });
+
+  it('shows the first card when cards fall due on the "Nothing due" screen', async () => {
+    await press('Done');
+    await navigateTo('Flashcards', {});
+
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await advanceTime(60_000);
+
+    expect(screen.getByText('40 left')).toBeOnTheScreen();
   });
 
   it('offers ten more new cards', async () => {

@@ -10,6 +10,8 @@ import { Screen } from '../../../components/organisms/Screen';
 import { getCard } from '../../../content/moduleContent';
 import { getModule } from '../../../content/syllabus';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { selectHasPaidAccess } from '../../../store/entitlement/selectors';
+import { useAppSelector } from '../../../store/hooks';
 import { FlipCard } from './components/FlipCard';
 import { GRADE_BUTTON_HEIGHT, GradeButtons } from './components/GradeButtons';
 import { SessionEnd } from './components/SessionEnd';
@@ -41,53 +43,54 @@ function Review({ moduleId }: { moduleId: string | undefined }): ReactElement {
   if (!cardRef) return <SessionEnd header={header} moduleId={moduleId} review={review} />;
 
   return (
-    <ModuleGate moduleId={cardRef.moduleId}>
-      <Screen
-        isScrollable={false}
-        header={
-          <>
-            {header}
-            <HeaderProgress
-              progress={steps.length / (steps.length + queue.length)}
-              label={t('cards.remaining', { count: queue.length })}
-            />
-          </>
-        }
-        footer={
-          review.isFlipped ? (
-            <GradeButtons
-              card={cardRef}
-              isLocked={review.isInputLocked}
-              onGrade={review.submitGrade}
-            />
-          ) : (
-            <Button
-              variant="strong"
-              label={t('cards.showAnswer')}
-              isLocked={review.isInputLocked}
-              style={{ minHeight: GRADE_BUTTON_HEIGHT }}
-              onPress={review.flipCard}
-            />
-          )
-        }
-      >
-        <FlipCard
-          key={steps.length}
-          card={getCard(cardRef.moduleId, cardRef.cardId)}
-          isFlipped={review.isFlipped}
-          isLocked={review.isInputLocked}
-          onFlip={review.flipCard}
-        />
-      </Screen>
-    </ModuleGate>
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          {header}
+          <HeaderProgress
+            progress={steps.length / (steps.length + queue.length)}
+            label={t('cards.remaining', { count: queue.length })}
+          />
+        </>
+      }
+      footer={
+        review.isFlipped ? (
+          <GradeButtons
+            card={cardRef}
+            isLocked={review.isInputLocked}
+            onGrade={review.submitGrade}
+          />
+        ) : (
+          <Button
+            variant="strong"
+            label={t('cards.showAnswer')}
+            isLocked={review.isInputLocked}
+            style={{ minHeight: GRADE_BUTTON_HEIGHT }}
+            onPress={review.flipCard}
+          />
+        )
+      }
+    >
+      <FlipCard
+        key={steps.length}
+        card={getCard(cardRef.moduleId, cardRef.cardId)}
+        isFlipped={review.isFlipped}
+        isLocked={review.isInputLocked}
+        onFlip={review.flipCard}
+      />
+    </Screen>
   );
 }
 
 export function FlashcardsScreen({ route }: RootScreenProps<'Flashcards'>): ReactElement {
   const { moduleId } = route.params;
+  const hasPaidAccess = useAppSelector(selectHasPaidAccess);
+  // A review of every unlocked module restarts when that set changes.
+  const sessionKey = moduleId ?? String(hasPaidAccess);
   return (
     <ModuleGate moduleId={moduleId}>
-      <Review key={moduleId} moduleId={moduleId} />
+      <Review key={sessionKey} moduleId={moduleId} />
     </ModuleGate>
   );
 }

@@ -8,11 +8,15 @@ import {
   type ReviewSession,
 } from '../../../../domain/flashcards/reviewSession';
 import { useDoubleTapGuard } from '../../../../hooks/useDoubleTapGuard';
-import { useServices } from '../../../../services/ServicesContext';
-import { selectDeck, selectNewCardAllowance } from '../../../../store/cards/selectors';
+import {
+  selectDeck,
+  selectNewCardAllowance,
+  selectQueueCounts,
+} from '../../../../store/cards/selectors';
 import { updateCards } from '../../../../store/cards/slice';
 import { gradeCard } from '../../../../store/cards/thunks';
-import { useAppDispatch, useAppStore } from '../../../../store/hooks';
+import { selectNow } from '../../../../store/environment/selectors';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../../../store/hooks';
 
 export interface ReviewController {
   session: ReviewSession;
@@ -29,12 +33,14 @@ export interface ReviewController {
 export function useReviewSession(moduleId: string | undefined): ReviewController {
   const store = useAppStore();
   const dispatch = useAppDispatch();
-  const { clock } = useServices();
+  const hasQueuedCards = useAppSelector(
+    (state) => selectQueueCounts(state, moduleId).queuedCount > 0,
+  );
 
   function buildQueue(newCardLimit?: number): CardRef[] {
     const state = store.getState();
     const limit = newCardLimit ?? selectNewCardAllowance(state).remainingCount;
-    return buildReviewQueue(selectDeck(state, moduleId), limit, clock.now());
+    return buildReviewQueue(selectDeck(state, moduleId), limit, selectNow(state));
   }
 
   const [session, setSession] = useState<ReviewSession>(() => ({ queue: buildQueue(), steps: [] }));
@@ -42,6 +48,11 @@ export function useReviewSession(moduleId: string | undefined): ReviewController
   const isInputLocked = useDoubleTapGuard(
     `${session.steps.length}-${session.queue.length}-${isFlipped}`,
   );
+
+  // A session that opened empty starts as soon as a card falls due.
+  if (hasQueuedCards && session.queue.length === 0 && session.steps.length === 0) {
+    setSession({ queue: buildQueue(), steps: [] });
+  }
 
   function showSession(nextSession: ReviewSession): void {
     setSession(nextSession);

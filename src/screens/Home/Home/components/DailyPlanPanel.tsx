@@ -7,9 +7,10 @@ import { Column } from '../../../../components/atoms/Stack';
 import { ListPanel } from '../../../../components/molecules/ListPanel';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { StepMarker } from '../../../../components/molecules/StepMarker';
-import { getModule } from '../../../../content/syllabus';
+import { getModule, MODULES } from '../../../../content/syllabus';
 import type { Pace } from '../../../../domain/plan/dailyPlan';
 import { useFormatters } from '../../../../i18n/useFormatters';
+import { selectUnlockedModules } from '../../../../store/entitlement/selectors';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDailyPlan } from '../../../../store/plan/selectors';
 import { SPACING } from '../../../../theme/metrics';
@@ -28,6 +29,7 @@ function PaceSummary({ pace }: { pace: Pace }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const badge = PACE_BADGES[pace.status];
+  const unlockedCount = useAppSelector(selectUnlockedModules).length;
 
   function describePace(): string {
     if (pace.status === 'backlog') return t('plan.pace.backlog', { count: pace.overdueCount });
@@ -42,6 +44,11 @@ function PaceSummary({ pace }: { pace: Pace }): ReactElement {
       <AppText variant="chip" weight="regular" color="textSecondary">
         {describePace()}
       </AppText>
+      {badge && unlockedCount < MODULES.length && (
+        <AppText variant="chip">
+          {t('readiness.coverage', { covered: unlockedCount, total: MODULES.length })}
+        </AppText>
+      )}
     </Column>
   );
 }

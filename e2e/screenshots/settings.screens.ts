@@ -40,6 +40,8 @@ test('Settings: data and about', async ({ screens, page }) => {
 
   await screens.press('deletion.title');
   await screens.capture('settings-delete');
+  await screens.scrollBy(2000);
+  await screens.capture('settings-delete-end');
   await screens.press('common.cancel');
 
   for (const routeName of ['Disclaimer', 'Licences']) {

@@ -49,7 +49,11 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading || isLocked}
       onPress={onPress}
-      style={[styles.button, fill ? { backgroundColor: colors[fill] } : styles.plain, style]}
+      style={[
+        styles.button,
+        fill && variant !== 'plain' ? { backgroundColor: colors[fill] } : styles.plain,
+        style,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[text]} />

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
+import { Column } from '../../../../components/atoms/Stack';
 import { Notice } from '../../../../components/molecules/Notice';
 import { Dialog } from '../../../../components/organisms/Dialog';
 import { useRelaunch } from '../../../../shell/RelaunchContext';
@@ -42,21 +43,26 @@ export function DeleteRow(): ReactElement {
         <Dialog
           title={t('deletion.confirmTitle')}
           message={t('deletion.confirmMessage')}
+          // The delete button scrolls with the warnings, so a small screen shows them before it.
+          details={
+            <Column gap="md" style={{ marginTop: SPACING.xs }}>
+              <Notice icon={CreditCard} tone="warning" message={t('deletion.subscriptionNote')} />
+              <AppText variant="chip" weight="regular" color="textSecondary">
+                {t('deletion.retentionNote')}
+              </AppText>
+              {status === 'failed' && (
+                <Notice icon={CircleAlert} tone="error" message={t('deletion.failedMessage')} />
+              )}
+              <Button
+                label={t('deletion.confirm')}
+                variant="danger"
+                isLoading={status === 'deleting'}
+                onPress={confirmDeletion}
+              />
+            </Column>
+          }
           onCancel={cancelDeletion}
         >
-          <Notice icon={CreditCard} tone="warning" message={t('deletion.subscriptionNote')} />
-          <AppText variant="caption" color="textSecondary" style={{ marginVertical: SPACING.sm }}>
-            {t('deletion.retentionNote')}
-          </AppText>
-          {status === 'failed' && (
-            <Notice icon={CircleAlert} tone="error" message={t('deletion.failedMessage')} />
-          )}
-          <Button
-            label={t('deletion.confirm')}
-            variant="danger"
-            isLoading={status === 'deleting'}
-            onPress={confirmDeletion}
-          />
           <Button
             label={t('common.cancel')}
             variant="subtle"

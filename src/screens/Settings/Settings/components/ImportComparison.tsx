@@ -29,7 +29,7 @@ function Change({ before, after, variant }: ChangeProps): ReactElement {
         {before}
       </AppText>
       <Icon icon={ArrowRight} size={14} color="textSecondary" isDirectional />
-      <AppText variant={variant} style={styles.value}>
+      <AppText variant={variant} isCentered style={[styles.value, styles.afterValue]}>
         {after}
       </AppText>
     </Row>
@@ -63,7 +63,8 @@ export function ImportComparison({ progress }: { progress: ProgressExport }): Re
 }
 
 const styles = StyleSheet.create({
-  table: { marginBottom: SPACING.md },
+  table: { marginVertical: SPACING.sm },
   change: { flexGrow: 1, justifyContent: 'flex-end' },
+  afterValue: { minWidth: 40 },
   value: { flexShrink: 1 },
 });

@@ -29,15 +29,19 @@ function ImportDialog({
           message={t('transfer.previewMessage', {
             date: formatDate(result.progress.exportedAt, 'date'),
           })}
+          details={
+            <>
+              <ImportComparison progress={result.progress} />
+              <Button
+                label={t('transfer.confirm')}
+                variant="strong"
+                isLoading={isBusy}
+                onPress={() => confirmImport(result.progress)}
+              />
+            </>
+          }
           onCancel={dismissResult}
         >
-          <ImportComparison progress={result.progress} />
-          <Button
-            label={t('transfer.confirm')}
-            variant="strong"
-            isLoading={isBusy}
-            onPress={() => confirmImport(result.progress)}
-          />
           <Button
             label={t('common.cancel')}
             variant="subtle"

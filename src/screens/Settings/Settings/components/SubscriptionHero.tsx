@@ -24,7 +24,7 @@ export function SubscriptionHero(): ReactElement {
     if (status === 'free' || status === 'lapsed') return t(`subscription.${status}Message`);
     const planName = t(`paywall.plans.${period}`);
     if (status === 'grace' || !entitlement?.expiresAt) return planName;
-    return `${planName} · ${t('subscription.periodEnd', { date: formatDate(entitlement.expiresAt, 'date') })}`;
+    return `${planName}\n${t('subscription.periodEnd', { date: formatDate(entitlement.expiresAt, 'date') })}`;
   }
 
   return (

@@ -77,7 +77,7 @@ export function Offer({ checkout }: { checkout: Checkout }): ReactElement {
         isLoading={status === 'restoring'}
         onPress={checkout.startRestore}
       />
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
         {t('legal.terms.renewalMessage')}
       </AppText>
       <Row isWrapping style={{ justifyContent: 'center' }}>

@@ -17,6 +17,8 @@ test('Onboarding', async ({ screens, page }) => {
   await screens.press('examDate.nextMonth');
   await page.getByRole('radio').nth(16).click();
   await screens.capture('onboarding-exam-date-chosen');
+  await screens.scrollBy(2000);
+  await screens.capture('onboarding-exam-date-end');
 
   await screens.press('common.continue');
   await screens.capture('onboarding-disclaimer');

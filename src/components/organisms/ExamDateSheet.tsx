@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settings/slice';
 import { AppText } from '../atoms/AppText';
@@ -7,6 +8,9 @@ import { Button } from '../atoms/Button';
 import { Row } from '../atoms/Stack';
 import { ExamCalendar } from './ExamCalendar';
 import { Sheet } from './Sheet';
+
+/** The sheet grows upwards, so a constant height keeps the month arrows in one position. */
+const SIX_WEEK_CALENDAR_HEIGHT = 340;
 
 export function ExamDateSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +25,9 @@ export function ExamDateSheet({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <Sheet title={t('examDate.title')} onClose={onClose}>
       <AppText color="textSecondary">{t('examDate.hint')}</AppText>
-      <ExamCalendar />
+      <View style={{ minHeight: SIX_WEEK_CALENDAR_HEIGHT }}>
+        <ExamCalendar />
+      </View>
       <Row align="stretch">
         {hasExamDate && (
           <Button

@@ -46,5 +46,4 @@ export function ExamCalendar(): ReactElement {
   );
 }
 
-// The height of a six-week month, so that the arrows stay in one position between months.
-const styles = StyleSheet.create({ calendar: { minHeight: 340, paddingLeft: 0, paddingRight: 0 } });
+const styles = StyleSheet.create({ calendar: { paddingLeft: 0, paddingRight: 0 } });

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,15 +6,9 @@ import { BrandMark } from '../../../../components/atoms/BrandMark';
 import { Chip } from '../../../../components/atoms/Chip';
 import { Row } from '../../../../components/atoms/Stack';
 import { ExamDateSheet } from '../../../../components/organisms/ExamDateSheet';
-import { countDaysUntil } from '../../../../domain/time/studyDay';
+import { describeCountdown } from '../../../../i18n/describeCountdown';
 import { selectNow } from '../../../../store/environment/selectors';
 import { useAppSelector } from '../../../../store/hooks';
-
-function describeCountdown(t: TFunction, examDate: string | null, now: Date): string {
-  const dayCount = examDate === null ? -1 : countDaysUntil(examDate, now);
-  if (dayCount < 0) return t('home.setExamDate');
-  return dayCount === 0 ? t('home.examToday') : t('home.examInDays', { count: dayCount });
-}
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { useTheme } from '../../../../theme/theme';
 const RING_SCALES = [1, 0.78, 0.56];
 const MAX_DIAMETER = 290;
 /** The height that the header, the text and the footer need. */
-const RESERVED_HEIGHT = 530;
-const MIN_DIAMETER = 120;
+const RESERVED_HEIGHT = 550;
+const MIN_DIAMETER = 96;
 
 /** The brand mark inside range rings, sized to the height that the text leaves. */
 export function Emblem(): ReactElement {

@@ -4,6 +4,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Panel } from '../../../../components/atoms/Panel';
 import { ExamCalendar } from '../../../../components/organisms/ExamCalendar';
 import { SPACING } from '../../../../theme/metrics';
+import { ExamCountdown } from './ExamCountdown';
 
 export function ExamDateStep(): ReactElement {
   const { t } = useTranslation();
@@ -12,10 +13,10 @@ export function ExamDateStep(): ReactElement {
       <AppText role="heading" variant="title">
         {t('onboarding.examTitle')}
       </AppText>
-      <AppText color="textSecondary">{t('examDate.hint')}</AppText>
-      <Panel style={{ marginTop: SPACING.sm, padding: SPACING.sm }}>
+      <Panel style={{ marginTop: SPACING.xs, padding: SPACING.sm }}>
         <ExamCalendar />
       </Panel>
+      <ExamCountdown />{' '}
     </>
   );
 }

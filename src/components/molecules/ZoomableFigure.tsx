@@ -14,6 +14,8 @@ interface ZoomableFigureProps {
   reference: string;
   moduleId: string;
   caption?: string;
+  /** Replaces the navigation to `FigureZoom`, for a screen that must stay focused. */
+  onPress?: () => void;
 }
 
 /** A framed figure that opens full screen when it is tapped. */
@@ -21,6 +23,7 @@ export function ZoomableFigure({
   reference,
   moduleId,
   caption,
+  onPress,
 }: ZoomableFigureProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,7 +31,9 @@ export function ZoomableFigure({
   return (
     <Touchable
       accessibilityHint={t('lesson.enlarge')}
-      onPress={() => navigation.navigate('FigureZoom', { reference, moduleId, caption })}
+      onPress={
+        onPress ?? (() => navigation.navigate('FigureZoom', { reference, moduleId, caption }))
+      }
       style={styles.frame}
     >
       <FigureView reference={reference} moduleId={moduleId} />

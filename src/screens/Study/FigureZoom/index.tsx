@@ -1,21 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { AppText } from '../../../components/atoms/AppText';
-import { DirectionView } from '../../../components/atoms/DirectionView';
-import { FigureView } from '../../../components/figures/FigureView';
+import { ZoomViewport } from '../../../components/figures/ZoomViewport';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { StudyText } from '../../../components/molecules/StudyText';
 import { Screen } from '../../../components/organisms/Screen';
 import type { RootScreenProps } from '../../../navigation/routes';
 
-const MAX_ZOOM = 3;
-
 export function FigureZoomScreen({ route }: RootScreenProps<'FigureZoom'>): ReactElement {
   const { t } = useTranslation();
   const { reference, moduleId, caption } = route.params;
-  const [width, setWidth] = useState(0);
 
   return (
     <Screen
@@ -34,19 +28,7 @@ export function FigureZoomScreen({ route }: RootScreenProps<'FigureZoom'>): Reac
         </>
       }
     >
-      <DirectionView
-        direction="ltr"
-        style={styles.viewport}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      >
-        <ResumableZoom maxScale={MAX_ZOOM} extendGestures>
-          <View style={{ width }}>
-            <FigureView reference={reference} moduleId={moduleId} />
-          </View>
-        </ResumableZoom>
-      </DirectionView>
+      <ZoomViewport reference={reference} moduleId={moduleId} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ viewport: { flex: 1, overflow: 'hidden' } });

@@ -1,28 +1,23 @@
-import { Fragment, useRef, type ReactElement } from 'react';
+import { Fragment, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Column } from '../../../../components/atoms/Stack';
-import { FigureView } from '../../../../components/figures/FigureView';
 import { StudyText } from '../../../../components/molecules/StudyText';
+import { ZoomableFigure } from '../../../../components/molecules/ZoomableFigure';
 import { parseFigure } from '../../../../domain/figures/parseFigure';
 import type { Caption } from '../../../../domain/oral/protocol';
 import type { AnsweredPrompt } from '../../../../domain/oral/sittingState';
 import { useFormatters } from '../../../../i18n/useFormatters';
-import { GUTTER, RADIUS, SPACING } from '../../../../theme/metrics';
+import { GUTTER, SPACING } from '../../../../theme/metrics';
 import { AnswerBubble } from '../../components/AnswerBubble';
 import { FigureBoundary } from '../../components/FigureBoundary';
 import { getModuleLabel } from '../../syllabusLookup';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
+import { InlineFigureZoom } from './InlineFigureZoom';
 
-/** Past either limit, or beside a figure, the prompt is set smaller to fit above the controls. */
+/** Past this length, or beside a figure, the prompt is set smaller to fit above the controls. */
 const MAX_HEADLINE_LENGTH = 150;
-const SHORT_WINDOW_HEIGHT = 700;
 
 function PromptLabel({ prompt, isCurrent }: { prompt: Caption; isCurrent: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +43,8 @@ interface ConversationProps {
 export function Conversation({ prompt, recentAnswers }: ConversationProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const latestBlockY = useRef(0);
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
+  const [zoomedPromptId, setZoomedPromptId] = useState<number | null>(null);
   // A diagram's labels need the full width.
   const isFigureReduced = isWindowShort && parseFigure(prompt.figure ?? '')?.kind !== 'diagram';
   const isHeadline = !prompt.figure && prompt.text.length <= MAX_HEADLINE_LENGTH && !isWindowShort;
@@ -64,6 +60,15 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
     scrollToLatestBlock();
   }
 
+  if (prompt.figure && zoomedPromptId === prompt.promptId) {
+    return (
+      <InlineFigureZoom
+        reference={prompt.figure}
+        moduleId={prompt.moduleId}
+        onClose={() => setZoomedPromptId(null)}
+      />
+    );
+  }
   return (
     <ScrollView
       ref={scrollRef}
@@ -87,8 +92,12 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
         <PromptLabel prompt={prompt} isCurrent />
         {prompt.figure && (
           <FigureBoundary>
-            <View style={[styles.figure, isFigureReduced && styles.reducedFigure]}>
-              <FigureView reference={prompt.figure} moduleId={prompt.moduleId} />
+            <View style={isFigureReduced && styles.reducedFigure}>
+              <ZoomableFigure
+                reference={prompt.figure}
+                moduleId={prompt.moduleId}
+                onPress={() => setZoomedPromptId(prompt.promptId)}
+              />
             </View>
           </FigureBoundary>
         )}
@@ -112,7 +121,6 @@ export function Conversation({ prompt, recentAnswers }: ConversationProps): Reac
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
-  figure: { borderRadius: RADIUS.card, overflow: 'hidden' },
   reducedFigure: { width: '62%' },
   prompt: { paddingTop: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Column } from '../../../../components/atoms/Stack';
@@ -11,8 +11,10 @@ import type { LevelSource } from '../../../../services/audio/SpeechCapture';
 import { RADIUS, SPACING } from '../../../../theme/metrics';
 import { useTheme } from '../../../../theme/theme';
 import { Waveform } from '../../components/Waveform';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 
-const INDICATOR_HEIGHT_SHARE = 0.08;
+const INDICATOR_HEIGHT = 68;
+const COMPACT_INDICATOR_HEIGHT = 28;
 
 const PROBLEM_KEYS = {
   not_heard: 'oral.session.problems.notHeard',
@@ -45,15 +47,24 @@ export function SessionStatus({
 }: SessionStatusProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const height = Math.round(useWindowDimensions().height * INDICATOR_HEIGHT_SHARE);
+  const isWindowShort = useIsWindowShort();
+  const height = isWindowShort ? COMPACT_INDICATOR_HEIGHT : INDICATOR_HEIGHT;
   return (
-    <Column gap="sm" align="center" style={styles.status}>
+    <Column
+      gap={isWindowShort ? 'xs' : 'sm'}
+      align="center"
+      style={!isWindowShort && styles.status}
+    >
       {phase === 'listening' ? (
         <Waveform subscribeToLevels={subscribeToLevels} height={height} />
       ) : (
         <View style={[styles.disc, { height, width: height, backgroundColor: colors.surface }]}>
           {phase === 'asking' || phase === 'paused' ? (
-            <Icon icon={phase === 'asking' ? Volume2 : Pause} size={24} color="accentText" />
+            <Icon
+              icon={phase === 'asking' ? Volume2 : Pause}
+              size={isWindowShort ? 16 : 24}
+              color="accentText"
+            />
           ) : (
             <ActivityIndicator color={colors.accent} />
           )}

@@ -145,6 +145,13 @@ test('a sitting', async ({ screens, page }) => {
   await screens.press('oral.session.answerNow');
   await screens.press('oral.session.speak');
   await screens.capture('oral-session-figure');
+  await page
+    .getByRole('button')
+    .filter({ has: page.getByRole('img') })
+    .last()
+    .click();
+  await screens.capture('oral-session-figure-zoom');
+  await screens.press('common.close');
   await setConditions(page, { isMicrophoneBusy: true });
   await screens.find('common.continue').waitFor();
   await screens.capture('oral-session-paused');
@@ -158,6 +165,12 @@ test('a sitting', async ({ screens, page }) => {
   await screens.capture('oral-session-lost');
   await screens.press('oral.session.seeReport');
   await screens.capture('oral-report-preparing');
+  await setConditions(page, { isOffline: true });
+  await screens.capture('oral-report-offline');
+  await navigateTo(page, 'OralHistory');
+  await screens.capture('oral-history-pending');
+  await screens.press('common.back');
+  await setConditions(page, { isOffline: false });
   await page.unroute('**/report');
   await page.route('**/report', (route) =>
     route.fulfill({ status: 410, headers: CORS_HEADERS, json: { code: 'no_report', message: '' } }),
@@ -180,7 +193,11 @@ test('saved reports', async ({ screens, page }) => {
         .first()
         .evaluate((element) => element.scrollIntoView());
     if (grade !== 'ready') {
+      await scrollTo('oral.report.studyNext', 'heading');
+      await screens.capture(`oral-report-${grade}-study-next`);
       await scrollTo('oral.report.byModule', 'heading');
+      await screens.capture(`oral-report-${grade}-modules`);
+      await page.getByRole('button', { name: /^1 · / }).first().click();
       await screens.capture(`oral-report-${grade}-question`);
       for (const key of ['oral.report.modelAnswer', 'oral.report.exchange']) {
         await page

@@ -4,37 +4,53 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { EmptyState } from '../../../components/molecules/EmptyState';
+import { PanelCell } from '../../../components/molecules/PanelCell';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
-import { Screen, useBottomClearance } from '../../../components/organisms/Screen';
+import { Screen } from '../../../components/organisms/Screen';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPendingReports, selectReportHistory } from '../../../store/oral/selectors';
 import { GUTTER, SPACING } from '../../../theme/metrics';
 import { HistoryRow } from './components/HistoryRow';
+import { ScoreTrend } from './components/ScoreTrend';
 
 export function OralHistoryScreen({ navigation }: RootScreenProps<'OralHistory'>): ReactElement {
   const { t } = useTranslation();
-  const bottomClearance = useBottomClearance();
   const history = useAppSelector(selectReportHistory);
   const pendingReports = useAppSelector(selectPendingReports).filter(
     (pending) => !history.some((summary) => summary.sittingId === pending.sittingId),
   );
+  const entries = [...pendingReports, ...history];
   return (
-    <Screen header={<ScreenHeader title={t('oral.history.title')} />} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={t('oral.history.title')} />}
+      isScrollable={false}
+      footer={
+        <Button
+          label={t('oral.history.sit')}
+          icon={Mic}
+          onPress={() => navigation.popTo('OralLobby')}
+        />
+      }
+    >
       <FlatList
-        data={[...pendingReports, ...history]}
+        data={entries}
         keyExtractor={(entry) => entry.sittingId}
-        renderItem={({ item }) => <HistoryRow entry={item} />}
-        contentContainerStyle={[styles.list, { paddingBottom: bottomClearance }]}
+        renderItem={({ item, index }) => (
+          <PanelCell index={index} cellCount={entries.length}>
+            <HistoryRow entry={item} />
+          </PanelCell>
+        )}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<ScoreTrend history={history} />}
+        ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={
           <EmptyState
             icon={Mic}
             tone="violet"
             title={t('oral.history.emptyTitle')}
             message={t('oral.history.emptyMessage')}
-          >
-            <Button label={t('oral.history.sit')} onPress={() => navigation.popTo('OralLobby')} />
-          </EmptyState>
+          />
         }
       />
     </Screen>
@@ -42,5 +58,6 @@ export function OralHistoryScreen({ navigation }: RootScreenProps<'OralHistory'>
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
+  list: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  listHeader: { marginBottom: SPACING.md },
 });

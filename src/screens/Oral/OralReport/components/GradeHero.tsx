@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Divider } from '../../../../components/atoms/Divider';
+import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Column, Row } from '../../../../components/atoms/Stack';
 import { Hero } from '../../../../components/molecules/Hero';
 import {
@@ -16,6 +17,10 @@ import { useFormatters } from '../../../../i18n/useFormatters';
 import { SegmentBar } from '../../components/SegmentBar';
 import { GRADE_STYLES } from '../../gradeStyles';
 import { IconLine } from './IconLine';
+
+const RING_SIZE = 92;
+/** Below this width, a long grade name does not fit beside the ring at title size. */
+const NARROW_WINDOW_WIDTH = 375;
 
 const REASON_KEYS = {
   unsafe_action: 'oral.report.reasons.unsafeAction',
@@ -63,33 +68,52 @@ function ReasonLine({ reason: { code, actual, required } }: { reason: GradeReaso
   );
 }
 
+function ScoreRing({ report: { grade, summary } }: { report: OralReport }): ReactElement {
+  const scoreText = useFormatters().formatPercent(summary.scorePct);
+  return (
+    <ProgressRing
+      percent={summary.scorePct}
+      size={RING_SIZE}
+      label={scoreText}
+      color={GRADE_STYLES[grade].color}
+    >
+      <AppText variant="numeral" maxFontSizeMultiplier={1}>
+        {scoreText}
+      </AppText>
+    </ProgressRing>
+  );
+}
+
 export function GradeHero({ report }: { report: OralReport }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, formatPercent } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
+  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { grade, summary, startedAt, durationSec } = report;
   const nextGrade = ORAL_GRADES[ORAL_GRADES.indexOf(grade) + 1];
   const minutes = formatNumber(Math.max(1, Math.round(durationSec / 60)));
   return (
     <Hero>
       <Column gap="md">
-        <Row isWrapping style={styles.spreadRow}>
-          <AppText role="heading" variant="title" style={styles.title}>
-            {t(GRADE_STYLES[grade].labelKey)}
-          </AppText>
-          <AppText variant="chip" weight="semibold" color="textSecondary">
-            {formatDate(startedAt, 'dayMonth')} · {t('common.minutes', { minutes })}
-          </AppText>
+        <Row gap="lg">
+          {summary.maxPoints > 0 && <ScoreRing report={report} />}
+          <Column isFlexible>
+            <AppText role="heading" variant={isWindowNarrow ? 'numeral' : 'title'}>
+              {t(GRADE_STYLES[grade].labelKey)}
+            </AppText>
+            {summary.maxPoints > 0 && (
+              <AppText variant="chip" weight="semibold">
+                {t('oral.report.points', {
+                  points: formatNumber(summary.points),
+                  maxPoints: formatNumber(summary.maxPoints),
+                })}
+              </AppText>
+            )}
+            <AppText variant="chip" weight="regular" color="textSecondary">
+              {formatDate(startedAt, 'dayMonth')} · {t('common.minutes', { minutes })}
+            </AppText>
+          </Column>
         </Row>
         <GradeScale grade={grade} />
-        {summary.maxPoints > 0 && (
-          <AppText variant="label">
-            {t('oral.report.points', {
-              points: formatNumber(summary.points),
-              maxPoints: formatNumber(summary.maxPoints),
-              percent: formatPercent(summary.scorePct),
-            })}
-          </AppText>
-        )}
         <Divider />
         {nextGrade ? (
           <Column gap="sm">
@@ -112,5 +136,4 @@ export function GradeHero({ report }: { report: OralReport }): ReactElement {
 
 const styles = StyleSheet.create({
   spreadRow: { justifyContent: 'space-between' },
-  title: { maxWidth: '100%' },
 });

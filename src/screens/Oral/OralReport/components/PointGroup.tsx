@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Badge } from '../../../../components/atoms/Badge';
+import { DirectionView } from '../../../../components/atoms/DirectionView';
 import { Column, Row } from '../../../../components/atoms/Stack';
 import { StudyText } from '../../../../components/molecules/StudyText';
 import type { ReportPoint } from '../../../../domain/oral/report';
@@ -53,15 +54,17 @@ export function PointGroup({ group, markingPoints }: PointGroupProps): ReactElem
       </AppText>
       {points.length === 0 && <AppText color="textSecondary">{t('oral.report.nothing')}</AppText>}
       {points.map((point) => (
-        <IconLine key={point.id} icon={icon} tone={tone}>
-          <StudyText>{point.text}</StudyText>
-          {point.evidence !== null && (
-            <StudyText variant="chip" weight="regular" color="textSecondary">
-              {`“${point.evidence}”`}
-            </StudyText>
-          )}
-          <PointNotes point={point} />
-        </IconLine>
+        <DirectionView key={point.id} direction="ltr">
+          <IconLine icon={icon} tone={tone}>
+            <StudyText>{point.text}</StudyText>
+            {point.evidence !== null && (
+              <StudyText variant="chip" weight="regular" color="textSecondary">
+                {`“${point.evidence}”`}
+              </StudyText>
+            )}
+            <PointNotes point={point} />
+          </IconLine>
+        </DirectionView>
       ))}
     </Column>
   );

@@ -3,23 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
-import { Badge } from '../../../../components/atoms/Badge';
 import { Panel } from '../../../../components/atoms/Panel';
 import { Column, Row } from '../../../../components/atoms/Stack';
 import { CitationChips } from '../../../../components/molecules/CitationChips';
 import { Notice } from '../../../../components/molecules/Notice';
 import { StudyText } from '../../../../components/molecules/StudyText';
 import { ZoomableFigure } from '../../../../components/molecules/ZoomableFigure';
-import { getItemBand, type ExchangeLine, type ReportItem } from '../../../../domain/oral/report';
+import { type ExchangeLine, type ReportItem } from '../../../../domain/oral/report';
 import { formatDuration } from '../../../../domain/time/formatDuration';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { SPACING } from '../../../../theme/metrics';
 import { AnswerBubble } from '../../components/AnswerBubble';
 import { FigureBoundary } from '../../components/FigureBoundary';
-import { GRADE_STYLES } from '../../gradeStyles';
 import { findLessonLink, getModuleLabel } from '../../syllabusLookup';
 import { Disclosure } from './Disclosure';
 import { PointGroup } from './PointGroup';
+import { ScoreBadge } from './ScoreBadge';
 import { UnsafeActionNote } from './UnsafeActionNote';
 
 const STATUS_NOTE_KEYS = {
@@ -27,23 +26,6 @@ const STATUS_NOTE_KEYS = {
   cut_off: 'oral.report.cutOff',
   unmarked: 'oral.report.unmarkedNote',
 } as const;
-
-function ScoreBadge({ item }: { item: ReportItem }): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const { status, points, maxPoints } = item;
-  const band = getItemBand(item);
-  if (status !== 'scored' || band === null) return <Badge label={t('oral.report.notScored')} />;
-  return (
-    <Badge
-      label={t('oral.report.score', {
-        points: formatNumber(points),
-        maxPoints: formatNumber(maxPoints),
-      })}
-      tone={GRADE_STYLES[band].tone}
-    />
-  );
-}
 
 function StatusNote({
   item: { status, wasMarkedLate },
@@ -78,7 +60,7 @@ export function QuestionCard({ item }: { item: ReportItem }): ReactElement {
   return (
     <Panel style={styles.card}>
       <Column gap="xs">
-        <Row>
+        <Row isWrapping style={styles.labels}>
           <AppText variant="overline" color="textSecondary" style={styles.label}>
             {t('oral.questionLabel', {
               number: formatNumber(item.questionNumber),
@@ -131,6 +113,7 @@ export function QuestionCard({ item }: { item: ReportItem }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, paddingBottom: 0 },
-  label: { flex: 1 },
+  labels: { justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
   disclosures: { marginTop: -SPACING.sm },
 });

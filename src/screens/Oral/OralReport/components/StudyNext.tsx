@@ -1,7 +1,10 @@
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../../components/atoms/AppText';
 import { Badge } from '../../../../components/atoms/Badge';
+import { DirectionView } from '../../../../components/atoms/DirectionView';
 import { Column, Row } from '../../../../components/atoms/Stack';
 import { CitationChips } from '../../../../components/molecules/CitationChips';
 import { ListPanel } from '../../../../components/molecules/ListPanel';
@@ -10,6 +13,7 @@ import { StudyText } from '../../../../components/molecules/StudyText';
 import type { StudyTopic } from '../../../../domain/oral/report';
 import { SPACING } from '../../../../theme/metrics';
 import { findLessonLink } from '../../syllabusLookup';
+import { IconLine } from './IconLine';
 
 const REASON_BADGES = {
   unsafe_action: { key: 'oral.report.unsafe', tone: 'error' },
@@ -23,13 +27,24 @@ function TopicRow({ topic }: { topic: StudyTopic }): ReactElement {
   const badge = REASON_BADGES[topic.reason];
   return (
     <Column gap="xs" style={styles.topic}>
-      <Row isWrapping style={styles.titleRow}>
-        <Column style={styles.title}>
-          <StudyText variant="label">{topic.title}</StudyText>
-        </Column>
-        {badge && <Badge label={t(badge.key)} tone={badge.tone} />}
-      </Row>
-      <StudyText color="textSecondary">{topic.text}</StudyText>
+      <DirectionView direction="ltr" style={styles.text}>
+        <Row isWrapping style={styles.titleRow}>
+          <AppText variant="caption" color="textSecondary" isEnglish style={styles.title}>
+            {topic.title}
+          </AppText>
+          {badge && <Badge label={t(badge.key)} tone={badge.tone} />}
+        </Row>
+        {topic.reason === 'unsafe_action' ? (
+          // The text of an unsafe action is the mistake itself, so it must not read as advice.
+          <IconLine icon={Ban} tone="error">
+            <StudyText variant="label" tone="error">
+              {topic.text}
+            </StudyText>
+          </IconLine>
+        ) : (
+          <StudyText variant="label">{topic.text}</StudyText>
+        )}
+      </DirectionView>
       <CitationChips
         citation={topic.citations.join('; ')}
         lesson={findLessonLink(topic.moduleId, topic.lessonId)}
@@ -53,6 +68,7 @@ export function StudyNext({ topics }: { topics: StudyTopic[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  text: { gap: SPACING.xs },
   titleRow: { justifyContent: 'space-between' },
   title: { flexShrink: 1 },
   topic: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },

@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AppText } from '../components/atoms/AppText';
 import { Icon } from '../components/atoms/Icon';
@@ -29,6 +29,13 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Settings,
 };
 
+/** The active tab's flex weight follows its label's length. An inactive tab's weight is 1. */
+const MIN_ACTIVE_WEIGHT = 4;
+const WEIGHT_PER_CHARACTER = 0.65;
+/** Below this window width, a label longer than `MAX_SHORT_LABEL_LENGTH` replaces its icon. */
+const MIN_REGULAR_WIDTH = 375;
+const MAX_SHORT_LABEL_LENGTH = 9;
+
 interface TabItemProps {
   name: keyof TabParams;
   isActive: boolean;
@@ -38,8 +45,11 @@ interface TabItemProps {
 function TabItem({ name, isActive, onPress }: TabItemProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
+  const { width } = useWindowDimensions();
+  const hasIcon = !isActive || width >= MIN_REGULAR_WIDTH || label.length <= MAX_SHORT_LABEL_LENGTH;
+  const activeWeight = Math.max(MIN_ACTIVE_WEIGHT, label.length * WEIGHT_PER_CHARACTER);
   const widthStyle = useAnimatedStyle(() => ({
-    flexGrow: withTiming(isActive ? 5 : 1, { duration: MOTION_DURATION_MS }),
+    flexGrow: withTiming(isActive ? activeWeight : 1, { duration: MOTION_DURATION_MS }),
   }));
 
   return (
@@ -51,7 +61,7 @@ function TabItem({ name, isActive, onPress }: TabItemProps): ReactElement {
         onPress={onPress}
         style={[styles.pill, isActive && styles.activePill]}
       >
-        <Icon icon={TAB_ICONS[name]} color={isActive ? 'onAccent' : 'textSecondary'} />
+        {hasIcon && <Icon icon={TAB_ICONS[name]} color={isActive ? 'onAccent' : 'textSecondary'} />}
         {isActive && (
           <AppText
             variant="label"

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ToneName } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/textScale';
 import { createThemedStyles } from '../../theme/theme';
 import { AppText } from '../atoms/AppText';
 import { IconTile } from '../atoms/IconTile';
@@ -26,13 +27,22 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
-    <Column gap="sm" align="center" style={styles.container}>
-      <View style={[styles.ring, styles.outerRing]}>
-        <View style={styles.ring}>
-          <IconTile icon={icon} tone={tone} size={68} />
+    <Column
+      gap="sm"
+      align="center"
+      style={[styles.container, isCompact && styles.compactContainer]}
+    >
+      {isCompact ? (
+        <IconTile icon={icon} tone={tone} size={56} />
+      ) : (
+        <View style={[styles.ring, styles.outerRing]}>
+          <View style={styles.ring}>
+            <IconTile icon={icon} tone={tone} size={68} />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant="headline" isCentered>
         {title}
       </AppText>
@@ -48,6 +58,7 @@ export function EmptyState({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+  compactContainer: { paddingHorizontal: 0 },
   ring: {
     padding: SPACING.xl - 2,
     borderRadius: RADIUS.pill,

@@ -4,11 +4,17 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles, ThemeContext, THEMES } from '../../theme/theme';
 import { NavyBackdrop } from '../atoms/NavyBackdrop';
 
+interface HeroProps {
+  /** Takes the height that its siblings leave. */
+  isFlexible?: boolean;
+  children: ReactNode;
+}
+
 /** The navy card at the top of a screen. Its children take the navy theme. */
-export function Hero({ children }: { children: ReactNode }): ReactElement {
+export function Hero({ isFlexible, children }: HeroProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isFlexible && styles.flexible]}>
       <NavyBackdrop ringRadius={124} />
       <ThemeContext value={THEMES.navy}>{children}</ThemeContext>
     </View>
@@ -24,4 +30,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.heroBorder,
     overflow: 'hidden',
   },
+  flexible: { flexGrow: 1 },
 }));

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ToneName } from '../../theme/colors';
 import { BUTTON_HEIGHT, SPACING } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/textScale';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
-import { Column } from '../atoms/Stack';
+import { Column, Row } from '../atoms/Stack';
 import { Touchable } from '../atoms/Touchable';
 
 interface ListRowProps {
@@ -31,6 +32,8 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const Container = onPress ? Touchable : View;
+  // Between `leading` and the chevron, large text has no width to share with `trailing`.
+  const isTrailingBelow = useIsCompactLayout() && Boolean(leading && trailing && onPress);
   return (
     <Container onPress={onPress} style={styles.row}>
       {leading}
@@ -43,8 +46,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isTrailingBelow && <Row style={styles.trailingBelow}>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isTrailingBelow && trailing}
       {onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional />}
     </Container>
   );
@@ -58,4 +62,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md - 1,
   },
+  trailingBelow: { marginTop: SPACING.xs },
 });

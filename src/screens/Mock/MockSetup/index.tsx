@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Timer from 'lucide-react-native/icons/timer';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { IconButton } from '../../../components/atoms/IconButton';
-import { Column } from '../../../components/atoms/Stack';
 import { Hero } from '../../../components/molecules/Hero';
 import { Notice } from '../../../components/molecules/Notice';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
@@ -53,12 +53,9 @@ export function MockSetupScreen({ route, navigation }: RootScreenProps<'MockSetu
     >
       <RunningMockPanel />
       <Hero>
-        <Column gap="xs">
-          <AppText role="heading" variant="headline">
-            {t('mock.rulesTitle')}
-          </AppText>
-          <AppText color="textSecondary">{t('mock.rulesMessage')}</AppText>
-        </Column>
+        <AppText role="heading" variant="headline">
+          {t('mock.rulesTitle')}
+        </AppText>
         <StatRow
           stats={[
             { value: formatNumber(questionCount), label: t('mock.questions') },
@@ -76,6 +73,7 @@ export function MockSetupScreen({ route, navigation }: RootScreenProps<'MockSetu
           action={{ label: t('common.seePlans'), onPress: () => navigation.navigate('Paywall') }}
         />
       )}
+      <Notice icon={Timer} tone="neutral" message={t('mock.rulesMessage')} />
     </Screen>
   );
 }

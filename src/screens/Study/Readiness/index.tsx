@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
 import { Badge } from '../../../components/atoms/Badge';
-import { Column, Row } from '../../../components/atoms/Stack';
 import { Hero } from '../../../components/molecules/Hero';
 import { ListPanel } from '../../../components/molecules/ListPanel';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { ModuleIcon } from '../../../components/molecules/ModuleIcon';
 import { Notice } from '../../../components/molecules/Notice';
-import { ReadinessRing } from '../../../components/molecules/ReadinessRing';
+import { ReadinessSummary } from '../../../components/molecules/ReadinessSummary';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionTitle } from '../../../components/molecules/SectionTitle';
 import { Screen } from '../../../components/organisms/Screen';
@@ -40,22 +39,16 @@ export function ReadinessScreen({ route, navigation }: RootScreenProps<'Readines
   return (
     <Screen header={<ScreenHeader title={t('readiness.title')} />}>
       <Hero>
-        <Row gap="lg">
-          <ReadinessRing score={readiness.score} isLarge />
-          <Column gap="xs" isFlexible>
-            <AppText variant="heading" isEnglish={moduleId !== undefined}>
-              {moduleId === undefined
-                ? t('readiness.coverage', {
-                    covered: overall.modules.length,
-                    total: MODULES.length,
-                  })
-                : getModule(moduleId).shortTitle}
-            </AppText>
-            <AppText variant="chip" weight="regular" color="textSecondary">
-              {t('readiness.readyLine', { score: READY_SCORE })}
-            </AppText>
-          </Column>
-        </Row>
+        <ReadinessSummary
+          score={readiness.score}
+          title={
+            moduleId === undefined
+              ? t('readiness.coverage', { covered: overall.modules.length, total: MODULES.length })
+              : getModule(moduleId).shortTitle
+          }
+          isTitleEnglish={moduleId !== undefined}
+          subtitle={t('readiness.readyLine', { score: READY_SCORE })}
+        />
         {readiness.score < 100 && (
           <AppText>{t(`readiness.advice.${findLargestGap(readiness)}`)}</AppText>
         )}

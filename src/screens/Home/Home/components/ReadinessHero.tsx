@@ -3,12 +3,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
-import { Column, Row } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { Hero } from '../../../../components/molecules/Hero';
-import { ReadinessRing } from '../../../../components/molecules/ReadinessRing';
+import { ReadinessSummary } from '../../../../components/molecules/ReadinessSummary';
 import { READY_SCORE } from '../../../../domain/readiness/readiness';
 import { roundScore } from '../../../../domain/readiness/roundScore';
 import { useFormatters } from '../../../../i18n/useFormatters';
@@ -82,15 +80,7 @@ export function ReadinessHero(): ReactElement {
   return (
     <Hero>
       <Touchable onPress={() => navigation.navigate('Readiness', {})}>
-        <Row gap="lg">
-          <ReadinessRing score={score} isLarge />
-          <Column gap="xs" isFlexible>
-            <AppText variant="heading">{title}</AppText>
-            <AppText variant="chip" weight="regular" color="textSecondary">
-              {subtitle}
-            </AppText>
-          </Column>
-        </Row>
+        <ReadinessSummary score={score} title={title} subtitle={subtitle} />
       </Touchable>
       <NextStepButton />
     </Hero>

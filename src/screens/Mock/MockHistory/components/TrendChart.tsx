@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { AppText } from '../../../../components/atoms/AppText';
 import { DirectionView } from '../../../../components/atoms/DirectionView';
-import { Row } from '../../../../components/atoms/Stack';
+import { Column, Row } from '../../../../components/atoms/Stack';
 import { Hero } from '../../../../components/molecules/Hero';
 import { PASS_PERCENT } from '../../../../domain/mockExams/mockAttempt';
 import type { AttemptSummary } from '../../../../domain/mockExams/mockHistory';
@@ -14,6 +14,8 @@ import { BRAND_COLORS, navyColors } from '../../../../theme/colors';
 const WIDTH = 320;
 const HEIGHT = 130;
 const INSET = 7;
+const LEGEND_WIDTH = 22;
+const PASS_LINE_STROKE = { stroke: navyColors.textSecondary, strokeDasharray: '4 5' };
 
 function getY(percent: number): number {
   return INSET + (1 - percent / 100) * (HEIGHT - 2 * INSET);
@@ -36,9 +38,19 @@ export function TrendChart({ summaries }: { summaries: AttemptSummary[] }): Reac
 
   return (
     <Hero>
-      <AppText role="heading" variant="heading">
-        {t('mock.trend')}
-      </AppText>
+      <Column gap="xs">
+        <AppText role="heading" variant="heading">
+          {t('mock.trend')}
+        </AppText>
+        <Row>
+          <Svg aria-hidden width={LEGEND_WIDTH} height={2}>
+            <Line x1={0} x2={LEGEND_WIDTH} y1={1} y2={1} {...PASS_LINE_STROKE} />
+          </Svg>
+          <AppText variant="caption" color="textSecondary" style={{ flex: 1 }}>
+            {t('mock.passLine', { percent: formatPercent(PASS_PERCENT) })}
+          </AppText>
+        </Row>
+      </Column>
       <DirectionView
         direction="ltr"
         accessible
@@ -61,8 +73,7 @@ export function TrendChart({ summaries }: { summaries: AttemptSummary[] }): Reac
             x2={WIDTH}
             y1={getY(PASS_PERCENT)}
             y2={getY(PASS_PERCENT)}
-            stroke={navyColors.textSecondary}
-            strokeDasharray="4 5"
+            {...PASS_LINE_STROKE}
           />
           <Polyline
             points={linePoints}
@@ -84,19 +95,11 @@ export function TrendChart({ summaries }: { summaries: AttemptSummary[] }): Reac
           ))}
         </Svg>
         <Row style={{ justifyContent: 'space-between' }}>
-          {[firstDate, t('mock.passLine', { percent: formatPercent(PASS_PERCENT) }), lastDate].map(
-            (label, index) => (
-              <AppText
-                key={index}
-                variant="caption"
-                color="textSecondary"
-                isCentered
-                style={{ flexShrink: 1 }}
-              >
-                {label}
-              </AppText>
-            ),
-          )}
+          {[firstDate, lastDate].map((label, index) => (
+            <AppText key={index} variant="caption" color="textSecondary">
+              {label}
+            </AppText>
+          ))}
         </Row>
       </DirectionView>
     </Hero>

@@ -11,11 +11,13 @@ import { useScopeTitle } from '../../../../hooks/useScopeTitle';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { BRAND_COLORS } from '../../../../theme/colors';
 import { createThemedStyles } from '../../../../theme/theme';
+import { useIsCompactLayout } from '../../../../theme/textScale';
 
 export function ModuleSplits({ items }: { items: MarkedItem[] }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const getScopeTitle = useScopeTitle();
   const splits = splitByModule(items);
 
@@ -29,8 +31,13 @@ export function ModuleSplits({ items }: { items: MarkedItem[] }): ReactElement {
       {splits.map((split) => {
         const percent = getSplitPercent(split);
         return (
-          <Row key={split.moduleId} accessible>
-            <AppText variant="chip" weight="regular" isEnglish style={styles.name}>
+          <Row key={split.moduleId} accessible isWrapping={isCompact}>
+            <AppText
+              variant="chip"
+              weight="regular"
+              isEnglish
+              style={isCompact ? styles.fullWidthName : styles.name}
+            >
               {getScopeTitle(split.moduleId)}
             </AppText>
             <View style={styles.bar}>
@@ -62,6 +69,7 @@ export function ModuleSplits({ items }: { items: MarkedItem[] }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   name: { width: 0, flexGrow: 1, minWidth: '40%' },
+  fullWidthName: { width: '100%' },
   bar: { width: 0, flexGrow: 1.2 },
   passMark: {
     position: 'absolute',

@@ -8,6 +8,7 @@ import { Touchable } from '../../../../components/atoms/Touchable';
 import { setPair } from '../../../../domain/mockExams/pairAnswer';
 import type { Question } from '../../../../domain/syllabus/types';
 import { RADIUS, SPACING } from '../../../../theme/metrics';
+import { useIsCompactLayout } from '../../../../theme/textScale';
 import { createThemedStyles, FontScaleContext } from '../../../../theme/theme';
 
 interface MatchCellProps {
@@ -21,12 +22,18 @@ interface MatchCellProps {
 function MatchCell({ text, pairing, isSelected = false, onPress }: MatchCellProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable
       aria-label={pairing ? t('mock.pairedWith', { item: text, partner: pairing.partner }) : text}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.cell, pairing && styles.pairedCell, isSelected && styles.selectedCell]}
+      style={[
+        styles.cell,
+        isCompact ? styles.stackedCell : styles.inlineCell,
+        pairing && styles.pairedCell,
+        isSelected && styles.selectedCell,
+      ]}
     >
       <View style={[styles.marker, pairing && styles.pairedMarker]}>
         <FontScaleContext value={1}>
@@ -110,15 +117,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     flex: 1,
     minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     padding: SPACING.sm + 2,
     borderRadius: RADIUS.card,
     borderWidth: 1.5,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  inlineCell: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedCell: { gap: SPACING.xs },
   pairedCell: { borderColor: colors.inverse },
   selectedCell: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   marker: {
@@ -130,5 +136,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   pairedMarker: { backgroundColor: colors.inverse },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 }));

@@ -11,6 +11,7 @@ import type { PaperItem } from '../../../../domain/mockExams/mockAttempt';
 import { useAppDispatch } from '../../../../store/hooks';
 import { setCurrentAnswer } from '../../../../store/mocks/slice';
 import { SPACING } from '../../../../theme/metrics';
+import { useIsCompactLayout } from '../../../../theme/textScale';
 import { MatchAnswer } from './MatchAnswer';
 
 const MAX_BLANK_LENGTH = 80;
@@ -86,7 +87,8 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { t } = useTranslation();
   const { id, type, stem, figure, moduleId } = item.question;
-  const isCompact = figure !== undefined || stem.length > MAX_HEADLINE_LENGTH;
+  const isCompact =
+    useIsCompactLayout() || figure !== undefined || stem.length > MAX_HEADLINE_LENGTH;
   const labels = [
     t('mock.position', { number: questionNumber, total: questionCount }),
     t(`mock.type.${type}`),

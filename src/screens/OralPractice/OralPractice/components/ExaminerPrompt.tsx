@@ -1,7 +1,9 @@
 import Speech from 'lucide-react-native/icons/speech';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
+import { Column } from '../../../../components/atoms/Stack';
 import { Hero } from '../../../../components/molecules/Hero';
 import { Notice } from '../../../../components/molecules/Notice';
 import { StudyText } from '../../../../components/molecules/StudyText';
@@ -16,15 +18,19 @@ export function ExaminerPrompt({ label, text, hint }: ExaminerPromptProps): Reac
   const { t } = useTranslation();
   return (
     <>
-      <Hero>
+      <Hero isFlexible>
         <AppText variant="overline" color="accentText">
           {label}
         </AppText>
-        <StudyText role="heading" variant="headline" weight="semibold">
-          {text}
-        </StudyText>
+        <Column style={styles.question}>
+          <StudyText role="heading" variant="headline" weight="semibold">
+            {text}
+          </StudyText>
+        </Column>
       </Hero>
       <Notice icon={Speech} tone="neutral" title={t('practice.selfMarked')} message={hint} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ question: { flexGrow: 1, justifyContent: 'center' } });

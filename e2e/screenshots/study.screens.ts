@@ -10,13 +10,13 @@ test('module and lesson', async ({ screens, page }) => {
   await page.getByRole('link', { name: 'Rule 14(a)' }).click();
   await screens.capture('lesson-citation');
   await screens.press('common.close');
-  await page.getByText('What you see', { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByText('What you see', { exact: true }).first().scrollIntoViewIfNeeded();
   await screens.capture('lesson-table');
   await page.getByText('Pass astern of her, not ahead').click();
   await screens.capture('lesson-figure-zoom');
   await screens.press('common.close');
   await screens.press('lesson.markRead');
-  await screens.scrollBy(2000);
+  await screens.scrollBy(20_000);
   await screens.capture('lesson-end');
 });
 

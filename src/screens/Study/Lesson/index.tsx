@@ -10,7 +10,6 @@ import Animated, {
 import { Column } from '../../../components/atoms/Stack';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
-import { StudyText } from '../../../components/molecules/StudyText';
 import { FontSizeSheet } from '../../../components/organisms/FontSizeSheet';
 import { ModuleGate } from '../../../components/organisms/ModuleGate';
 import { Screen } from '../../../components/organisms/Screen';
@@ -20,6 +19,8 @@ import type { RootScreenProps, RootStackParams } from '../../../navigation/route
 import { useTheme } from '../../../theme/theme';
 import { LessonActions } from './components/LessonActions';
 import { LessonBody } from './components/LessonBody';
+import { LessonEnd } from './components/LessonEnd';
+import { LessonTitle } from './components/LessonTitle';
 
 function getScrolledShare({
   contentOffset,
@@ -50,6 +51,7 @@ function LessonReader({ moduleId, lessonId }: RootStackParams['Lesson']): ReactE
     <Screen
       background="surface"
       onScroll={(event) => scrolledShare.set(getScrolledShare(event.nativeEvent))}
+      footer={<LessonActions lesson={lesson} />}
       header={
         <>
           <ScreenHeader
@@ -69,11 +71,9 @@ function LessonReader({ moduleId, lessonId }: RootStackParams['Lesson']): ReactE
         </>
       }
     >
-      <StudyText role="heading" variant="title" style={{ marginTop: 12 }}>
-        {lesson.title}
-      </StudyText>
+      <LessonTitle lesson={lesson} />
       <LessonBody lesson={lesson} />
-      <LessonActions lesson={lesson} />
+      <LessonEnd lesson={lesson} />
       {isChoosingFontSize && <FontSizeSheet onClose={() => setIsChoosingFontSize(false)} />}
     </Screen>
   );

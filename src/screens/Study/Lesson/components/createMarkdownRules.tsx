@@ -4,16 +4,16 @@ import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown
 import { AppText, type AppTextProps } from '../../../../components/atoms/AppText';
 import { CitedSpans } from '../../../../components/molecules/CitedSpans';
 import { ZoomableFigure } from '../../../../components/molecules/ZoomableFigure';
+import { getColumnLengths } from './tableLayout';
 import type { LessonStyles } from './useLessonStyles';
 
 const GLOSSARY_SCHEME = 'glossary:';
-/** A column's share of the width follows its longest word, plus some for long cells. */
-const CELL_LENGTH_WEIGHT = 0.15;
-const CELL_PADDING_CHARACTERS = 2;
 
 interface RuleOptions {
   moduleId: string;
   styles: LessonStyles;
+  /** How many characters of table text fit on one line. */
+  tableLineLength: number;
   openTerm: (termId: string) => void;
 }
 
@@ -32,16 +32,10 @@ function getTextProps(ancestors: ASTNode[]): AppTextProps {
   return { variant: findAncestor(ancestors, 'td') ? 'body' : 'lesson' };
 }
 
-function getColumnWeight(table: ASTNode | undefined, columnIndex: number): number {
-  const cellTexts = (table?.children ?? [])
+function listRowTexts(table: ASTNode | undefined): string[][] {
+  return (table?.children ?? [])
     .flatMap((section) => section.children)
-    .flatMap((row) => row.children[columnIndex] ?? [])
-    .map(getNodeText);
-  const longestWordLength = Math.max(
-    ...cellTexts.flatMap((text) => text.split(' ')).map((word) => word.length),
-  );
-  const longestCellLength = Math.max(...cellTexts.map((text) => text.length));
-  return CELL_PADDING_CHARACTERS + longestWordLength + longestCellLength * CELL_LENGTH_WEIGHT;
+    .map((row) => row.children.map(getNodeText));
 }
 
 function getCalloutStyle(node: ASTNode, styles: LessonStyles): ViewStyle {
@@ -51,7 +45,12 @@ function getCalloutStyle(node: ASTNode, styles: LessonStyles): ViewStyle {
 }
 
 /** Maps each Markdown node of a lesson to the app's own components. */
-export function createMarkdownRules({ moduleId, styles, openTerm }: RuleOptions): RenderRules {
+export function createMarkdownRules({
+  moduleId,
+  styles,
+  tableLineLength,
+  openTerm,
+}: RuleOptions): RenderRules {
   function renderBlock(style?: ViewStyle): RenderFunction {
     return (node, children) => (
       <View key={node.key} style={style}>
@@ -60,17 +59,32 @@ export function createMarkdownRules({ moduleId, styles, openTerm }: RuleOptions)
     );
   }
 
-  const renderCell: RenderFunction = (node, children, ancestors) => (
-    <View
-      key={node.key}
-      style={[
-        styles.tableCell,
-        { flexGrow: getColumnWeight(findAncestor(ancestors, 'table'), node.index) },
-      ]}
-    >
-      {children}
-    </View>
-  );
+  /** Returns the flex weights of the enclosing table's columns, or null when its cells stack. */
+  function getColumnWeights(ancestors: ASTNode[]): number[] | null {
+    return getColumnLengths(listRowTexts(findAncestor(ancestors, 'table')), tableLineLength);
+  }
+
+  const renderCell: RenderFunction = (node, children, ancestors) => {
+    const weights = getColumnWeights(ancestors);
+    if (weights) {
+      return (
+        <View key={node.key} style={[styles.tableCell, { flexGrow: weights[node.index] }]}>
+          {children}
+        </View>
+      );
+    }
+    const columnTitle = listRowTexts(findAncestor(ancestors, 'table'))[0]?.[node.index];
+    return (
+      <View key={node.key} style={[styles.stackedCell, node.index === 0 && styles.tableHead]}>
+        {columnTitle ? (
+          <AppText variant="caption" color="textSecondary" isEnglish>
+            {columnTitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    );
+  };
 
   return {
     body: renderBlock(styles.blocks),
@@ -80,14 +94,24 @@ export function createMarkdownRules({ moduleId, styles, openTerm }: RuleOptions)
     bullet_list: renderBlock(styles.list),
     ordered_list: renderBlock(styles.list),
     table: renderBlock(styles.table),
-    thead: renderBlock(styles.tableHead),
+    thead: (node, children, ancestors) =>
+      getColumnWeights(ancestors) && (
+        <View key={node.key} style={styles.tableHead}>
+          {children}
+        </View>
+      ),
     tbody: renderBlock(),
     th: renderCell,
     td: renderCell,
     tr: (node, children, ancestors) => (
       <View
         key={node.key}
-        style={[styles.tableRow, findAncestor(ancestors, 'tbody') && styles.dividedTableRow]}
+        style={
+          getColumnWeights(ancestors) && [
+            styles.tableRow,
+            findAncestor(ancestors, 'tbody') && styles.dividedTableRow,
+          ]
+        }
       >
         {children}
       </View>

@@ -30,6 +30,7 @@ export const useLessonStyles = createThemedStyles(({ colors, tones }) => ({
   tableRow: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
   dividedTableRow: { borderTopWidth: 1, borderColor: colors.border },
   tableCell: { paddingHorizontal: 6, paddingVertical: SPACING.sm, flexBasis: 0, flexShrink: 1 },
+  stackedCell: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 }));
 
 export type LessonStyles = ReturnType<typeof useLessonStyles>;

@@ -2,6 +2,7 @@ import { navigateTo } from '../previewApp';
 import { test } from './screenshotTest';
 
 const DAILY_NEW_CARD_COUNT = 20;
+const PASSING_GRADES = ['good', 'hard', 'good', 'easy', 'good'];
 
 test('a review from first card to summary', async ({ screens, page }) => {
   await screens.open({ isSubscribed: true });
@@ -16,7 +17,7 @@ test('a review from first card to summary', async ({ screens, page }) => {
     if (name) await screens.capture(`${name}-front`);
     await screens.press('cards.showAnswer');
     if (name) await screens.capture(`${name}-back`);
-    await screens.press('cards.grade.good');
+    await screens.press(`cards.grade.${PASSING_GRADES[index % PASSING_GRADES.length]}`);
   }
   await screens.capture('cards-summary');
   await screens.press('common.done');

@@ -17,7 +17,12 @@ export function ForecastChart({ days }: { days: ForecastDay[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
-  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(() =>
+    Math.max(
+      0,
+      days.findIndex((day) => day.dueCount > 0),
+    ),
+  );
   const maxCount = Math.max(1, ...days.map((day) => day.dueCount));
   const labels = days.map(({ dayStart, dueCount }) =>
     t('cards.forecastDay', { date: formatDate(dayStart, 'dayMonth'), count: dueCount }),

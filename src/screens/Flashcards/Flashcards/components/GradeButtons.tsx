@@ -5,22 +5,27 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Row } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { applyGrade } from '../../../../domain/flashcards/applyGrade';
-import { createCardProgress, Grade, type CardRef } from '../../../../domain/flashcards/cardState';
+import {
+  createCardProgress,
+  type CardRef,
+  type Grade,
+} from '../../../../domain/flashcards/cardState';
 import { countStudyDaysBetween } from '../../../../domain/time/studyDay';
 import { selectCardProgress } from '../../../../store/cards/selectors';
 import { selectNow } from '../../../../store/environment/selectors';
 import { useAppSelector } from '../../../../store/hooks';
 import { RADIUS, SPACING } from '../../../../theme/metrics';
 import { FontScaleContext, useTheme } from '../../../../theme/theme';
+import { GRADE_OPTIONS } from '../gradeOptions';
 
 export const GRADE_BUTTON_HEIGHT = 62;
 
-const GRADE_OPTIONS = [
-  { name: 'again', grade: Grade.Again, tone: 'error' },
-  { name: 'hard', grade: Grade.Hard, tone: 'warning' },
-  { name: 'good', grade: Grade.Good, tone: 'success' },
-  { name: 'easy', grade: Grade.Easy, tone: 'info' },
-] as const;
+/** A label of more characters than this widens its button. */
+const MAX_SHORT_LABEL_LENGTH = 6;
+
+function getFlexWeight(label: string): number {
+  return MAX_SHORT_LABEL_LENGTH + Math.max(MAX_SHORT_LABEL_LENGTH, label.length);
+}
 
 interface GradeButtonsProps {
   card: CardRef;
@@ -45,13 +50,16 @@ export function GradeButtons({ card, isLocked, onGrade }: GradeButtonsProps): Re
   // Four labels share one row, so they keep the base size.
   return (
     <FontScaleContext value={1}>
-      <Row align="stretch">
+      <Row align="stretch" style={styles.row}>
         {GRADE_OPTIONS.map(({ name, grade, tone }) => (
           <Touchable
             key={name}
             disabled={isLocked}
             onPress={() => onGrade(grade)}
-            style={[styles.button, { backgroundColor: tones[tone].fill }]}
+            style={[
+              styles.button,
+              { flex: getFlexWeight(t(`cards.grade.${name}`)), backgroundColor: tones[tone].fill },
+            ]}
           >
             <AppText variant="label" tone={tone} isCentered numberOfLines={1} adjustsFontSizeToFit>
               {t(`cards.grade.${name}`)}
@@ -67,8 +75,8 @@ export function GradeButtons({ card, isLocked, onGrade }: GradeButtonsProps): Re
 }
 
 const styles = StyleSheet.create({
+  row: { gap: 6 },
   button: {
-    flex: 1,
     minHeight: GRADE_BUTTON_HEIGHT,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,

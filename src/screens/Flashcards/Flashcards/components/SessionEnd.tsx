@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
-import { StatRow } from '../../../../components/molecules/StatRow';
+import { SectionTitle } from '../../../../components/molecules/SectionTitle';
 import { Screen } from '../../../../components/organisms/Screen';
 import { forecastReviews } from '../../../../domain/flashcards/deckStatistics';
 import { EXTRA_NEW_CARD_COUNT } from '../../../../domain/flashcards/newCardPacing';
-import { summarizeSession } from '../../../../domain/flashcards/reviewSession';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import {
   selectDeck,
@@ -21,6 +19,7 @@ import { selectNow } from '../../../../store/environment/selectors';
 import { useAppSelector } from '../../../../store/hooks';
 import { ForecastChart } from '../../components/ForecastChart';
 import type { ReviewController } from '../hooks/useReviewSession';
+import { SessionSummary } from './SessionSummary';
 
 interface SessionEndProps {
   header: ReactNode;
@@ -31,12 +30,11 @@ interface SessionEndProps {
 /** The closing summary, or the "Nothing due" state when no card has been graded. */
 export function SessionEnd({ header, moduleId, review }: SessionEndProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, formatPercent } = useFormatters();
+  const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const now = useAppSelector(selectNow);
   const deck = useAppSelector((state) => selectDeck(state, moduleId));
   const { queuedCount } = useAppSelector((state) => selectQueueCounts(state, moduleId));
-  const { cardCount, newCardCount, recalledCount } = summarizeSession(review.session);
   const extraCount = Math.min(EXTRA_NEW_CARD_COUNT, deck.unseenCards.length);
   const nextOfferTime = useAppSelector((state) => selectNextOfferTime(state, moduleId)) ?? now;
   const status =
@@ -73,33 +71,19 @@ export function SessionEnd({ header, moduleId, review }: SessionEndProps): React
         </>
       }
     >
-      <EmptyState
-        icon={cardCount > 0 ? CircleCheck : MoonStar}
-        tone={cardCount > 0 ? 'success' : 'violet'}
-        title={t(cardCount > 0 ? 'cards.sessionComplete' : 'cards.upToDate')}
-        message={status}
-      >
-        {cardCount > 0 ? (
-          <StatRow
-            stats={[
-              { value: formatNumber(cardCount), label: t('cards.reviewed') },
-              { value: formatNumber(newCardCount), label: t('module.newCards') },
-              {
-                value: formatPercent((recalledCount * 100) / cardCount),
-                label: t('cards.recalled'),
-              },
-            ]}
-          />
-        ) : (
-          <ForecastChart days={forecastReviews(deck, now)} />
-        )}
-        <Button
-          variant="plain"
-          icon={ChartColumn}
-          label={t('cards.seeForecast')}
-          onPress={() => navigation.navigate('CardStatistics', { moduleId })}
-        />
-      </EmptyState>
+      {review.session.steps.length > 0 ? (
+        <SessionSummary session={review.session} status={status} />
+      ) : (
+        <EmptyState icon={MoonStar} tone="violet" title={t('cards.upToDate')} message={status} />
+      )}
+      <SectionTitle>{t('cards.forecast')}</SectionTitle>
+      <ForecastChart days={forecastReviews(deck, now)} />
+      <Button
+        variant="plain"
+        icon={ChartColumn}
+        label={t('cards.statisticsTitle')}
+        onPress={() => navigation.navigate('CardStatistics', { moduleId })}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Repository } from '../../storage/Repository';
-import { useTheme } from '../../theme/theme';
+import { FontScaleContext, useTheme } from '../../theme/theme';
 import { Button } from '../atoms/Button';
 import { Notice } from '../molecules/Notice';
 import { Dialog } from './Dialog';
@@ -28,13 +28,16 @@ export function StorageAlerts({ repository, children }: StorageAlertsProps): Rea
     <>
       {hasWriteFailure && (
         <View style={{ paddingTop: insets.top, backgroundColor: tones.error.fill }}>
-          <Notice
-            icon={HardDrive}
-            tone="error"
-            title={t('storage.writeFailedTitle')}
-            message={t('storage.writeFailedMessage')}
-            action={{ label: t('common.retry'), onPress: () => void repository.flush() }}
-          />
+          {/* The banner stays above every screen, so it keeps the base font size. */}
+          <FontScaleContext value={1}>
+            <Notice
+              icon={HardDrive}
+              tone="error"
+              title={t('storage.writeFailedTitle')}
+              message={t('storage.writeFailedMessage')}
+              action={{ label: t('common.retry'), onPress: () => void repository.flush() }}
+            />
+          </FontScaleContext>
         </View>
       )}
       <SafeAreaInsetsContext value={hasWriteFailure ? { ...insets, top: 0 } : insets}>

@@ -42,6 +42,8 @@ test('Glossary', async ({ screens }) => {
   await screens.open();
   await screens.press('tabs.Glossary', 'tab');
   await screens.capture('glossary');
+  await screens.scrollBy(1500);
+  await screens.capture('glossary-scrolled');
   await screens.find('glossary.searchLabel', 'searchbox').fill('mark');
   await screens.capture('glossary-search');
   await screens.find('glossary.searchLabel', 'searchbox').fill('zzzz');

@@ -52,6 +52,9 @@ test('Reference entries', async ({ screens, page }) => {
     await navigateTo(page, 'ReferenceEntry', { entryId });
     await screens.capture(`entry-${entryId}`);
   }
+  await navigateTo(page, 'ReferenceEntry', { entryId: 'buoyage-north-cardinal' });
+  await screens.scrollBy(2000);
+  await screens.capture('entry-buoyage-night');
   await navigateTo(page, 'ReferenceEntry', { entryId: 'sound-fog-hampered' });
   await screens.press('referenceSets.sound.play');
   await screens.capture('entry-signal-playing');

@@ -86,19 +86,19 @@
 
 - id: 15
   category: Ship to ship
-  summary: On-board communications
+  summary: On-board working
   shipMhz: 156.750
   coastMhz: 156.750
   usage: It may be used within your own vessel, at no more than 1 W.
-  keywords: [handheld, deck radio, low power, 1 watt, walkie talkie]
+  keywords: [handheld, deck radio, low power, 1 watt, walkie talkie, communications]
 
 - id: 17
   category: Ship to ship
-  summary: On-board communications
+  summary: On-board working
   shipMhz: 156.850
   coastMhz: 156.850
   usage: It may be used within your own vessel, at no more than 1 W.
-  keywords: [handheld, deck radio, low power, 1 watt, walkie talkie]
+  keywords: [handheld, deck radio, low power, 1 watt, walkie talkie, communications]
 
 - id: 72
   category: Ship to ship

@@ -52,8 +52,10 @@ export function Chip({
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center', flexShrink: 1, maxWidth: '100%' },
   pill: {
+    minWidth: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -15,15 +15,26 @@ interface SearchFieldProps {
   /** For screen readers. It is too long for a placeholder on a small phone. */
   label: string;
   query: string;
+  /** Keeps `query` left to right, so that a leading number stays first in an RTL language. */
+  isQueryEnglish?: boolean;
   onChangeQuery: (query: string) => void;
 }
 
 /** Autocorrect is off, because it rewrites abbreviations such as "nuc" and "vq". */
-export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  query,
+  isQueryEnglish = false,
+  onChangeQuery,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const { lineHeight: _lineHeight, ...textStyle } = useTextStyle('button', false, 'regular');
+  const { lineHeight: _lineHeight, ...textStyle } = useTextStyle(
+    'button',
+    isQueryEnglish && query !== '',
+    'regular',
+  );
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Row style={[styles.field, isFocused && styles.focusedField]}>

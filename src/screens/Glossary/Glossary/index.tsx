@@ -7,6 +7,7 @@ import { FilterChips } from '../../../components/molecules/FilterChips';
 import { SearchScreen, SearchScrollView } from '../../../components/organisms/SearchScreen';
 import { searchGlossary } from '../../../content/glossary';
 import { MODULES } from '../../../content/syllabus';
+import { createQueryPattern } from '../../../domain/glossary/createQueryPattern';
 import { useLanguageTag } from '../../../i18n/LanguageProvider';
 import { GlossaryList } from './components/GlossaryList';
 
@@ -17,6 +18,7 @@ export function GlossaryScreen(): ReactElement {
   const [moduleId, setModuleId] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchGlossary(deferredQuery, language), [deferredQuery, language]);
+  const matchPattern = useMemo(() => createQueryPattern(deferredQuery), [deferredQuery]);
   const filterOptions = MODULES.map((module) => ({
     value: module.id,
     label: module.shortTitle,
@@ -56,6 +58,7 @@ export function GlossaryScreen(): ReactElement {
           <GlossaryList
             key={`${moduleId} ${deferredQuery}`}
             entries={matches.filter((entry) => moduleId === null || entry.moduleId === moduleId)}
+            matchPattern={matchPattern}
             isGroupedByInitial={moduleId === null && deferredQuery.trim() === ''}
           />
         </>

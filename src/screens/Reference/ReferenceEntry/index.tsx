@@ -39,12 +39,7 @@ function findPage(entryId: string): ReactElement | undefined {
     const item = items[index];
     if (!item) return undefined;
     return (
-      <EntryPage
-        key={entryId}
-        set={set}
-        previousItem={items[index - 1]}
-        nextItem={items[index + 1]}
-      >
+      <EntryPage key={entryId} set={set} items={items} index={index}>
         <Detail item={item} />
       </EntryPage>
     );

@@ -26,6 +26,7 @@ export function ReferenceHomeScreen(): ReactElement {
       title={t('tabs.Reference')}
       label={t('reference.searchLabel')}
       query={query}
+      isQueryEnglish
       onChangeQuery={setQuery}
     >
       {content}

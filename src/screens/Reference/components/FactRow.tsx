@@ -13,7 +13,7 @@ interface FactRowProps {
 /** A labelled value, for a `ListPanel`. */
 export function FactRow({ label, children }: FactRowProps): ReactElement {
   return (
-    <Column accessible gap="xs" style={{ paddingVertical: SPACING.md }}>
+    <Column accessible gap="xs" align="flex-start" style={{ paddingVertical: SPACING.md }}>
       <AppText variant="overline" color="textSecondary">
         {label}
       </AppText>

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 const THUMBNAIL_WIDTH = 76;
+const COMPACT_THUMBNAIL_WIDTH = 52;
 
 interface FigureFrameProps {
   /** A thumbnail sits beside text that names it, so screen readers skip it. */
@@ -13,8 +15,12 @@ interface FigureFrameProps {
 
 export function FigureFrame({ isThumbnail = false, children }: FigureFrameProps): ReactElement {
   const styles = useStyles();
+  const width = useIsCompactLayout() ? COMPACT_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
   return (
-    <View aria-hidden={isThumbnail} style={[styles.frame, isThumbnail && styles.thumbnail]}>
+    <View
+      aria-hidden={isThumbnail}
+      style={[styles.frame, isThumbnail && [styles.thumbnail, { width }]]}
+    >
       {children}
     </View>
   );
@@ -27,5 +33,5 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  thumbnail: { width: THUMBNAIL_WIDTH, borderRadius: RADIUS.small },
+  thumbnail: { borderRadius: RADIUS.small },
 }));

@@ -10,6 +10,7 @@ import { Touchable } from '../../../../components/atoms/Touchable';
 import type { ColregsRule } from '../../../../domain/colregs/types';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../../../theme/metrics';
 import { createThemedStyles } from '../../../../theme/theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 interface NeighbourButtonsProps {
   previousRule?: ColregsRule;
@@ -24,23 +25,28 @@ export function NeighbourButtons({
 }: NeighbourButtonsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
 
   function renderButton(
     direction: 'previous' | 'next',
     rule?: ColregsRule,
   ): ReactElement | undefined {
     const isNext = direction === 'next';
+    const label = t(`referenceSets.${direction}`);
     return (
       rule && (
         <Touchable
+          aria-label={`${label} ${rule.ref}`}
           onPress={() => onSelect(rule)}
           style={[styles.button, isNext && styles.nextButton]}
         >
           <Icon icon={isNext ? ChevronRight : ChevronLeft} isDirectional />
           <Column isFlexible align={isNext ? 'flex-end' : 'flex-start'}>
-            <AppText variant="caption" color="textSecondary">
-              {t(`referenceSets.${direction}`)}
-            </AppText>
+            {!isCompact && (
+              <AppText variant="caption" color="textSecondary">
+                {label}
+              </AppText>
+            )}
             <AppText variant="label" isEnglish>
               {rule.ref}
             </AppText>

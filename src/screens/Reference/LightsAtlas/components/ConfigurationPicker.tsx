@@ -3,11 +3,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DirectionView } from '../../../../components/atoms/DirectionView';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Panel } from '../../../../components/atoms/Panel';
-import { Column, Row } from '../../../../components/atoms/Stack';
+import { Column } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
-import { LightsFigure } from '../../../../components/figures/Lights';
 import { ListPanel } from '../../../../components/molecules/ListPanel';
 import { StudyText } from '../../../../components/molecules/StudyText';
 import { Sheet } from '../../../../components/organisms/Sheet';
@@ -17,6 +17,7 @@ import { listCategories } from '../../../../domain/reference/groupByCategory';
 import { SPACING, TOUCH_TARGET } from '../../../../theme/metrics';
 import { CategoryChips } from '../../components/CategoryChips';
 import { FigureFrame } from '../../components/FigureFrame';
+import { LightsThumbnail } from '../../components/LightsThumbnail';
 
 interface ConfigurationPickerProps {
   configuration: LightsConfiguration;
@@ -56,7 +57,7 @@ export function ConfigurationPicker({
         onPress={() => setIsSheetOpen(true)}
         style={styles.selector}
       >
-        <Column isFlexible>
+        <Column isFlexible align="flex-start">
           <StudyText variant="label">{configuration.condition}</StudyText>
         </Column>
         <Icon icon={ChevronDown} size={18} />
@@ -72,13 +73,12 @@ export function ConfigurationPicker({
                 aria-checked={option === configuration}
                 onPress={() => selectCondition(option.id)}
               >
-                <Row gap="md" style={styles.option}>
+                <DirectionView direction="ltr" style={styles.option}>
                   <FigureFrame isThumbnail>
-                    <LightsFigure
+                    <LightsThumbnail
                       configuration={option}
                       aspect="starboard"
-                      period="night"
-                      isAtlas
+                      aspectRatio={4 / 3}
                     />
                   </FigureFrame>
                   <Column isFlexible>
@@ -88,7 +88,7 @@ export function ConfigurationPicker({
                     </StudyText>
                   </Column>
                   {option === configuration && <Icon icon={Check} color="accentText" />}
-                </Row>
+                </DirectionView>
               </Touchable>
             ))}
           </ListPanel>
@@ -105,5 +105,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingVertical: SPACING.md,
   },
-  option: { paddingVertical: SPACING.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
 });

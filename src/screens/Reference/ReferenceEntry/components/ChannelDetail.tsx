@@ -4,15 +4,20 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Column } from '../../../../components/atoms/Stack';
 import { Hero } from '../../../../components/molecules/Hero';
-import { ListPanel } from '../../../../components/molecules/ListPanel';
 import type { VhfChannel } from '../../../../domain/reference/setItems';
-import { FactRow } from '../../components/FactRow';
 import { EntryHeading } from './EntryHeading';
+import { MeasureGrid } from './MeasureGrid';
 
 export function ChannelDetail({ item: channel }: { item: VhfChannel }): ReactElement {
   const { t } = useTranslation();
   const { shipMhz, coastMhz } = channel;
   const mode = coastMhz === undefined || coastMhz === shipMhz ? 'simplex' : 'duplex';
+  const frequencies = [
+    { label: t('referenceSets.vhf.shipFrequency'), value: `${shipMhz} MHz` },
+    ...(coastMhz === undefined
+      ? []
+      : [{ label: t('referenceSets.vhf.coastFrequency'), value: `${coastMhz} MHz` }]),
+  ];
   return (
     <>
       <Hero>
@@ -29,19 +34,11 @@ export function ChannelDetail({ item: channel }: { item: VhfChannel }): ReactEle
           >
             {channel.id}
           </AppText>
-          <AppText variant="heading" isEnglish>{`${shipMhz} MHz`}</AppText>
+          <AppText variant="label">{t(`referenceSets.vhf.${mode}`)}</AppText>
         </Column>
       </Hero>
       <EntryHeading overline={channel.category} title={channel.summary} lead={channel.usage} />
-      <ListPanel>
-        <FactRow label={t('referenceSets.vhf.shipFrequency')}>{`${shipMhz} MHz`}</FactRow>
-        {coastMhz !== undefined && (
-          <FactRow label={t('referenceSets.vhf.coastFrequency')}>{`${coastMhz} MHz`}</FactRow>
-        )}
-        <FactRow label={t('referenceSets.vhf.mode')}>
-          <AppText>{t(`referenceSets.vhf.${mode}`)}</AppText>
-        </FactRow>
-      </ListPanel>
+      <MeasureGrid measures={frequencies} />
     </>
   );
 }

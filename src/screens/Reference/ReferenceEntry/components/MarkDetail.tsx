@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuoyDayFigure, BuoyNightFigure } from '../../../../components/figures/Buoy';
 import { ListPanel } from '../../../../components/molecules/ListPanel';
+import { SectionTitle } from '../../../../components/molecules/SectionTitle';
 import type { BuoyMark } from '../../../../domain/buoyage/types';
 import { CategoryChips } from '../../components/CategoryChips';
 import { FactRow } from '../../components/FactRow';
@@ -24,6 +25,11 @@ export function MarkDetail({ item: mark }: { item: BuoyMark }): ReactElement {
         title={mark.name}
         lead={mark.meaning}
       />
+      <ListPanel>
+        <FactRow label={t('referenceSets.buoyage.body')}>{mark.bodyText}</FactRow>
+        <FactRow label={t('referenceSets.buoyage.topmark')}>{mark.topmarkText}</FactRow>
+      </ListPanel>
+      <SectionTitle>{t('atlas.periods.night')}</SectionTitle>
       <CategoryChips
         label={t('referenceSets.buoyage.light')}
         categories={mark.rhythms.map(({ label }) => label)}
@@ -35,8 +41,6 @@ export function MarkDetail({ item: mark }: { item: BuoyMark }): ReactElement {
       </FigureFrame>
       <ListPanel>
         <FactRow label={t('referenceSets.buoyage.light')}>{mark.lightText}</FactRow>
-        <FactRow label={t('referenceSets.buoyage.body')}>{mark.bodyText}</FactRow>
-        <FactRow label={t('referenceSets.buoyage.topmark')}>{mark.topmarkText}</FactRow>
         <FactRow label={t('referenceSets.remember')}>{mark.note}</FactRow>
       </ListPanel>
     </>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/atoms/AppText';
+import { DirectionView } from '../../../../components/atoms/DirectionView';
 import { SeaFigure } from '../../../../components/figures/Sea';
-import { ListPanel } from '../../../../components/molecules/ListPanel';
 import type { ScaleStep } from '../../../../domain/reference/setItems';
-import { EnglishRow } from '../../components/EnglishRow';
 import { FigureFrame } from '../../components/FigureFrame';
 import { EntryHeading } from './EntryHeading';
+import { MeasureGrid } from './MeasureGrid';
 
 export function ScaleDetail({ item: step }: { item: ScaleStep }): ReactElement {
   const { t } = useTranslation();
@@ -23,11 +23,9 @@ export function ScaleDetail({ item: step }: { item: ScaleStep }): ReactElement {
         title={step.term}
         lead={step.appearance}
       />
-      <ListPanel>
-        {step.measures.map(({ label, value }) => (
-          <EnglishRow key={label} title={value} subtitle={label} />
-        ))}
-      </ListPanel>
+      <DirectionView direction="ltr">
+        <MeasureGrid measures={step.measures} isLabelEnglish />
+      </DirectionView>
     </>
   );
 }

@@ -20,7 +20,7 @@ import {
 } from '../../../../content/referenceSets';
 import type { IllustratedSet, ScaleStep, SetItem } from '../../../../domain/reference/setItems';
 import { BRAND_COLORS } from '../../../../theme/colors';
-import { LightsThumbnail } from './LightsThumbnail';
+import { LightsThumbnail } from '../../components/LightsThumbnail';
 
 const SIZE = { width: 280, height: 210 };
 const ASPECT_RATIO = SIZE.width / SIZE.height;
@@ -48,7 +48,7 @@ const DRAW_BY_SET: Record<IllustratedSet, (entryId: string, isLarge: boolean) =>
       isLarge ? (
         <LightsFigure configuration={configuration} aspect="starboard" period="night" isAtlas />
       ) : (
-        <LightsThumbnail configuration={configuration} aspectRatio={ASPECT_RATIO} />
+        <LightsThumbnail configuration={configuration} aspect="ahead" aspectRatio={ASPECT_RATIO} />
       ),
     ),
   buoyage: (entryId) =>

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, Text } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { DirectionView } from '../../../../components/atoms/DirectionView';
 import { Column, Row } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { HighlightedSpans } from '../../../../components/molecules/HighlightedSpans';
 import { getResultPassage } from '../../../../content/searchReference';
-import { highlightMatches } from '../../../../domain/search/highlightMatches';
 import type { SearchDocument } from '../../../../domain/search/types';
-import { FONT_FAMILIES } from '../../../../theme/fonts';
 import { SPACING } from '../../../../theme/metrics';
-import { createThemedStyles } from '../../../../theme/theme';
 import { FigureFrame } from '../../components/FigureFrame';
 import { EntryPicture } from './EntryPicture';
 
@@ -21,7 +19,6 @@ interface ResultRowProps {
 }
 
 export function ResultRow({ document, setTitle, matchPattern }: ResultRowProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { id, set, title, citedRef } = document;
 
@@ -29,14 +26,6 @@ export function ResultRow({ document, setTitle, matchPattern }: ResultRowProps):
     Keyboard.dismiss();
     if (citedRef === undefined) navigation.navigate('ReferenceEntry', { entryId: id });
     else navigation.navigate('ColregsRule', { citedRef });
-  }
-
-  function renderHighlights(text: string): ReactNode {
-    return highlightMatches(text, matchPattern).map((segment, index) => (
-      <Text key={index} style={segment.isMatch && styles.match}>
-        {segment.text}
-      </Text>
-    ));
   }
 
   return (
@@ -48,7 +37,7 @@ export function ResultRow({ document, setTitle, matchPattern }: ResultRowProps):
               {setTitle}
             </AppText>
             <AppText variant="button" isEnglish>
-              {renderHighlights(title)}
+              <HighlightedSpans text={title} pattern={matchPattern} isEnglish />
             </AppText>
           </Column>
           {set !== 'colregs' && (
@@ -58,15 +47,18 @@ export function ResultRow({ document, setTitle, matchPattern }: ResultRowProps):
           )}
         </Row>
         <AppText variant="chip" weight="regular" color="textSecondary" isEnglish>
-          {renderHighlights(getResultPassage(document, matchPattern))}
+          <HighlightedSpans
+            text={getResultPassage(document, matchPattern)}
+            pattern={matchPattern}
+            isEnglish
+          />
         </AppText>
       </DirectionView>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.md },
   heading: { gap: 2 },
-  match: { color: colors.accentText, fontFamily: FONT_FAMILIES.bold },
-}));
+});

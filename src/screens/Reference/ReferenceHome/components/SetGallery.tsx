@@ -12,6 +12,8 @@ import { SearchScrollView } from '../../../../components/organisms/SearchScreen'
 import { countSetEntries } from '../../../../content/searchReference';
 import type { IllustratedSet } from '../../../../domain/reference/setItems';
 import { SPACING } from '../../../../theme/metrics';
+import { FigureFrame } from '../../components/FigureFrame';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { EntryPicture } from './EntryPicture';
 
 interface SetCover {
@@ -41,10 +43,15 @@ const COVER_ROWS: SetCover[][] = [
 function SetTile({ set, entryId }: SetCover): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
+  const picture = <EntryPicture set={set} entryId={entryId} isLarge={!isCompact} />;
   return (
-    <Panel onPress={() => navigation.navigate('ReferenceSet', { set })} style={styles.tile}>
-      <EntryPicture set={set} entryId={entryId} isLarge />
-      <Column style={styles.caption}>
+    <Panel
+      onPress={() => navigation.navigate('ReferenceSet', { set })}
+      style={isCompact ? styles.row : styles.tile}
+    >
+      {isCompact ? <FigureFrame isThumbnail>{picture}</FigureFrame> : picture}
+      <Column isFlexible={isCompact} style={!isCompact && styles.caption}>
         <AppText variant="label">{t(`referenceSets.titles.${set}`)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('reference.entryCount', { count: countSetEntries(set) })}
@@ -58,6 +65,7 @@ function SetTile({ set, entryId }: SetCover): ReactElement {
 export function SetGallery(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const CoverGroup = useIsCompactLayout() ? Column : Row;
   return (
     <SearchScrollView>
       <Column gap="md" style={styles.gallery}>
@@ -75,11 +83,11 @@ export function SetGallery(): ReactElement {
           />
         </Hero>
         {COVER_ROWS.map((covers, rowIndex) => (
-          <Row key={rowIndex} gap="md" align="stretch">
+          <CoverGroup key={rowIndex} gap="md" align="stretch">
             {covers.map((cover) => (
               <SetTile key={cover.set} {...cover} />
             ))}
-          </Row>
+          </CoverGroup>
         ))}
       </Column>
     </SearchScrollView>
@@ -89,5 +97,6 @@ export function SetGallery(): ReactElement {
 const styles = StyleSheet.create({
   gallery: { paddingTop: SPACING.xs },
   tile: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   caption: { padding: SPACING.md },
 });

@@ -17,7 +17,7 @@ export function ChannelList(): ReactElement {
         items={listVhfChannels()}
         getPreview={({ id, summary, shipMhz }) => ({
           title: summary,
-          subtitle: `Channel ${id} · ${shipMhz} MHz`,
+          subtitle: `Channel ${id} · ${shipMhz}\u00a0MHz`,
           picture: (
             <View style={styles.display}>
               <AppText

@@ -1,5 +1,5 @@
-import { Fragment, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../../../../components/atoms/DirectionView';
 import { Panel } from '../../../../components/atoms/Panel';
 import { Column } from '../../../../components/atoms/Stack';
@@ -8,13 +8,10 @@ import { StudyText } from '../../../../components/molecules/StudyText';
 import { groupByCategory } from '../../../../domain/reference/groupByCategory';
 import type { SetItem } from '../../../../domain/reference/setItems';
 import { SPACING } from '../../../../theme/metrics';
-import { FontScaleContext } from '../../../../theme/theme';
 import { EnglishRow } from '../../components/EnglishRow';
 import { FigureFrame } from '../../components/FigureFrame';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useOpenSetItem } from '../../hooks/useOpenSetItem';
-
-/** In points at normal text size. Below it, a word such as Cumulonimbus would break in two. */
-const MIN_TWO_COLUMN_WIDTH = 320;
 
 interface ItemPreview {
   title: string;
@@ -49,15 +46,13 @@ function ItemRows<T extends SetItem>({ items, getPreview }: ItemsProps<T>): Reac
 
 export function ItemTiles<T extends SetItem>({ items, getPreview }: ItemsProps<T>): ReactElement {
   const openItem = useOpenSetItem();
-  const { width, fontScale } = useWindowDimensions();
-  const textScale = fontScale * useContext(FontScaleContext);
-  const cellWidth = width / textScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
+  if (useIsCompactLayout()) return <ItemRows items={items} getPreview={getPreview} />;
   return (
     <DirectionView direction="ltr" style={styles.grid}>
       {items.map((item) => {
         const { title, subtitle, picture } = getPreview(item);
         return (
-          <View key={item.id} style={[styles.cell, { width: cellWidth }]}>
+          <View key={item.id} style={styles.cell}>
             <Panel onPress={() => openItem(item)} style={styles.tile}>
               <View aria-hidden>{picture}</View>
               <Column style={styles.caption}>
@@ -101,7 +96,7 @@ export function ItemSections<T extends SetItem>({
 const styles = StyleSheet.create({
   heading: { marginTop: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.md / 2 },
-  cell: { padding: SPACING.md / 2 },
+  cell: { width: '50%', padding: SPACING.md / 2 },
   tile: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   caption: { padding: SPACING.md },
 });

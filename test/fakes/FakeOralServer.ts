@@ -12,6 +12,8 @@ export class FakeOralServer {
   used = 0;
   /** The report route answers 202 while this is null. */
   report: OralReport | null = null;
+  /** The figure that every prompt shows. */
+  figure: string | undefined;
   /** Answers every request in place of the routes. */
   override: (() => Response | Promise<Response>) | null = null;
   /** The socket stays open but nothing passes through it. */
@@ -77,6 +79,7 @@ export class FakeOralServer {
       questionNumber: 1,
       moduleId: 'colregs',
       text: QUESTION_TEXTS[this.answers.length] ?? '',
+      figure: this.figure,
     });
     this.send({ type: 'prompt_audio', promptId, mp3Base64: 'AAAA' });
   }

@@ -6,7 +6,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
 import { Chip } from '../../../../components/atoms/Chip';
 import { Skeleton } from '../../../../components/atoms/Skeleton';
-import { Row } from '../../../../components/atoms/Stack';
+import { Column, Row } from '../../../../components/atoms/Stack';
 import { Notice } from '../../../../components/molecules/Notice';
 import { ScreenHeader } from '../../../../components/molecules/ScreenHeader';
 import { Screen } from '../../../../components/organisms/Screen';
@@ -70,25 +70,27 @@ export function Offer({ checkout }: { checkout: Checkout }): ReactElement {
       {products && product && (
         <PlanCards products={products} selectedPeriod={product.period} onSelect={setPeriod} />
       )}
-      <Button
-        label={t('paywall.restore')}
-        variant="plain"
-        isDisabled={status === 'purchasing'}
-        isLoading={status === 'restoring'}
-        onPress={checkout.startRestore}
-      />
-      <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
-        {t('legal.terms.renewalMessage')}
-      </AppText>
-      <Row isWrapping style={{ justifyContent: 'center' }}>
-        {LEGAL_DOCUMENTS.map((documentName) => (
-          <Chip
-            key={documentName}
-            label={t(`legal.${documentName}.title`)}
-            onPress={() => navigation.navigate('Legal', { documentName })}
-          />
-        ))}
-      </Row>
+      <Column>
+        <Button
+          label={t('paywall.restore')}
+          variant="plain"
+          isDisabled={status === 'purchasing'}
+          isLoading={status === 'restoring'}
+          onPress={checkout.startRestore}
+        />
+        <AppText variant="caption" weight="regular" color="textSecondary" isCentered>
+          {t('legal.terms.renewalMessage')}
+        </AppText>
+        <Row isWrapping style={{ justifyContent: 'center' }}>
+          {LEGAL_DOCUMENTS.map((documentName) => (
+            <Chip
+              key={documentName}
+              label={t(`legal.${documentName}.title`)}
+              onPress={() => navigation.navigate('Legal', { documentName })}
+            />
+          ))}
+        </Row>
+      </Column>
     </Screen>
   );
 }

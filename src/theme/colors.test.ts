@@ -42,6 +42,7 @@ describe.each(['light', 'dark'])('the %s theme has a contrast of 4.5', (themeNam
   it('for button labels', () => {
     expect([
       ...listIllegiblePairs([colors.onAccent], [colors.accent]),
+      ...listIllegiblePairs([colors.onStrong], [colors.strong]),
       ...listIllegiblePairs([colors.onInverse], [colors.inverse, colors.danger]),
     ]).toEqual([]);
   });

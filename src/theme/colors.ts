@@ -36,9 +36,12 @@ export const lightColors = {
   /** A faint accent fill under `textPrimary`. */
   accentSoft: '#F3FBDF',
   accentText: '#3D6B00',
-  /** The fill of a selected chip or a strong button. */
+  /** The fill of a selected chip. */
   inverse: '#1A2151',
   onInverse: '#FFFFFF',
+  /** The fill of a strong button, which must not glare in a dark cabin. */
+  strong: '#1A2151',
+  onStrong: '#FFFFFF',
   heroBorder: '#1A2151',
   link: '#0A5BC4',
   danger: '#B3261E',
@@ -60,6 +63,7 @@ export const darkColors: Colors = {
   accentText: '#B5E25A',
   inverse: '#EEF0FA',
   onInverse: '#0D112B',
+  strong: '#4652A8',
   heroBorder: '#2F3770',
   link: '#8DBDFF',
   danger: '#FF9A90',

@@ -110,6 +110,12 @@ describe('once the day’s cards are done', () => {
     await reviewCards(20);
   });
 
+  it('lists only the grades that were given', () => {
+    const labels = screen.getAllByText(/^(Again|Hard|Good|Easy)$/);
+
+    expect(labels.map((label) => label.props.children)).toEqual(['Good']);
+  });
+
   it('says when the next card is offered', () => {
     expect(screen.getByText(/^Nothing due — next card at 12 Jan, 04:00$/)).toBeOnTheScreen();
   });

@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, navigateTo, press, relaunchApp, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  doubleTap,
+  launchApp,
+  navigateTo,
+  press,
+  relaunchApp,
+  renderApp,
+} from '../renderApp';
 import { reviewCard, startColregsMock } from '../revisionSteps';
 import { SUBSCRIPTION, TestDevice } from '../TestDevice';
 
@@ -60,6 +68,14 @@ it('raises readiness by a read lesson, and keeps it after a relaunch', async () 
   await relaunchApp(device);
 
   expect(screen.getByLabelText('Readiness 2 out of 100')).toBeOnTheScreen();
+});
+
+it('stays on a lesson after a double tap on Mark read', async () => {
+  await renderApp();
+  await press('Start your first lesson');
+  await doubleTap('Mark read', 'Review cards');
+
+  expect(screen.getByRole('button', { name: 'Mark unread' })).toBeOnTheScreen();
 });
 
 it('opens a cited paragraph from a lesson', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACING, TOUCH_TARGET } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/textScale';
 import { useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,7 +13,7 @@ export type ButtonVariant = 'accent' | 'strong' | 'subtle' | 'danger' | 'plain';
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; text: ColorName }> = {
   accent: { fill: 'accent', text: 'onAccent' },
-  strong: { fill: 'inverse', text: 'onInverse' },
+  strong: { fill: 'strong', text: 'onStrong' },
   subtle: { fill: 'surfaceVariant', text: 'textPrimary' },
   danger: { fill: 'danger', text: 'onInverse' },
   plain: { text: 'textPrimary' },
@@ -23,6 +24,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Left out in a compact layout, where `label` needs the width. */
   icon?: LucideIcon;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -42,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { fill, text } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -58,7 +61,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[text]} />
       ) : (
-        icon && <Icon icon={icon} color={text} />
+        icon && !isCompact && <Icon icon={icon} color={text} />
       )}
       <AppText variant="button" color={text} isCentered style={styles.label}>
         {label}

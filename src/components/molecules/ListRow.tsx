@@ -17,6 +17,8 @@ interface ListRowProps {
   isSubtitleEnglish?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown in place of the chevron. */
+  indicator?: ReactNode;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
 }
@@ -29,6 +31,7 @@ export function ListRow({
   isSubtitleEnglish,
   leading,
   trailing,
+  indicator,
   onPress,
 }: ListRowProps): ReactElement {
   const Container = onPress ? Touchable : View;
@@ -49,7 +52,8 @@ export function ListRow({
         {isTrailingBelow && <Row style={styles.trailingBelow}>{trailing}</Row>}
       </Column>
       {!isTrailingBelow && trailing}
-      {onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional />}
+      {indicator ??
+        (onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional />)}
     </Container>
   );
 }

@@ -25,7 +25,7 @@ export function ModuleList({ onSelect }: ModuleListProps): ReactElement {
             title={module.title}
             isTitleEnglish
             leading={<ModuleIcon moduleId={module.id} />}
-            trailing={!isUnlocked && <LockMark />}
+            indicator={isUnlocked ? undefined : <LockMark />}
             onPress={() => onSelect(module, isUnlocked)}
           />
         );

@@ -7,6 +7,7 @@ import { Column } from '../../../../components/atoms/Stack';
 import { Hero } from '../../../../components/molecules/Hero';
 import { Notice } from '../../../../components/molecules/Notice';
 import { StudyText } from '../../../../components/molecules/StudyText';
+import { useIsCompactLayout } from '../../../../theme/textScale';
 
 interface ExaminerPromptProps {
   label: string;
@@ -16,6 +17,7 @@ interface ExaminerPromptProps {
 
 export function ExaminerPrompt({ label, text, hint }: ExaminerPromptProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <>
       <Hero isFlexible>
@@ -23,7 +25,7 @@ export function ExaminerPrompt({ label, text, hint }: ExaminerPromptProps): Reac
           {label}
         </AppText>
         <Column style={styles.question}>
-          <StudyText role="heading" variant="headline" weight="semibold">
+          <StudyText role="heading" variant={isCompact ? 'heading' : 'headline'} weight="semibold">
             {text}
           </StudyText>
         </Column>

@@ -29,3 +29,14 @@ test('Home after a two-week gap', async ({ screens, page }) => {
   await screens.scrollBy(200);
   await screens.capture('home-backlog');
 });
+
+test('Home after a lapse', async ({ screens, page }) => {
+  await screens.open({
+    isSubscribed: true,
+    historyDayCount: 10,
+    conditions: { clockOffsetMs: 370 * 86_400_000 },
+  });
+  await page.evaluate(() => window.developerTools.relaunch());
+  await screens.find('common.seePlans').waitFor();
+  await screens.capture('home-lapsed');
+});

@@ -1,13 +1,16 @@
 import { useMemo } from 'react';
 import { useLanguage } from './LanguageProvider';
 
+/** Crew keep a 24-hour clock in every language. */
+const TIME_STYLE = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
 const DATE_STYLES = {
   date: { day: 'numeric', month: 'long', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   weekdayNarrow: { weekday: 'narrow' },
-  time: { hour: '2-digit', minute: '2-digit' },
-  dateTime: { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' },
+  time: TIME_STYLE,
+  dateTime: { day: 'numeric', month: 'short', ...TIME_STYLE },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export interface Formatters {

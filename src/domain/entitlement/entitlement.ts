@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { instantSchema } from '../time/schemas';
 
 const GRACE_PERIOD_MS = 7 * millisecondsInDay;
+const LAPSE_NOTICE_PERIOD_MS = 14 * millisecondsInDay;
 
 const receiptSchema = z.object({ store: z.enum(['app_store', 'google_play']), token: z.string() });
 
@@ -51,7 +52,18 @@ export function getGraceEnd(entitlement: Entitlement): Date {
 export function getAccessStatus(entitlement: Entitlement | null, now: Date): AccessStatus {
   if (entitlement === null) return 'free';
   if (!entitlement.active || now > getGraceEnd(entitlement)) return 'lapsed';
-  return now.getTime() > getConfirmedUntilMs(entitlement) ? 'grace' : 'active';
+
+  const confirmedUntilMs = getConfirmedUntilMs(entitlement);
+  // A confirmation given after `expiresAt` holds for a day: the store has just been reached.
+  const toleranceMs =
+    confirmedUntilMs === Date.parse(entitlement.lastVerifiedAt) ? millisecondsInDay : 0;
+  return now.getTime() > confirmedUntilMs + toleranceMs ? 'grace' : 'active';
+}
+
+/** Tells whether the subscription has lapsed recently enough for Home to explain the locks. */
+export function isRecentlyLapsed(entitlement: Entitlement | null, now: Date): boolean {
+  if (!entitlement?.expiresAt || getAccessStatus(entitlement, now) !== 'lapsed') return false;
+  return Math.abs(now.getTime() - Date.parse(entitlement.expiresAt)) <= LAPSE_NOTICE_PERIOD_MS;
 }
 
 export function hasPaidAccess(status: AccessStatus): boolean {

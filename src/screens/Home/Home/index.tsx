@@ -7,6 +7,7 @@ import { Screen } from '../../../components/organisms/Screen';
 import { DailyPlanPanel } from './components/DailyPlanPanel';
 import { ExamTiles } from './components/ExamTiles';
 import { HomeHeader } from './components/HomeHeader';
+import { LapseNotice } from './components/LapseNotice';
 import { ModuleGrid } from './components/ModuleGrid';
 import { ProgressLinks } from './components/ProgressLinks';
 import { ReadinessHero } from './components/ReadinessHero';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <HomeHeader />
       <GraceNotice />
+      <LapseNotice />
       <RunningMockPanel />
       <ReadinessHero />
       <ExamTiles />

@@ -6,7 +6,7 @@ function press(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-/** Several picture questions share a stem, so the first with these options on screen is taken. */
+/** Picture questions can share a stem, so a multiple-choice one is also matched by its options. */
 async function answerCorrectly(page: Page) {
   const stem = await page.getByRole('heading').textContent();
   const optionTexts = await page.getByRole('radio').allTextContents();

@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import {
+  BYTECODE_BUDGET_MB,
+  getBytecodePath,
+  getBytecodeSizeMb,
+  PLATFORMS,
+} from './release/bytecodeSize';
 import { findDevelopmentSources } from './release/findDevelopmentSources';
-
-const PLATFORMS = ['android', 'ios'];
-const BYTES_PER_MB = 1_000_000;
-const BYTECODE_BUDGET_MB = 12;
 
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -53,10 +55,10 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
 }
 
 for (const platform of PLATFORMS) {
-  const outputDirectory = path.join('build', platform);
+  const bytecodePath = getBytecodePath(platform);
+  const outputDirectory = path.dirname(bytecodePath);
   const bundlePath = path.join(outputDirectory, 'index.js');
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = path.join(outputDirectory, 'index.hbc');
 
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
@@ -64,6 +66,7 @@ for (const platform of PLATFORMS) {
   assertReleaseSources(sourceMapPath);
   compileBytecode(bundlePath, bytecodePath);
 
-  const sizeMb = statSync(bytecodePath).size / BYTES_PER_MB;
+  const sizeMb = getBytecodeSizeMb(platform);
   console.log(`${bytecodePath}: ${sizeMb.toFixed(2)} MB (budget ${BYTECODE_BUDGET_MB} MB)`);
+  if (sizeMb > BYTECODE_BUDGET_MB) process.exitCode = 1;
 }

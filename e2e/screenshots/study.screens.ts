@@ -1,3 +1,4 @@
+import { listPracticeQuestions } from '../../src/content/moduleContent';
 import { navigateTo } from '../previewApp';
 import { test } from './screenshotTest';
 
@@ -40,4 +41,22 @@ test('oral practice', async ({ screens, page }) => {
   await screens.press('practice.gotIt');
   await screens.press('practice.stillMissed');
   await screens.capture('practice-review');
+});
+
+test('the end of an oral practice round', async ({ screens, page }) => {
+  await screens.open({ isSubscribed: true });
+  await navigateTo(page, 'OralPractice', { moduleId: 'tenders' });
+  for (let index = 0; index < listPracticeQuestions('tenders').length; index += 1) {
+    await screens.press('practice.reveal');
+    for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+    await screens.press('common.continue');
+    await screens.press('practice.nextQuestion');
+  }
+  await screens.capture('practice-end');
+});
+
+test('a screen that fails to render', async ({ screens, page }) => {
+  await screens.open();
+  await navigateTo(page, 'Lesson', { moduleId: 'colregs', lessonId: 'unknown' });
+  await screens.capture('crash');
 });

@@ -52,7 +52,7 @@ export function Dialog({ title, message, details, onCancel, children }: DialogPr
               onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={styles.content}
             >
-              <AppText role="heading" variant="headline">
+              <AppText role="heading" variant="numeral">
                 {title}
               </AppText>
               <AppText color="textSecondary">{message}</AppText>

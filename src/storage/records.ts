@@ -34,10 +34,11 @@ export const IMPORTED_SETTINGS_RECORD = defineFile(
 );
 export const LESSONS_RECORD = defineFile('lessons', lessonProgressSchema);
 export const ACTIVE_MOCK_RECORD = defineFile('activeMock', activeMockSchema.nullable());
-export const MOCK_HISTORY_RECORD = defineFile('mockHistory', mockHistorySchema);
+export const MOCK_HISTORY_RECORD = defineFile('mockHistory', z.compile(mockHistorySchema));
 
 export const CARDS_DIRECTORY = 'cards';
-export const moduleCardProgressSchema = z.record(z.string(), cardProgressSchema);
+// Launch validates every card and the whole mock history, so those two schemas are compiled.
+const moduleCardProgressSchema = z.compile(z.record(z.string(), cardProgressSchema));
 
 export function getCardsRecord(moduleId: string): RecordDefinition<ModuleCardProgress> {
   return defineFile(`${CARDS_DIRECTORY}/${moduleId}`, moduleCardProgressSchema);

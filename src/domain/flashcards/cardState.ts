@@ -11,10 +11,10 @@ export const MATURE_INTERVAL_DAYS = 21;
 const cardStateSchema = z.object({
   cardId: z.string(),
   ef: z.number().min(MIN_EASE_FACTOR),
-  reps: z.int().min(0),
-  intervalDays: z.int().min(0),
+  reps: z.uint32(),
+  intervalDays: z.uint32(),
   dueAt: instantSchema,
-  lapses: z.int().min(0),
+  lapses: z.uint32(),
 });
 
 /** The SM-2 state of a card. */

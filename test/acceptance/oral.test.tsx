@@ -62,6 +62,19 @@ describe('a sitting', () => {
     expect(screen.getByText('00:03 of 20:00')).toBeOnTheScreen();
   });
 
+  it('re-renders neither the question nor the controls while the waveform and the clock move', async () => {
+    await openLobby();
+    await press('Start the oral');
+    await advanceTime(1_000);
+    const listProps = () =>
+      [/^Question 1/, "That's my answer"].map((text) => screen.getByText(text).props);
+    const propsBefore = listProps();
+
+    await advanceTime(3_000);
+
+    expect(listProps().map((props, index) => props === propsBefore[index])).toEqual([true, true]);
+  });
+
   it('gives up only one question on a double tap on "I don\'t know"', async () => {
     const device = await openLobby();
     await press('Start the oral');

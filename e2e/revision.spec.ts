@@ -67,7 +67,8 @@ test('a sheet can be reopened after its backdrop dismisses it', async ({ page })
 
   await citation.click();
   await sheetTitle.click();
-  await page.mouse.click(195, 150);
+  // The backdrop ignores touches until it has faded in; a locator click waits for that.
+  await page.getByLabel('Bottom sheet backdrop').click({ position: { x: 195, y: 150 } });
   await expect(sheetTitle).toBeHidden();
   await citation.click();
 
